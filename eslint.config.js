@@ -1,0 +1,69 @@
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+const LAYERS = [
+  "screens",
+  "components",
+  "hooks",
+  "stores",
+  "services",
+  "utils",
+];
+const DEVICE_LIBRARIES = [
+  "@react-native-async-storage/*",
+  "expo-camera",
+  "expo-document-picker",
+  "expo-file-system",
+  "expo-haptics",
+  "expo-image-manipulator",
+  "expo-image-picker",
+  "expo-location",
+  "expo-media-library",
+  "expo-screen-orientation",
+  "expo-sensors",
+  "expo-sharing",
+  "idb-keyval",
+  "react-native-view-shot",
+];
+
+function forbiddenIn(layer) {
+  const above = LAYERS.slice(0, LAYERS.indexOf(layer));
+  return [
+    ...above.map((name) => ({
+      group: [`../${name}/*`],
+      message: "Imports run downward only.",
+    })),
+    layer !== "services" && {
+      group: DEVICE_LIBRARIES,
+      message: "Only services touch the device.",
+    },
+    layer === "utils" && {
+      group: ["react", "react-*", "expo*"],
+      message: "Utils are pure.",
+    },
+  ].filter(Boolean);
+}
+
+module.exports = defineConfig([
+  { ignores: ["dist", "build", "ios", "android", "test-results", ".expo"] },
+  expo,
+  { rules: { "import/no-cycle": ["error", { ignoreExternal: true }] } },
+  ...LAYERS.map((layer) => ({
+    files: [`app/${layer}/**`],
+    ignores: ["**/*.test.*"],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: forbiddenIn(layer) }],
+    },
+  })),
+  {
+    files: ["**/*.test.*", "test/**"],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ["{e2e,bench,scripts,plugins}/**", "*.config.js"],
+    languageOptions: { globals: globals.node },
+    // Playwright's fixtures call a function named `use`, which is no hook.
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
+]);
