@@ -1,0 +1,32 @@
+export const FREE_PROJECT_LIMIT = 3;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
+
+// Code points, so that a rare Chinese character or an emoji counts as one.
+const lengthOf = (text) => [...text].length;
+
+export function mayCreateProject(isPro, projectCount) {
+  return isPro || projectCount < FREE_PROJECT_LIMIT;
+}
+
+export function tidyDetails({ name, note }) {
+  return {
+    name: name.trim().normalize(),
+    note: note.trim().normalize() || null,
+  };
+}
+
+/** A message for each field that breaks a rule. */
+export function detailErrors(details) {
+  const { name, note } = tidyDetails(details);
+  const errors = {};
+  const check = (field, text, limit) => {
+    if (lengthOf(text) > limit)
+      errors[field] =
+        `The ${field} can have ${limit} characters. This one has ${lengthOf(text)}.`;
+  };
+  if (!name) errors.name = "Give the project a name.";
+  check("name", name, MAX_NAME_LENGTH);
+  check("note", note ?? "", MAX_NOTE_LENGTH);
+  return errors;
+}
