@@ -1,0 +1,113 @@
+// expo-camera's web version is small, mirrored against its photo, and cannot zoom or record.
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { orientationOf } from "../utils/alignment";
+import { viewfinderCrop } from "../utils/framing";
+import { magnificationAt, ZOOM_CURVES } from "../utils/zoom";
+import { recordVideo } from "./recorder.web";
+
+// Ideals above any sensor's size give its largest picture.
+const WISHES = {
+  facingMode: "environment",
+  width: { ideal: 8192 },
+  height: { ideal: 6144 },
+  resizeMode: "none",
+};
+
+async function openStream() {
+  if (!navigator.mediaDevices)
+    throw new Error(
+      "A browser gives the camera only to https pages and localhost.",
+    );
+  return navigator.mediaDevices.getUserMedia({ video: WISHES });
+}
+
+const pictureSize = (element) => ({
+  width: element.videoWidth,
+  height: element.videoHeight,
+});
+const cropOf = (picture, orientation, zoom) =>
+  viewfinderCrop(picture, orientation, magnificationAt(zoom, ZOOM_CURVES.web));
+
+/** Shows exactly the crop that a shot will keep. */
+function previewStyle(picture, frame, zoom) {
+  const crop = cropOf(picture, orientationOf(frame), zoom);
+  return {
+    ...picture,
+    position: "absolute",
+    transformOrigin: "0 0",
+    transform: `scale(${frame.width / crop.width}) translate(${-crop.originX}px, ${-crop.originY}px)`,
+  };
+}
+
+export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
+  const element = useRef(null);
+  const recording = useRef(null);
+  const latestZoom = useRef(zoom);
+  const [picture, setPicture] = useState(null);
+  const fail = useEffectEvent(onFail);
+
+  useEffect(() => {
+    latestZoom.current = zoom;
+  }, [zoom]);
+
+  useEffect(() => {
+    const video = element.current;
+    let wanted = true;
+    const opening = openStream().then(
+      (stream) => {
+        if (wanted) video.srcObject = stream;
+        stream.getVideoTracks()[0].onended = () =>
+          fail({ message: "The camera was disconnected." });
+        return stream.getTracks();
+      },
+      (error) => {
+        if (wanted)
+          fail({
+            denied: error.name === "NotAllowedError",
+            message: error.message,
+          });
+        return [];
+      },
+    );
+    return () => {
+      wanted = false;
+      video.srcObject = null;
+      opening.then((tracks) => tracks.forEach((track) => track.stop()));
+    };
+  }, []);
+
+  useImperativeHandle(ref, () => {
+    const video = element.current;
+    const cropNow = () =>
+      cropOf(pictureSize(video), orientationOf(frame), latestZoom.current);
+    return {
+      grab: async () => ({
+        crop: cropNow(),
+        picture: await createImageBitmap(video),
+      }),
+      record() {
+        recording.current = new AbortController();
+        return recordVideo(video, cropNow, recording.current.signal);
+      },
+      stop: () => recording.current?.abort(),
+    };
+  });
+
+  return (
+    <video
+      ref={element}
+      autoPlay
+      muted
+      playsInline
+      style={picture ? previewStyle(picture, frame, zoom) : frame}
+      onResize={({ currentTarget }) => setPicture(pictureSize(currentTarget))}
+      onPlaying={onReady}
+    />
+  );
+}
