@@ -1,0 +1,15 @@
+import { GRIDS } from "../utils/alignment";
+import { createStoredState } from "./storedState";
+
+export const [useSettings, loadSettings, saveSettings] = createStoredState(
+  "settings",
+  {
+    defaultGrid: "off",
+    embedLocation: true,
+    saveToGallery: false,
+    locationNoticeShown: false,
+  },
+  (settings) =>
+    GRIDS.includes(settings.defaultGrid) &&
+    typeof settings.embedLocation === "boolean",
+);

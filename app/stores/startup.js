@@ -1,0 +1,19 @@
+import { prepareFiles } from "../services/files";
+import { onStoredElsewhere } from "../services/otherWindows";
+import { freeOrientation } from "../services/screen";
+import { followStore, loadEntitlement } from "./entitlement";
+import { attempt } from "./messages";
+import { loadRecords } from "./records";
+import { loadSettings } from "./settings";
+
+const loadAll = () =>
+  attempt("Your projects could not be read", () =>
+    Promise.all([loadSettings(), loadEntitlement(), loadRecords()]),
+  );
+
+export async function startUp() {
+  // The app works without the first two.
+  await Promise.allSettled([prepareFiles(), freeOrientation(), loadAll()]);
+  followStore();
+  onStoredElsewhere(loadAll);
+}
