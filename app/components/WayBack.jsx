@@ -1,0 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import IconButton from "./IconButton";
+
+export default function WayBack({ icon = "chevron-back", label = "Back" }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      testID="back"
+      icon={icon}
+      label={label}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { explained } from "../services/faults";
+import { buyPro, restorePro, useEntitlement } from "../stores/entitlement";
+import useTask from "./useTask";
+
+const PENDING =
+  "Your purchase is pending. Pro unlocks when the store completes it.";
+
+function lineFor(error) {
+  const { title, message } = explained(
+    error,
+    "Your purchase could not be saved",
+  );
+  return `${title}. ${message}`;
+}
+
+/** Buy and Restore, with their progress and a line that says how they ended. */
+export default function usePurchase() {
+  const [running, start] = useTask();
+  const [line, setLine] = useState(null);
+  const isPending = useEntitlement(
+    (entitlement) => entitlement.state === "pending",
+  );
+  const ask = (name, request) => () =>
+    start(name, () => {
+      setLine(null);
+      return request().catch(lineFor).then(setLine);
+    });
+  return {
+    running,
+    line: line ?? (isPending ? PENDING : null),
+    buy: ask("buy", buyPro),
+    restore: ask("restore", restorePro),
+  };
+}

@@ -1,0 +1,127 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { KeyboardAvoidingView, ScrollView, Text, View } from "react-native";
+import Button from "../components/Button";
+import Field from "../components/Field";
+import OverlayPicker from "../components/OverlayPicker";
+import Screen from "../components/Screen";
+import useOverlayDraft from "../hooks/useOverlayDraft";
+import useTask from "../hooks/useTask";
+import { attempt, showDialog } from "../stores/messages";
+import { createProject, editProject } from "../stores/projects";
+import { recordOf } from "../stores/records";
+import { overlayThumbnail } from "../utils/paths";
+import { detailErrors } from "../utils/rules";
+import styles from "./ProjectFormScreen.styles";
+
+export default function ProjectFormScreen({ navigation, route }) {
+  const [project] = useState(() => recordOf(route.params?.projectId)?.project);
+  const initial = { name: project?.name ?? "", note: project?.note ?? "" };
+  const [details, setDetails] = useState(initial);
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const { draft, isImporting, error: importError, choose } = useOverlayDraft();
+  const [saving, start] = useTask();
+  const scroller = useRef(null);
+  const isSaved = useRef(false);
+
+  const problems = {
+    ...(!draft &&
+      !project && {
+        overlay: "Choose an old photo from the gallery or files.",
+      }),
+    ...detailErrors(details),
+  };
+  const shown = {
+    ...(wasSubmitted && problems),
+    ...(importError && {
+      overlay: `${importError.title}. ${importError.message}`,
+    }),
+  };
+  const firstShown = ["overlay", "name", "note"].find((field) => shown[field]);
+  const errorOf = (field) =>
+    shown[field] && (
+      <Text
+        testID={field === firstShown ? "form-error" : undefined}
+        role="alert"
+        style={styles.error}
+      >
+        {shown[field]}
+      </Text>
+    );
+  const fieldOf = (field) => ({
+    value: details[field],
+    invalid: Boolean(shown[field]),
+    onChangeText: (text) => setDetails((now) => ({ ...now, [field]: text })),
+  });
+
+  const isChanged =
+    draft !== null ||
+    details.name !== initial.name ||
+    details.note !== initial.note;
+  usePreventRemove(isChanged, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (isSaved.current) leave();
+    else if (!saving)
+      showDialog({
+        title: "Discard your changes?",
+        actions: [{ label: "Discard", danger: true, run: leave }],
+        dismiss: "Keep editing",
+      });
+  });
+
+  function save() {
+    setSubmitted(true);
+    if (problems.overlay) scroller.current.scrollTo({ y: 0 });
+    else if (problems.name || problems.note) scroller.current.scrollToEnd();
+    else if (!isSaved.current)
+      start("save", () =>
+        attempt("The project could not be saved", async () => {
+          if (project) await editProject(project.id, details, draft);
+          const projectId =
+            project?.id ?? (await createProject(details, draft));
+          isSaved.current = true;
+          navigation.popTo("Project", { projectId });
+        }),
+      );
+  }
+
+  return (
+    <Screen title={project ? "Edit project" : "New project"}>
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.form}
+        >
+          <OverlayPicker
+            draft={draft}
+            current={project && overlayThumbnail(project.overlayUri)}
+            isImporting={isImporting}
+            choose={choose}
+          />
+          {errorOf("overlay")}
+          <Field
+            testID="project-name"
+            label="Name"
+            placeholder="The chapel, 1936"
+            returnKeyType="done"
+            {...fieldOf("name")}
+          />
+          {errorOf("name")}
+          <Field label="Note (optional)" multiline {...fieldOf("note")} />
+          {errorOf("note")}
+        </ScrollView>
+        <View style={styles.footer}>
+          <Button
+            testID="save-project"
+            kind="primary"
+            label="Save"
+            busy={saving !== null}
+            disabled={isImporting}
+            onPress={save}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
+import AdBanner from "../components/AdBanner";
+import Button from "../components/Button";
+import CaptureRow from "../components/CaptureRow";
+import Explainer from "../components/Explainer";
+import IconButton from "../components/IconButton";
+import OverlaySummary from "../components/OverlaySummary";
+import Screen from "../components/Screen";
+import { useRecords } from "../stores/records";
+import { orientationOf } from "../utils/alignment";
+import styles from "./ProjectScreen.styles";
+
+export default function ProjectScreen({ navigation, route }) {
+  const { projectId } = route.params;
+  const project = useRecords(({ records }) => records[projectId]?.project);
+  const captures = useRecords(({ records }) => records[projectId]?.captures);
+  const isWide = orientationOf(useWindowDimensions()) === "landscape";
+  if (!project) return <Screen title="This project was deleted" />;
+
+  const summary = <OverlaySummary project={project} />;
+  return (
+    <Screen
+      title={project.name}
+      right={
+        <IconButton
+          icon="create-outline"
+          label="Edit project"
+          onPress={() => navigation.navigate("ProjectForm", { projectId })}
+        />
+      }
+    >
+      <View style={[styles.body, isWide && styles.wide]}>
+        {isWide && (
+          <ScrollView style={styles.body} contentContainerStyle={styles.list}>
+            {summary}
+          </ScrollView>
+        )}
+        <View style={styles.body}>
+          <FlatList
+            data={captures}
+            initialNumToRender={6}
+            windowSize={5}
+            renderItem={({ item }) => (
+              <CaptureRow project={project} capture={item} />
+            )}
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={isWide ? null : summary}
+            ListEmptyComponent={
+              <Explainer
+                title="Take your first matching shot"
+                text="Go to where the old photo was taken, and open the camera."
+              />
+            }
+          />
+          <View style={styles.footer}>
+            <Button
+              testID="open-camera"
+              kind="primary"
+              icon="camera-outline"
+              label="Open camera"
+              onPress={() => navigation.navigate("Camera", { projectId })}
+            />
+          </View>
+        </View>
+      </View>
+      <AdBanner />
+    </Screen>
+  );
+}

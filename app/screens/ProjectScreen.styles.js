@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+import { layout, space } from "../theme";
+
+export default StyleSheet.create({
+  body: { flex: 1 },
+  wide: { flexDirection: "row" },
+  list: { ...layout.column, flexGrow: 1, paddingVertical: space.s },
+  footer: { ...layout.column, paddingVertical: space.s },
+});

@@ -1,0 +1,83 @@
+import { FlatList, Text, useWindowDimensions, View } from "react-native";
+import { useShallow } from "zustand/shallow";
+import AdBanner from "../components/AdBanner";
+import Button from "../components/Button";
+import Explainer from "../components/Explainer";
+import IconButton from "../components/IconButton";
+import ProjectCard from "../components/ProjectCard";
+import Screen from "../components/Screen";
+import { hasFreeSlot } from "../stores/projects";
+import { useRecords } from "../stores/records";
+import { countText } from "../utils/words";
+import styles from "./ProjectsScreen.styles";
+
+const CARD_WIDTH = 170;
+
+const idsNewestFirst = ({ records }) =>
+  Object.keys(records).sort((a, b) =>
+    records[a].project.updatedAt < records[b].project.updatedAt ? 1 : -1,
+  );
+
+export default function ProjectsScreen({ navigation }) {
+  const ids = useRecords(useShallow(idsNewestFirst));
+  const unreadable = useRecords((state) => state.unreadable);
+  const columns = Math.max(
+    2,
+    Math.floor(useWindowDimensions().width / CARD_WIDTH),
+  );
+  const newProject = (
+    <Button
+      testID="new-project"
+      kind="primary"
+      icon="add"
+      label="New project"
+      onPress={() =>
+        navigation.navigate(hasFreeSlot() ? "ProjectForm" : "Upgrade")
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title="Projects"
+      left={null}
+      right={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      }
+    >
+      {unreadable > 0 && (
+        <Text role="alert" style={styles.warning}>
+          {countText(unreadable, "project")} could not be read. No photo was
+          deleted.
+        </Text>
+      )}
+      <FlatList
+        key={columns}
+        data={ids}
+        numColumns={columns}
+        initialNumToRender={5}
+        windowSize={5}
+        keyExtractor={(id) => id}
+        renderItem={({ item }) => (
+          <ProjectCard projectId={item} width={`${100 / columns}%`} />
+        )}
+        contentContainerStyle={styles.grid}
+        ListEmptyComponent={
+          <Explainer
+            icon="images-outline"
+            title="No projects yet"
+            text="Choose an old photo, line it up on the live camera, and take the same view today."
+          >
+            {newProject}
+          </Explainer>
+        }
+      />
+      {ids.length > 0 && <View style={styles.footer}>{newProject}</View>}
+      <AdBanner />
+    </Screen>
+  );
+}

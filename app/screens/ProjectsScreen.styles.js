@@ -1,0 +1,13 @@
+import { StyleSheet } from "react-native";
+import { colors, layout, space, type } from "../theme";
+
+export default StyleSheet.create({
+  grid: { flexGrow: 1, padding: 10 },
+  footer: { ...layout.column, paddingVertical: space.s },
+  warning: {
+    ...type.caption,
+    color: colors.accent,
+    padding: space.s,
+    textAlign: "center",
+  },
+});

@@ -1,0 +1,74 @@
+import { ScrollView, Text, View } from "react-native";
+import Pills from "../components/Pills";
+import RestoreButton from "../components/RestoreButton";
+import Screen from "../components/Screen";
+import ToggleRow from "../components/ToggleRow";
+import usePurchase from "../hooks/usePurchase";
+import { mayAddToGallery } from "../services/gallery";
+import { useIsPro } from "../stores/entitlement";
+import { attempt } from "../stores/messages";
+import { saveSettings, useSettings } from "../stores/settings";
+import { GRIDS } from "../utils/alignment";
+import { UserError } from "../utils/errors";
+import styles from "./SettingsScreen.styles";
+
+const GRID_CHOICES = GRIDS.map((grid) => ({
+  value: grid,
+  label: grid[0].toUpperCase() + grid.slice(1),
+}));
+
+const PRIVACY =
+  "The app has no accounts, and collects and sends nothing. Projects, photos and positions stay on this device " +
+  "unless you share them or copy them to the gallery. A shared photo carries its position if one was embedded. " +
+  "On an iPhone or iPad, your own device backup holds them too.";
+
+const change = (changes) =>
+  attempt("The setting could not be saved", async () => {
+    if (changes.saveToGallery && !(await mayAddToGallery()))
+      throw new UserError(
+        "Gallery access is denied",
+        "Allow this app to add photos in the system's settings. Your shots are still kept in the app.",
+      );
+    await saveSettings(changes);
+  });
+
+export default function SettingsScreen() {
+  const { defaultGrid, embedLocation, saveToGallery } = useSettings();
+  const purchase = usePurchase();
+  const isPro = useIsPro();
+  return (
+    <Screen title="Settings">
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.panel}>
+          <Text style={styles.label}>Default grid</Text>
+          <Pills
+            label="Default grid"
+            choices={GRID_CHOICES}
+            value={defaultGrid}
+            onChange={(grid) => change({ defaultGrid: grid })}
+          />
+        </View>
+        <ToggleRow
+          label="Embed location"
+          detail="Writes where you stood into each photo."
+          on={embedLocation}
+          onChange={(on) => change({ embedLocation: on })}
+        />
+        <ToggleRow
+          label="Save copies to the gallery"
+          detail="The app always keeps its own copy."
+          on={saveToGallery}
+          onChange={(on) => change({ saveToGallery: on })}
+        />
+        <Text role="heading" style={styles.section}>
+          {isPro ? "Pro version" : "Free version"}
+        </Text>
+        <RestoreButton purchase={purchase} />
+        <Text role="heading" style={styles.section}>
+          Privacy
+        </Text>
+        <Text style={styles.note}>{PRIVACY}</Text>
+      </ScrollView>
+    </Screen>
+  );
+}

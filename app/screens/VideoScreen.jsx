@@ -1,0 +1,39 @@
+import { useEvent } from "expo";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useEffect } from "react";
+import Explainer from "../components/Explainer";
+import Screen from "../components/Screen";
+import useCapture from "../hooks/useCapture";
+import useFileUri from "../hooks/useFileUri";
+import { momentText } from "../utils/words";
+import styles from "./VideoScreen.styles";
+
+const Unplayable = ({ error }) => (
+  <Explainer title="The video cannot be played" text={error.message} />
+);
+
+function Player({ uri }) {
+  const player = useVideoPlayer(uri);
+  const { error } = useEvent(player, "statusChange", {});
+  useEffect(() => {
+    player.play();
+  }, [player]);
+  return error ? (
+    <Unplayable error={error} />
+  ) : (
+    <VideoView testID="video-player" player={player} style={styles.video} />
+  );
+}
+
+export default function VideoScreen({ route }) {
+  const { capture } = useCapture(route.params);
+  const { uri, error } = useFileUri(capture?.fileUri);
+  return (
+    <Screen
+      title={capture ? momentText(capture.takenAt) : "This video was deleted"}
+    >
+      {uri && <Player uri={uri} />}
+      {error && <Unplayable error={error} />}
+    </Screen>
+  );
+}
