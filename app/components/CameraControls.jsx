@@ -8,6 +8,7 @@ import LastShot, { ShotToast } from "./LastShot";
 import OpacityRuler, { OpacityValue } from "./OpacityRuler";
 import { BlinkSwitch, HideSwitch } from "./OverlaySwitches";
 import Pills from "./Pills";
+import RecordingTime from "./RecordingTime";
 import ShutterButton from "./ShutterButton";
 import StatusLine from "./StatusLine";
 import StepButton from "./StepButton";
@@ -63,7 +64,7 @@ export default function CameraControls({
   return (
     <View style={beside ? styles.beside : styles.below}>
       {beside && <View style={styles.toastSlot}>{toast}</View>}
-      <StatusLine recordingSince={camera.recordingSince} {...scene} />
+      <StatusLine {...scene} />
       <View>
         <OpacityValue session={session} />
         <View style={styles.row}>
@@ -83,7 +84,11 @@ export default function CameraControls({
         <View style={styles.wing}>{(!beside && toast) || lastShot}</View>
         <ShutterButton camera={camera} />
         <View style={styles.wing}>
-          <VideoSwitch camera={camera} />
+          {camera.recordingSince === null ? (
+            <VideoSwitch camera={camera} />
+          ) : (
+            <RecordingTime since={camera.recordingSince} />
+          )}
         </View>
       </View>
     </View>

@@ -67,12 +67,13 @@ export function FineTurnAndScale(scene) {
       <Stepper
         read={({ rotationDeg }) => `${tenthsText(rotationDeg)}°`}
         less={{
-          icon: "return-down-forward-outline",
+          icon: "reload-outline",
+          style: styles.anticlockwise,
           label: "Turn anticlockwise",
           by: { turnDeg: -0.1 },
         }}
         more={{
-          icon: "return-down-back-outline",
+          icon: "reload-outline",
           label: "Turn clockwise",
           by: { turnDeg: 0.1 },
         }}

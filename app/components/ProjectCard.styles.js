@@ -4,7 +4,7 @@ import { colors, radius, space, TOUCH, type } from "../theme";
 export default StyleSheet.create({
   cell: { alignSelf: "flex-start", padding: 6, marginBottom: space.xs },
   cover: {
-    aspectRatio: 1,
+    aspectRatio: 1.2,
     borderRadius: radius.thumbnail,
     backgroundColor: colors.raised,
   },

@@ -1,30 +1,25 @@
-import { useIsFocused } from "@react-navigation/native";
 import { Text, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useMessages } from "../stores/messages";
+import useNotice from "../hooks/useNotice";
 import styles from "./Screen.styles";
 import WayBack from "./WayBack";
 
-/** The frame of every screen but the Camera: safe area, title bar and notices. */
+/** A screen's safe area and title bar. A notice takes the title's place, so nothing shifts under a finger. */
 export default function Screen({ title, left = <WayBack />, right, children }) {
-  const isFocused = useIsFocused();
-  const notice = useMessages((messages) =>
-    isFocused ? messages.notice : null,
-  );
+  const notice = useNotice();
   return (
     <SafeAreaView style={styles.screen}>
       <View style={styles.bar}>
         <View style={styles.side}>{left}</View>
-        <Text role="heading" numberOfLines={1} style={styles.title}>
-          {title}
+        <Text
+          role={notice ? "alert" : "heading"}
+          numberOfLines={notice ? 3 : 1}
+          style={[styles.title, notice && styles.notice]}
+        >
+          {notice ?? title}
         </Text>
         <View style={styles.side}>{right}</View>
       </View>
-      {notice && (
-        <Text role="alert" style={styles.notice}>
-          {notice}
-        </Text>
-      )}
       {children}
     </SafeAreaView>
   );

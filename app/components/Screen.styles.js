@@ -6,11 +6,5 @@ export default StyleSheet.create({
   bar: { ...layout.row, minHeight: 48, paddingHorizontal: space.xs },
   side: { width: TOUCH },
   title: { ...type.title, flex: 1, textAlign: "center" },
-  notice: {
-    ...type.caption,
-    color: colors.accent,
-    backgroundColor: colors.accentWash,
-    padding: space.s,
-    textAlign: "center",
-  },
+  notice: { ...type.caption, color: colors.accent },
 });

@@ -1,12 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
 import { Text, View } from "react-native";
 import { useStore } from "zustand";
+import useNotice from "../hooks/useNotice";
 import { isOverlaySeen } from "../stores/alignSession";
-import { useMessages } from "../stores/messages";
 import { TIGHT_TEXT_GROWTH } from "../theme";
 import { orientationOf, suitsOtherOrientation } from "../utils/alignment";
-import { durationText } from "../utils/words";
 import { FineTurnAndScale } from "./FineAdjust";
 import styles from "./StatusLine.styles";
 
@@ -26,49 +23,29 @@ function adviceFor({ mode, blinking, alignment }, overlay, frame) {
   return "Drag, pinch and twist the old photo";
 }
 
-function RecordingTime({ since }) {
-  const [now, setNow] = useState(since);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 250);
-    return () => clearInterval(timer);
-  }, []);
-  return (
-    <Text
-      role="timer"
-      style={styles.timer}
-      maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
-    >
-      ● {durationText(now - since)}
-    </Text>
-  );
-}
-
-/** One slot off the picture for what matters most now: a notice, a hint, or fine adjust. */
-export default function StatusLine({ recordingSince, ...scene }) {
+/** One slot off the picture for what matters most now: a notice, fine adjust, or a hint. */
+export default function StatusLine(scene) {
   const { session, overlay, frame } = scene;
-  const isFocused = useIsFocused();
-  const notice = useMessages((messages) =>
-    isFocused ? messages.notice : null,
-  );
+  const notice = useNotice();
   const missing = useStore(session, whereIsTheOverlay);
   const advice = useStore(session, (state) => adviceFor(state, overlay, frame));
   const isFine = useStore(session, (state) => state.fine);
   const alert = notice ?? missing;
-
-  function content() {
-    if (isFine && !alert) return <FineTurnAndScale {...scene} />;
-    if (recordingSince !== null && !alert)
-      return <RecordingTime since={recordingSince} />;
-    return (
-      <Text
-        role={alert ? "alert" : undefined}
-        numberOfLines={3}
-        maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
-        style={[styles.text, alert && styles.alert]}
-      >
-        {alert ?? advice}
-      </Text>
-    );
-  }
-  return <View style={styles.slot}>{content()}</View>;
+  return (
+    <View style={styles.slot}>
+      {isFine && !alert ? (
+        <FineTurnAndScale {...scene} />
+      ) : (
+        <Text
+          role={alert ? "alert" : undefined}
+          numberOfLines={3}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
+          style={[styles.text, alert && styles.alert]}
+        >
+          {alert ?? advice}
+        </Text>
+      )}
+    </View>
+  );
 }

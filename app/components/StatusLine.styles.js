@@ -5,16 +5,9 @@ export default StyleSheet.create({
   slot: { height: TOUCH, justifyContent: "center" },
   text: {
     ...type.caption,
-    fontSize: 12,
-    lineHeight: 13,
+    lineHeight: 14,
     textAlign: "center",
     userSelect: "none",
   },
   alert: { color: colors.accent },
-  timer: {
-    ...type.number,
-    fontSize: 15,
-    color: colors.danger,
-    textAlign: "center",
-  },
 });

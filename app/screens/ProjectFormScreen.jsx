@@ -93,23 +93,27 @@ export default function ProjectFormScreen({ navigation, route }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.form}
         >
-          <OverlayPicker
-            draft={draft}
-            current={project && overlayThumbnail(project.overlayUri)}
-            isImporting={isImporting}
-            choose={choose}
-          />
-          {errorOf("overlay")}
-          <Field
-            testID="project-name"
-            label="Name"
-            placeholder="The chapel, 1936"
-            returnKeyType="done"
-            {...fieldOf("name")}
-          />
-          {errorOf("name")}
-          <Field label="Note (optional)" multiline {...fieldOf("note")} />
-          {errorOf("note")}
+          <View style={styles.half}>
+            <OverlayPicker
+              draft={draft}
+              current={project && overlayThumbnail(project.overlayUri)}
+              isImporting={isImporting}
+              choose={choose}
+            />
+            {errorOf("overlay")}
+          </View>
+          <View style={styles.half}>
+            <Field
+              testID="project-name"
+              label="Name"
+              placeholder="The chapel, 1936"
+              returnKeyType="done"
+              {...fieldOf("name")}
+            />
+            {errorOf("name")}
+            <Field label="Note (optional)" multiline {...fieldOf("note")} />
+            {errorOf("note")}
+          </View>
         </ScrollView>
         <View style={styles.footer}>
           <Button

@@ -11,7 +11,7 @@ import { useRecords } from "../stores/records";
 import { countText } from "../utils/words";
 import styles from "./ProjectsScreen.styles";
 
-const CARD_WIDTH = 170;
+const CARD_WIDTH = 160;
 
 const idsNewestFirst = ({ records }) =>
   Object.keys(records).sort((a, b) =>
