@@ -25,10 +25,13 @@ function mainPage(bytes) {
   );
   // Bit 0 of NewSubfileType marks a preview.
   const page = pages.find((each) => !(tag(each, 254, 0) & 1)) ?? pages[0];
-  const [offsets, lengths] = partTags(page ?? {}).map((name) => page?.[name]);
+  // Tags that lie past the end of the file read as zero.
+  if (!page || page.t0 || page.t258?.includes(0)) throw cutOff();
+  const [offsets, lengths] = partTags(page).map((name) => page[name]);
   if (
     !offsets?.every(
-      (offset, part) => offset + (lengths?.[part] ?? 1) <= bytes.length,
+      (offset, part) =>
+        offset > 0 && offset + (lengths?.[part] ?? 1) <= bytes.length,
     )
   )
     throw cutOff();
@@ -111,6 +114,12 @@ function rgbaOf(band) {
       t262: [WHITE_IS_ZERO],
       data: band.data.map((byte) => ~byte),
     });
+  // For CMYK it reads one byte past the end, and loses the last pixel without it.
+  if (colour === CMYK) {
+    const data = new Uint8Array(band.data.length + 1);
+    data.set(band.data);
+    return UTIF.toRGBA8({ ...band, data });
+  }
   const rgba = UTIF.toRGBA8(colour === YCBCR ? { ...band, t262: [RGB] } : band);
   if (colour === GREY && samples > 1)
     for (let at = 0; at < rgba.length / 4; at++)
