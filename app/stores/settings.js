@@ -12,4 +12,6 @@ export const [useSettings, loadSettings, saveSettings] = createStoredState(
   (settings) =>
     GRIDS.includes(settings.defaultGrid) &&
     typeof settings.embedLocation === "boolean",
+  // The user may have turned it off, and a wrong guess would leak positions.
+  { embedLocation: false },
 );

@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { readRecord, setAside, writeRecord } from "../services/recordStorage";
 
 /** A small zustand store kept under one key. It changes only once the change is stored. */
-export function createStoredState(key, defaults, isValid) {
+export function createStoredState(key, defaults, isValid, ifUnreadable) {
   const useStored = create(() => defaults);
   const inTurn = pLimit(1);
   let isUnreadable = false;
@@ -12,7 +12,10 @@ export function createStoredState(key, defaults, isValid) {
     inTurn(async () => {
       const { record, unreadable } = await readRecord(key, isValid);
       isUnreadable = unreadable;
-      useStored.setState({ ...defaults, ...record });
+      useStored.setState({
+        ...defaults,
+        ...(unreadable ? ifUnreadable : record),
+      });
     });
 
   const save = (changes) =>
