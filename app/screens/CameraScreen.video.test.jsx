@@ -1,0 +1,126 @@
+import { act, screen } from "@testing-library/react-native";
+import phone, { isIOS } from "../../test/fakes/phone";
+import {
+  cameraReady,
+  openCamera,
+  pass,
+  seeText,
+  storedCaptures,
+  tapId,
+  tapLabel,
+  turnScreen,
+  until,
+} from "../../test/screens";
+import { saveEntitlement } from "../stores/entitlement";
+import { recordOf } from "../stores/records";
+
+const nativeCamera = () => screen.getByTestId("native-camera");
+
+async function openVideo() {
+  const id = await openCamera(() =>
+    saveEntitlement({ isPro: true, state: "active" }),
+  );
+  expect(phone.prompts).toEqual([]);
+  await tapId("mode-video");
+  await until(() => expect(nativeCamera().props.mode).toBe("video"));
+  await cameraReady();
+  return id;
+}
+
+async function startRecording() {
+  const id = await openVideo();
+  await tapLabel("Start recording");
+  await pass(3000);
+  return id;
+}
+
+test("a video is timed, stored with its size, holds the orientation meanwhile, and plays", async () => {
+  const id = await startRecording();
+  expect([
+    phone.prompts,
+    nativeCamera().props.mute,
+    phone.locks.at(-1),
+  ]).toEqual([["microphone"], false, "PORTRAIT_UP"]);
+  expect(screen.getByText("0:03")).toBeOnTheScreen();
+  await tapLabel("Stop recording");
+  const [video] = await storedCaptures(id, 1);
+  expect(video).toMatchObject({
+    kind: "video",
+    width: 108,
+    height: 192,
+    durationMs: 3000,
+  });
+  expect(video.fileUri).toMatch(isIOS ? /\.mov$/ : /\.mp4$/);
+  expect([...phone.stored(video.fileUri)]).toEqual([1, 2, 3]);
+  expect([phone.locks.at(-1), phone.nativeObjects.size]).toEqual([
+    "DEFAULT",
+    0,
+  ]);
+  await tapId("capture-toast");
+  expect(screen.getByTestId("video-player").props.player.uri).toContain(
+    video.fileUri,
+  );
+});
+
+test("a denied microphone records in silence", async () => {
+  phone.answers.microphone = false;
+  const id = await startRecording();
+  expect(nativeCamera().props.mute).toBe(true);
+  await tapLabel("Stop recording");
+  await storedCaptures(id, 1);
+});
+
+test.each([
+  ["going back", () => tapId("back")],
+  ["the background", () => act(async () => phone.setAppState("background"))],
+])("%s keeps what was recorded", async (_, leave) => {
+  const id = await startRecording();
+  await leave();
+  await storedCaptures(id, 1);
+  expect(screen.queryByTestId("native-camera")).toBeNull();
+});
+
+test("a stop straight after the start still ends the recording", async () => {
+  const id = await openVideo();
+  await tapLabel("Start recording");
+  await tapLabel("Stop recording");
+  await pass(500);
+  await storedCaptures(id, 1);
+});
+
+test("a filling disk stops the recording in time, keeps it and says why; a full one refuses to start", async () => {
+  phone.freeBytes = 100e6;
+  const id = await startRecording();
+  await act(async () => {
+    phone.freeBytes -= phone.camera.recording.maxFileSize;
+    phone.camera.recording.end();
+  });
+  await storedCaptures(id, 1);
+  await seeText("Recording stopped: not enough space.");
+  await tapLabel("Start recording");
+  await seeText("Not enough space");
+});
+
+test("a recording that the camera drops says why", async () => {
+  const id = await startRecording();
+  await act(async () =>
+    phone.camera.recording.fail(new Error("The encoder failed")),
+  );
+  await seeText("The encoder failed");
+  expect(recordOf(id).captures).toEqual([]);
+});
+
+test("a video whose first frame cannot be read is kept all the same", async () => {
+  const id = await startRecording();
+  phone.fault = { at: "videoFrame", kind: "error" };
+  await tapLabel("Stop recording");
+  expect((await storedCaptures(id, 1))[0].thumbUri).toBeNull();
+});
+
+test("only Android binds its camera anew when the phone turns in video mode", async () => {
+  await openVideo();
+  const before = nativeCamera();
+  turnScreen(90);
+  await cameraReady();
+  expect(nativeCamera() === before).toBe(isIOS);
+});

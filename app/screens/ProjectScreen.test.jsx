@@ -1,0 +1,144 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import phone, { isIOS } from "../../test/fakes/phone";
+import { addShot, allRecords } from "../../test/library";
+import { oldPhoto } from "../../test/pictures";
+import {
+  launch,
+  openProject,
+  pass,
+  seeText,
+  tapId,
+  tapLabel,
+  until,
+} from "../../test/screens";
+import { editProject } from "../stores/projects";
+import { recordOf } from "../stores/records";
+import { useSettings } from "../stores/settings";
+
+describe("the form", () => {
+  async function openForm() {
+    await launch();
+    await tapId("new-project");
+    fireEvent.changeText(screen.getByTestId("project-name"), "  Kápolna  ");
+  }
+
+  test.each(["pick-from-gallery", "pick-from-files"])(
+    "%s makes one project, on a double tap too, and leaves no loose file",
+    async (button) => {
+      await openForm();
+      phone.nextPick = await oldPhoto();
+      await tapId(button);
+      await until(() => screen.getByTestId("overlay-preview"));
+      phone.nextPick = null;
+      await tapId(button);
+      const save = screen.getByTestId("save-project");
+      await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
+      await seeText("Take your first matching shot");
+      expect(allRecords().map(({ project }) => project)).toMatchObject([
+        { name: "Kápolna", note: null, overlayWidth: 90, overlayHeight: 60 },
+      ]);
+      expect([phone.pathsUnder("Caches"), phone.prompts]).toEqual([[], []]);
+      await tapId("back");
+      expect(screen.getByTestId("project-card")).toBeOnTheScreen();
+    },
+  );
+
+  test("denied photo access gets a message", async () => {
+    await openForm();
+    phone.nextPick = Object.assign(new Error("User rejected permissions"), {
+      code: "ERR_USER_REJECTED_PERMISSIONS",
+    });
+    await tapId("pick-from-gallery");
+    expect(screen.getByTestId("form-error")).toHaveTextContent(
+      /Photo access is denied/,
+    );
+  });
+
+  test("a save that finds the disk full keeps the form, and works once there is room", async () => {
+    await openForm();
+    phone.nextPick = await oldPhoto();
+    await tapId("pick-from-files");
+    await until(() => screen.getByTestId("overlay-preview"));
+    phone.freeBytes = 0;
+    await tapId("save-project");
+    await seeText("Not enough space");
+    await tapLabel("OK");
+    phone.freeBytes = 1e9;
+    await tapId("save-project");
+    await seeText("Take your first matching shot");
+  });
+
+  test("typed text is not dropped without a question", async () => {
+    await openForm();
+    await tapId("back");
+    await tapLabel("Keep editing");
+    expect(screen.getByTestId("project-name")).toHaveDisplayValue(
+      "  Kápolna  ",
+    );
+    await tapId("back");
+    await tapLabel("Discard");
+    await seeText("No projects yet");
+  });
+});
+
+test("a capture is shared under the project's own name", async () => {
+  const id = await openProject(async (projectId) => {
+    await editProject(projectId, { name: "Tér [1936] #2 100% a/b", note: "" });
+    await addShot(projectId);
+  });
+  await tapId("capture-share");
+  expect(phone.shared).toEqual([
+    {
+      name: expect.stringMatching(
+        /^Tér \[1936] #2 100% a b [\d-]{10} [\d.]{8}\.jpg$/,
+      ),
+      mimeType: "image/jpeg",
+      bytes: phone.stored(recordOf(id).captures[0].fileUri),
+    },
+  ]);
+});
+
+test("Compare exports only once both pictures have loaded, from a view of at least 2048 pixels", async () => {
+  await openProject(addShot);
+  await tapId("capture-compare");
+  await tapId("compare-share");
+  const [shot, overlay] = screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === "string" && node.props.onLoad,
+  );
+  expect(shot.props.style[1].width * 3).toBeGreaterThanOrEqual(2048);
+  for (const picture of [shot, shot, overlay]) {
+    await pass(500);
+    expect(phone.steps).not.toContain("viewShot");
+    fireEvent(picture, "load", { source: { url: picture.props.source.uri } });
+  }
+  await pass(500);
+  await until(() => expect(phone.shared).toHaveLength(1));
+  expect(phone.shared[0].name).toMatch(/^Chapel .* then and now\.jpg$/);
+  expect(phone.viewShotOptions).toEqual({
+    format: "jpg",
+    quality: 0.92,
+    useRenderInContext: true,
+  });
+});
+
+test.each([
+  [29, false],
+  [34, !isIOS],
+])(
+  "refused gallery access, on system version %i, leaves the setting %s",
+  async (version, isOn) => {
+    const spy = jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+    phone.answers.addPhotos = false;
+    await launch();
+    await tapLabel("Settings");
+    await tapLabel("Save copies to the gallery");
+    await pass(50);
+    expect([useSettings.getState().saveToGallery, phone.prompts]).toEqual([
+      isOn,
+      isOn ? [] : ["addPhotos"],
+    ]);
+    expect(screen.queryByText("Gallery access is denied") === null).toBe(isOn);
+    spy.mockRestore();
+  },
+);

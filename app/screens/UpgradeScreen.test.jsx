@@ -1,0 +1,128 @@
+import { act, screen } from "@testing-library/react-native";
+import phone from "../../test/fakes/phone";
+import { addProject, relaunch } from "../../test/library";
+import {
+  launch,
+  pass,
+  seeText,
+  tap,
+  tapId,
+  tapLabel,
+} from "../../test/screens";
+import AdSlot, { setLocalAdsFailing } from "../services/AdSlot";
+import Billing, {
+  announceLocalPurchase,
+  setLocalOutcome,
+} from "../services/Billing";
+import { saveEntitlement, useEntitlement } from "../stores/entitlement";
+
+const isPro = () => useEntitlement.getState().isPro;
+const never = () => new Promise(() => {});
+
+afterEach(() => {
+  setLocalOutcome("active");
+  setLocalAdsFailing(false);
+  jest.restoreAllMocks();
+});
+
+async function launchWith(projects, entitlement) {
+  await relaunch();
+  if (entitlement) await saveEntitlement(entitlement);
+  for (let count = 0; count < projects; count++) await addProject();
+  await launch();
+}
+
+async function buy(outcome) {
+  setLocalOutcome(outcome);
+  await launchWith(3);
+  await tapId("new-project");
+  await seeText("$4.99, paid once");
+  await tapId("buy");
+  expect(screen.getByTestId("buy")).toBeBusy();
+  await pass(1000);
+}
+
+test("a purchase is stored, closes the sheet and removes the ad", async () => {
+  await buy("active");
+  expect(JSON.parse(phone.records.get("rephotography:entitlement"))).toEqual({
+    format: 1,
+    isPro: true,
+    productId: "pro",
+    purchaseToken: "local",
+    state: "active",
+    verifiedAt: expect.stringMatching(/^\d{4}-.*Z$/),
+  });
+  expect([
+    screen.queryByTestId("upgrade-sheet"),
+    screen.queryByTestId("ad-banner"),
+  ]).toEqual([null, null]);
+});
+
+test("a pending purchase unlocks nothing until it completes", async () => {
+  await buy("pending");
+  await seeText(/purchase is pending/);
+  expect(isPro()).toBe(false);
+  await act(async () => announceLocalPurchase("active"));
+  expect(isPro()).toBe(true);
+});
+
+test.each([
+  ["failed", /The store refused/],
+  ["cancelled", /was cancelled/],
+])("a %s purchase says so and changes nothing", async (outcome, message) => {
+  await buy(outcome);
+  await seeText(message);
+  expect(useEntitlement.getState()).toMatchObject({
+    isPro: false,
+    state: "none",
+  });
+});
+
+test.each([
+  [
+    "unreachable",
+    () => Promise.reject(new Error("There is no connection.")),
+    /no connection/,
+  ],
+  ["silent", never, /did not answer in time/],
+  ["empty", async () => [], /no purchase to restore/],
+])(
+  "an %s store leaves the last known entitlement in force",
+  async (_, restore, message) => {
+    jest.spyOn(Billing, "restore").mockImplementation(restore);
+    await launchWith(0, { isPro: true, state: "active" });
+    await tapLabel("Settings");
+    await tapId("restore");
+    await pass(60000);
+    await seeText(message);
+    expect(isPro()).toBe(true);
+  },
+);
+
+test("with Pro revoked, all four projects stay usable and no new one can be made", async () => {
+  await launchWith(4, { isPro: true, state: "active" });
+  await act(async () => announceLocalPurchase("revoked"));
+  await tap(screen.getAllByTestId("project-card")[3]);
+  expect(screen.getByTestId("open-camera")).toBeEnabled();
+  await tapId("back");
+  await tapId("new-project");
+  expect(screen.getByTestId("upgrade-sheet")).toBeOnTheScreen();
+});
+
+test.each([
+  ["fails", () => setLocalAdsFailing(true)],
+  ["is slow", () => jest.spyOn(AdSlot, "load").mockImplementation(never)],
+])("an ad that %s draws no space", async (_, arrange) => {
+  arrange();
+  await launchWith(1);
+  await pass(100);
+  expect(screen.queryByTestId("ad-banner")).toBeNull();
+  expect(screen.getByTestId("project-card")).toBeOnTheScreen();
+});
+
+test("Pro never calls the ad service", async () => {
+  const load = jest.spyOn(AdSlot, "load");
+  await launchWith(1, { isPro: true, state: "active" });
+  await tapId("project-card");
+  expect(load).not.toHaveBeenCalled();
+});

@@ -1,0 +1,233 @@
+import fc from "fast-check";
+import {
+  clampOpacity,
+  coveredRegion,
+  frameOf,
+  HOME,
+  inOrientation,
+  moved,
+  newAlignment,
+  nudged,
+  overlayTransform,
+  suitsOtherOrientation,
+} from "./alignment";
+import { motionSince, takeGrip } from "./grip";
+
+const between = (min, max) =>
+  fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
+const anyOrientation = fc.constantFrom("portrait", "landscape");
+const anyFrame = fc
+  .tuple(anyOrientation, between(240, 1000))
+  .map((args) => frameOf(...args));
+const anyPhoto = fc.record({
+  width: fc.integer({ min: 400, max: 4096 }),
+  height: fc.integer({ min: 400, max: 4096 }),
+});
+const anyPoint = (reach) =>
+  fc.record({ x: between(-reach, reach), y: between(-reach, reach) });
+const anyAlignment = fc.record({
+  scale: between(0.3, 4),
+  rotationDeg: between(-180, 180),
+  offsetX: between(-0.1, 0.1),
+  offsetY: between(-0.1, 0.1),
+  flipH: fc.boolean(),
+  flipV: fc.boolean(),
+  orientation: anyOrientation,
+});
+
+const BOX = { width: 100, height: 70 };
+
+/** Where a view engine puts a point of the overlay, given from −0.5 to 0.5 across it. */
+function drawnAt(point, alignment, frame, photo) {
+  const style = Object.assign(
+    {},
+    ...overlayTransform(alignment, frame, photo, BOX),
+  );
+  const turn = (parseFloat(style.rotate) * Math.PI) / 180;
+  const [x, y] = [
+    point.x * BOX.width * style.scaleX,
+    point.y * BOX.height * style.scaleY,
+  ];
+  return {
+    x:
+      BOX.width / 2 +
+      style.translateX +
+      x * Math.cos(turn) -
+      y * Math.sin(turn),
+    y:
+      BOX.height / 2 +
+      style.translateY +
+      x * Math.sin(turn) +
+      y * Math.cos(turn),
+  };
+}
+
+const near = ({ x, y }) => ({
+  x: expect.closeTo(x, 3),
+  y: expect.closeTo(y, 3),
+});
+
+test("the points under two fingers stay under them", () => {
+  fc.assert(
+    fc.property(
+      anyAlignment,
+      anyAlignment,
+      anyFrame,
+      anyPhoto,
+      anyPoint(0.1),
+      (start, other, frame, photo, shift) => {
+        const goal = { ...other, flipH: start.flipH, flipV: start.flipV };
+        const held = [
+          { x: shift.x - 0.3, y: shift.y - 0.3 },
+          { x: 0.3, y: 0.3 },
+        ];
+        const fingersOn = (alignment) =>
+          held.map((point, id) => ({
+            id,
+            ...drawnAt(point, alignment, frame, photo),
+          }));
+        const motion = motionSince(
+          takeGrip(null, fingersOn(start), start),
+          fingersOn(goal).reverse(),
+        );
+        expect(fingersOn(moved(start, motion, frame, photo))).toMatchObject(
+          fingersOn(goal).map(near),
+        );
+      },
+    ),
+  );
+});
+
+test("whatever the fingers do, values stay in range and the overlay stays in sight, either way up", () => {
+  const anyMotion = fc.record({
+    from: anyPoint(3000),
+    to: anyPoint(3000),
+    factor: fc.oneof(between(0, 50), fc.constantFrom(NaN, Infinity)),
+    turnDeg: fc.oneof(between(-2000, 2000), fc.constant(NaN)),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(anyMotion),
+      anyFrame,
+      anyPhoto,
+      anyOrientation,
+      (motions, frame, photo, orientation) => {
+        const end = motions.reduce(
+          (alignment, motion) => moved(alignment, motion, frame, photo),
+          newAlignment("p", "off"),
+        );
+        expect(
+          end.scale >= 0.1 &&
+            end.scale <= 10 &&
+            Math.abs(end.rotationDeg) <= 180,
+        ).toBe(true);
+        const { width, height } = coveredRegion(end, photo, orientation);
+        expect(Math.min(width, height)).toBeGreaterThan(0.01);
+        // At a limit, a new touch must not make it jump.
+        const centre = { x: 0, y: 0 };
+        expect(
+          drawnAt(centre, nudged(end, {}, frame, photo), frame, photo),
+        ).toEqual(near(drawnAt(centre, end, frame, photo)));
+      },
+    ),
+  );
+});
+
+test("turning the phone keeps every point on the scene, in short sides from the centre", () => {
+  fc.assert(
+    fc.property(
+      anyAlignment,
+      anyFrame,
+      anyFrame,
+      anyPhoto,
+      anyPoint(0.5),
+      anyOrientation,
+      (alignment, a, b, photo, point, orientation) => {
+        const inScene = (pose, frame) => {
+          const { x, y } = drawnAt(point, pose, frame, photo);
+          const short = Math.min(frame.width, frame.height);
+          return {
+            x: (x - frame.width / 2) / short,
+            y: (y - frame.height / 2) / short,
+          };
+        };
+        expect(inScene(inOrientation(alignment, orientation), b)).toEqual(
+          near(inScene(alignment, a)),
+        );
+      },
+    ),
+  );
+});
+
+const PHOTO = { width: 1500, height: 1000 };
+const FRAME = { width: 400, height: 300 };
+const START = { ...HOME, orientation: "landscape" };
+const TOP_LEFT = { x: -0.5, y: -0.5 };
+
+test.each([
+  ["scale 1 just fits", {}, { x: 0, y: 50 / 3 }],
+  [
+    "offsets are fractions of the frame",
+    { offsetX: 0.1, offsetY: 0.1 },
+    { x: 40, y: 30 + 50 / 3 },
+  ],
+  [
+    "a flip comes before a clockwise turn",
+    { flipH: true, rotationDeg: 90 },
+    { x: 200 + 400 / 3, y: 350 },
+  ],
+])("%s", (_, fields, corner) => {
+  expect(drawnAt(TOP_LEFT, { ...START, ...fields }, FRAME, PHOTO)).toEqual(
+    near(corner),
+  );
+});
+
+test("fine steps are 1 px, 0.1° and 0.1%, and each changes nothing else", () => {
+  const start = { ...START, scale: 2, offsetX: 0.25, rotationDeg: 179.95 };
+  const after = (step, fields) => {
+    const close = Object.entries({ ...start, ...fields }).map(
+      ([key, value]) => [
+        key,
+        typeof value === "number" ? expect.closeTo(value, 9) : value,
+      ],
+    );
+    expect(nudged(start, step, FRAME, PHOTO)).toEqual(
+      Object.fromEntries(close),
+    );
+  };
+  after({ dx: 1 }, { offsetX: 0.2525 });
+  after({ turnDeg: 0.1 }, { rotationDeg: -179.95 });
+  after({ dScale: 0.001 }, { scale: 2.001 });
+});
+
+test("two fingers on one spot only drag", () => {
+  const grip = takeGrip(
+    null,
+    [
+      { id: 0, x: 5, y: 5 },
+      { id: 1, x: 5, y: 5 },
+    ],
+    START,
+  );
+  expect(
+    motionSince(grip, [
+      { id: 0, x: 5, y: 5 },
+      { id: 1, x: 45, y: 5 },
+    ]),
+  ).toMatchObject({ factor: 1, turnDeg: 0 });
+});
+
+test("opacity is a whole number from 0 to 100", () => {
+  expect([-5, 0.4, 49.5, 250].map(clampOpacity)).toEqual([0, 0, 50, 100]);
+});
+
+test("the hint to turn the phone follows the photo's shape as it lies", () => {
+  expect(suitsOtherOrientation(START, PHOTO, "portrait")).toBe(true);
+  expect(suitsOtherOrientation(START, PHOTO, "landscape")).toBe(false);
+  expect(suitsOtherOrientation({ rotationDeg: -88 }, PHOTO, "portrait")).toBe(
+    false,
+  );
+  expect(
+    suitsOtherOrientation(START, { width: 105, height: 100 }, "portrait"),
+  ).toBe(false);
+});

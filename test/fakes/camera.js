@@ -1,0 +1,145 @@
+// After CameraPhotoCapture.swift, CameraVideoRecording.swift and ExpoCameraView.kt.
+// `phone.camera` sets faults: mountError, neverReady, silent, and `gate`, a promise that holds each shot.
+import { Component } from "react";
+import { View } from "react-native";
+import { edit, quarters, rawOf, turned } from "../pictures";
+import { imageRef } from "./images";
+import phone, { isIOS } from "./phone";
+
+const NEVER = new Promise(() => {});
+const IOS_WORDS = {
+  0: "portrait",
+  90: "landscapeRight",
+  180: "portraitUpsideDown",
+  270: "landscapeLeft",
+};
+
+const [getCameraPermissionsAsync, requestCameraPermissionsAsync] =
+  phone.permission("camera");
+const [getMicrophonePermissionsAsync, requestMicrophonePermissionsAsync] =
+  phone.permission("microphone");
+export const Camera = {
+  getCameraPermissionsAsync,
+  requestCameraPermissionsAsync,
+  getMicrophonePermissionsAsync,
+  requestMicrophonePermissionsAsync,
+};
+
+/** The sensor's picture as the screen would show it, uncropped. Zoom is already in it. */
+function onScreen() {
+  const { width, height } = phone.sensor;
+  return phone.screenDeg % 180
+    ? quarters(width, height)
+    : quarters(height, width);
+}
+
+function croppedTo(picture, view) {
+  const fit = Math.min(
+    picture.width / view.width,
+    picture.height / view.height,
+  );
+  const [width, height] = [
+    Math.round(view.width * fit),
+    Math.round(view.height * fit),
+  ];
+  return rawOf(
+    edit(picture).extract({
+      left: (picture.width - width) >> 1,
+      top: (picture.height - height) >> 1,
+      width,
+      height,
+    }),
+  );
+}
+
+export class CameraView extends Component {
+  heldDeg = isIOS ? 0 : phone.screenDeg;
+  pending = new Set();
+
+  componentDidMount() {
+    this.gravity = phone.listen("gravity", () => this.feel());
+    this.starting = setTimeout(() => {
+      const { mountError, neverReady } = phone.camera;
+      this.feel();
+      if (mountError) this.props.onMountError({ message: mountError });
+      this.isBound = phone.grants.camera && !mountError && !neverReady;
+      if (this.isBound || (isIOS && !neverReady)) this.props.onCameraReady();
+    }, 0);
+  }
+
+  componentWillUnmount() {
+    this.gravity.remove();
+    clearTimeout(this.starting);
+    this.pending.forEach((reject) => reject(new Error("Camera unmounted")));
+  }
+
+  /** Lying flat, both keep the last value. */
+  feel() {
+    if (phone.gravityDeg === null) return;
+    const quarter = (Math.round(phone.gravityDeg / 90) * 90) % 360;
+    const isSure =
+      !isIOS ||
+      Math.cos(((phone.gravityDeg - quarter) * Math.PI) / 180) >= 0.75;
+    if (!isSure || quarter === this.heldDeg) return;
+    this.heldDeg = quarter;
+    if (isIOS && this.props.responsiveOrientationWhenOrientationLocked)
+      this.props.onResponsiveOrientationChanged({
+        orientation: IOS_WORDS[quarter],
+      });
+  }
+
+  whileMounted(promise) {
+    return new Promise((resolve, reject) => {
+      this.pending.add(reject);
+      promise.then(resolve, reject).finally(() => this.pending.delete(reject));
+    });
+  }
+
+  async expose() {
+    await phone.camera.gate;
+    const seen = isIOS
+      ? await croppedTo(onScreen(), this.props.style)
+      : onScreen();
+    return imageRef(await turned(seen, this.heldDeg - phone.screenDeg));
+  }
+
+  async takePictureAsync({ pictureRef, exif }) {
+    if (!pictureRef || exif)
+      throw new Error("Only an upright picture by reference is modelled");
+    if (isIOS && this.pending.size > 0)
+      throw new Error("Camera is not ready yet");
+    return this.whileMounted(
+      phone.camera.silent || !this.isBound ? NEVER : this.expose(),
+    );
+  }
+
+  async recordAsync({ maxFileSize }) {
+    if (this.props.mode !== "video" || !this.isBound)
+      throw new Error("Camera is not ready yet");
+    if (!this.props.mute && !phone.grants.microphone)
+      throw new Error("Missing permissions: RECORD_AUDIO");
+    if (!isIOS && maxFileSize > 2 ** 31 - 1)
+      throw new Error("maxFileSize is not an Int");
+    return this.whileMounted(
+      new Promise((resolve, reject) => {
+        const end = () =>
+          resolve({ uri: phone.putInCache(isIOS ? "mov" : "mp4", [1, 2, 3]) });
+        const begin = () =>
+          (phone.camera.recording = { maxFileSize, end, fail: reject });
+        // iOS starts on another queue, and a stop before that does nothing.
+        if (isIOS) setTimeout(begin, 20);
+        else begin();
+      }),
+    );
+  }
+
+  stopRecording() {
+    phone.camera.recording?.end();
+    phone.camera.recording = null;
+  }
+
+  render() {
+    phone.camera.renders = (phone.camera.renders ?? 0) + 1;
+    return <View testID="native-camera" {...this.props} />;
+  }
+}

@@ -1,0 +1,127 @@
+// Real pixels through sharp, with the quirks of expo-image-manipulator, expo-image,
+// expo-video and react-native-view-shot.
+import { View } from "react-native";
+import sharp from "sharp";
+import { bitmapPixels, edit, quarters, rawOf, turned } from "../pictures";
+import phone, { diskFullError, isIOS } from "./phone";
+
+export const imageRef = (pixels, more) =>
+  phone.nativeObject({
+    pixels,
+    width: pixels.width,
+    height: pixels.height,
+    ...more,
+  });
+
+async function decode(uri, limit) {
+  phone.step("decode");
+  const bytes = Buffer.from(phone.read(uri));
+  if (bytes.toString("latin1", 0, 2) === "BM") return bitmapPixels(bytes);
+  const file = sharp(bytes).autoOrient();
+  const { format } = await file.metadata();
+  if (format === "tiff" && !isIOS) throw new Error("Could not load the image");
+  const pixels = await rawOf(
+    limit ? file.resize(limit, limit, { fit: "inside" }) : file,
+  );
+  phone.decodes.push(Math.max(pixels.width, pixels.height));
+  return { ...pixels, format };
+}
+
+async function save(pixels, { format, compress, base64 }) {
+  const isFull = phone.step("encode");
+  if (isFull && isIOS) throw diskFullError();
+  const { width, height } = pixels;
+  phone.encodes.push({ width, height, compress, base64 });
+  const bytes = await edit(pixels)
+    .toFormat(format, format === "jpeg" ? { quality: compress * 100 } : {})
+    .toBuffer();
+  // Android ignores the encoder's failure.
+  return {
+    uri: phone.putInCache(format, isFull ? bytes.subarray(0, -40) : bytes),
+    width,
+    height,
+  };
+}
+
+function manipulate(source) {
+  const isRef = typeof source !== "string";
+  if (isRef && !phone.nativeObjects.has(source))
+    throw new Error("Cannot use a released shared object");
+  if (isRef && !isIOS && source.pixels.format === "gif")
+    throw new Error("The drawable cannot be converted to a bitmap");
+  const edits = [];
+  const adding = (make) => (argument) =>
+    edits.push((pixels) => make(pixels, argument));
+  return phone.nativeObject({
+    rotate: adding(turned),
+    resize: adding((pixels, size) =>
+      rawOf(edit(pixels).resize({ ...size, fit: "fill" })),
+    ),
+    crop: adding((pixels, { originX, originY, width, height }) =>
+      rawOf(
+        edit(pixels).extract({ left: originX, top: originY, width, height }),
+      ),
+    ),
+    async renderAsync() {
+      let pixels = isRef ? source.pixels : await decode(source);
+      for (const apply of edits) pixels = await apply(pixels);
+      phone.step("render");
+      return imageRef(
+        { ...pixels, format: "bitmap" },
+        { saveAsync: (options) => save(pixels, options) },
+      );
+    },
+  });
+}
+
+export const manipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+};
+
+export const expoImage = {
+  Image: Object.assign((props) => <View testID="image" {...props} />, {
+    loadAsync: async (uri, { maxWidth }) =>
+      imageRef(await decode(uri, maxWidth)),
+    clearDiskCache: async () => true,
+  }),
+};
+
+function createVideoPlayer() {
+  let isLoaded = false;
+  return phone.nativeObject({
+    async replaceAsync() {
+      // iOS resolves before the main thread has set the item.
+      if (isIOS) setTimeout(() => (isLoaded = true), 0);
+      else isLoaded = true;
+    },
+    async generateThumbnailsAsync() {
+      phone.step("videoFrame");
+      return isLoaded ? [imageRef(quarters(108, 192))] : [];
+    },
+  });
+}
+
+export const video = {
+  createVideoPlayer,
+  useVideoPlayer: (uri) => ({
+    uri,
+    play() {},
+    addListener: () => ({ remove() {} }),
+  }),
+  VideoView: View,
+};
+
+export const viewShot = {
+  async captureRef(view, options) {
+    phone.step("viewShot");
+    phone.viewShotOptions = options;
+    const uri = phone.putInCache(
+      "jpg",
+      await edit(quarters(8, 8)).jpeg().toBuffer(),
+    );
+    return isIOS ? phone.pathOf(uri) : uri;
+  },
+  releaseCapture: (place) =>
+    phone.files.delete(isIOS ? place : phone.pathOf(place)),
+};

@@ -1,0 +1,120 @@
+// The whole app on the pretend phone, worked through its screens.
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { getAnimatedStyle } from "react-native-reanimated";
+import Root from "../app/Root";
+import { useCaptureQueue } from "../app/stores/captureQueue";
+import { recordOf } from "../app/stores/records";
+import phone from "./fakes/phone";
+import { addProject, relaunch } from "./library";
+
+const realTimeout = setTimeout;
+
+beforeEach(() =>
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  }),
+);
+afterEach(async () => {
+  await until(() => expect(useCaptureQueue.getState().waiting).toBe(0));
+  jest.clearAllTimers();
+});
+
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Waits in real time for sharp's threads, while the fake clock creeps. */
+export async function until(check) {
+  for (let tries = 3000; ; tries--) {
+    try {
+      return check();
+    } catch (error) {
+      if (tries === 0) throw error;
+    }
+    await act(() => new Promise((resolve) => realTimeout(resolve, 3)));
+    await pass(1);
+  }
+}
+
+export const tap = (element) => act(async () => void fireEvent.press(element));
+export const tapId = async (id) =>
+  tap(await until(() => screen.getByTestId(id)));
+export const tapLabel = async (label) =>
+  tap(await until(() => screen.getByLabelText(label)));
+export const seeText = (text) => until(() => screen.getByText(text));
+
+export function turnScreen(screenDeg) {
+  phone.screenDeg = screenDeg;
+  const [width, height] = screenDeg % 180 ? [844, 390] : [390, 844];
+  const size = { width, height, scale: 3, fontScale: 1 };
+  act(() => Dimensions.set({ window: size, screen: size }));
+}
+
+export async function launch() {
+  await relaunch();
+  turnScreen(phone.screenDeg);
+  render(<Root />);
+  await until(() => screen.getByTestId("new-project"));
+}
+
+export async function openProject(prepare) {
+  await relaunch();
+  const projectId = await addProject();
+  await prepare?.(projectId);
+  await launch();
+  await tapId("project-card");
+  return projectId;
+}
+
+export const cameraReady = () =>
+  until(() => screen.getByTestId("camera-ready"));
+
+export async function openCamera(prepare) {
+  phone.grants = { camera: true, location: true, ...phone.grants };
+  const projectId = await openProject(prepare);
+  await tapId("open-camera");
+  await cameraReady();
+  await pass(10);
+  return projectId;
+}
+
+export async function storedCaptures(projectId, count) {
+  await until(() => expect(recordOf(projectId).captures).toHaveLength(count));
+  return recordOf(projectId).captures;
+}
+
+/** The overlay's animated style as one flat object of numbers. */
+export async function overlayStyle() {
+  await pass(20);
+  const { opacity, transform } = getAnimatedStyle(
+    screen.getByTestId("overlay"),
+  );
+  const flat = Object.assign({ opacity }, ...transform);
+  return { ...flat, rotate: parseFloat(flat.rotate) };
+}
+
+const manager = { activate() {}, end() {} };
+const touchesOf = (points) =>
+  points.map(([x, y, id], at) => ({ id: id ?? at, x, y }));
+
+/** Sends one touch event to the viewfinder. Points are `[x, y, id?]`. */
+export const touch = (kind, all, changed = all) =>
+  act(async () =>
+    getByGestureTestId("viewfinder").handlers[`onTouches${kind}`](
+      { allTouches: touchesOf(all), changedTouches: touchesOf(changed) },
+      manager,
+    ),
+  );
+
+export async function gesture(from, to) {
+  await touch("Down", from);
+  await touch("Move", to);
+  await touch("Up", to);
+}
+
+export function emitFix(latitude, longitude, ageMs = 0) {
+  phone.emit("position", {
+    coords: { latitude, longitude, accuracy: 5 },
+    timestamp: Date.now() - ageMs,
+  });
+}
