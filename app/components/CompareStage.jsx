@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { keepTouches } from "../services/pointer";
 import { showNotice } from "../stores/messages";
 import { colors } from "../theme";
 import { clamp } from "../utils/numbers";
@@ -52,7 +53,7 @@ export default function CompareStage({ capture, pane, sideBySide, split }) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="compare-stage" collapsable={false}>
+      <View ref={keepTouches} testID="compare-stage" collapsable={false}>
         <Comparison
           capture={capture}
           pane={pane}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Platform, Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
+import { keepTouches } from "../services/pointer";
 import { changeOpacity, stepOpacity } from "../stores/opacity";
 import { colors, TIGHT_TEXT_GROWTH } from "../theme";
 import Adjustable from "./Adjustable";
@@ -97,7 +98,7 @@ export default function OpacityRuler({ session }) {
       style={styles.ruler}
     >
       <Ticks />
-      <View aria-hidden>
+      <View ref={keepTouches} aria-hidden>
         <Thumb session={session} />
       </View>
     </Adjustable>

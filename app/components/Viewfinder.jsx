@@ -7,6 +7,7 @@ import useOverlayOpacity from "../hooks/useOverlayOpacity";
 import useOverlayTouch from "../hooks/useOverlayTouch";
 import useOverlayWheel from "../hooks/useOverlayWheel";
 import CameraFeed from "../services/CameraFeed";
+import { keepTouches } from "../services/pointer";
 import { showNotice } from "../stores/messages";
 import CameraProblem from "./CameraProblem";
 import GridLines from "./GridLines";
@@ -33,6 +34,7 @@ export default function Viewfinder({ session, frame, overlay, camera }) {
     <View ref={view} style={frame}>
       <GestureDetector gesture={gesture}>
         <View
+          ref={keepTouches}
           testID="viewfinder"
           collapsable={false}
           style={[styles.frame, frame]}

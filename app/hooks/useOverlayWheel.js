@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { watchWheel } from "../services/wheel";
+import { watchWheel } from "../services/pointer";
 import { applyMotion, targetOf } from "./useOverlayTouch";
 
 // One notch of a wheel is about 100 pixels: 5%, or 1°.

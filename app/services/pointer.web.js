@@ -16,3 +16,10 @@ export function watchWheel(view, onWheel) {
   view.addEventListener("wheel", listener, { passive: false });
   return () => view.removeEventListener("wheel", listener);
 }
+
+const preventDefault = (event) => event.preventDefault();
+
+/** A ref for views that are dragged. Chromium takes a quick drag for a fling, and drops the tap after it. */
+export function keepTouches(view) {
+  view?.addEventListener("touchmove", preventDefault, { passive: false });
+}

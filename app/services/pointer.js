@@ -1,0 +1,5 @@
+/** Phones have no wheel. */
+export const watchWheel = () => () => {};
+
+/** A phone's gestures keep their touches to themselves. */
+export const keepTouches = undefined;

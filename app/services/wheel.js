@@ -1,2 +1,0 @@
-/** Phones have no wheel. */
-export const watchWheel = () => () => {};
