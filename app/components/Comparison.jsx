@@ -37,15 +37,18 @@ export default function Comparison({
       <View style={[styles.window, size, sideBySide && { left: width }]}>
         <StoredImage file={capture.fileUri} style={wholeFrame} {...events} />
       </View>
-      <Animated.View style={[styles.window, styles.backing, size, cut]}>
-        <Animated.View style={[wholeFrame, steady]}>
-          <OverlayImage
-            overlay={capture.alignmentSnapshot.overlay}
-            frame={frame}
-            pose={pose}
-            {...events}
-          />
-        </Animated.View>
+      <Animated.View style={[styles.placed, size, cut]}>
+        {/* A view of its own, since the browser's export clips a view before it moves it. */}
+        <View style={[styles.window, styles.backing, size]}>
+          <Animated.View style={[wholeFrame, steady]}>
+            <OverlayImage
+              overlay={capture.alignmentSnapshot.overlay}
+              frame={frame}
+              pose={pose}
+              {...events}
+            />
+          </Animated.View>
+        </View>
       </Animated.View>
     </View>
   );

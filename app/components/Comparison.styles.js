@@ -8,7 +8,7 @@ export default StyleSheet.create({
     pointerEvents: "none",
   },
   window: { position: "absolute", top: 0, left: 0, overflow: "hidden" },
-  placed: { position: "absolute" },
+  placed: { position: "absolute", top: 0, left: 0 },
   // Dims the shot wherever a turned or transparent old photo leaves a gap.
   backing: { backgroundColor: colors.scrim },
 });
