@@ -19,6 +19,8 @@ const WISHES = {
   resizeMode: "none",
 };
 
+const DISCONNECTED = "The camera was disconnected.";
+
 async function openStream() {
   if (!navigator.mediaDevices)
     throw new Error(
@@ -62,8 +64,9 @@ export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
     const opening = openStream().then(
       (stream) => {
         if (wanted) video.srcObject = stream;
-        stream.getVideoTracks()[0].onended = () =>
-          fail({ message: "The camera was disconnected." });
+        const onEnded = () => wanted && fail({ message: DISCONNECTED });
+        stream.getVideoTracks()[0].onended = onEnded;
+        if (!stream.active) onEnded();
         return stream.getTracks();
       },
       (error) => {
@@ -87,10 +90,11 @@ export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
     const cropNow = () =>
       cropOf(pictureSize(video), orientationOf(frame), latestZoom.current);
     return {
-      grab: async () => ({
-        crop: cropNow(),
-        picture: await createImageBitmap(video),
-      }),
+      async grab() {
+        // A stream that has ended still gives a picture: a black one.
+        if (!video.srcObject?.active) throw new Error(DISCONNECTED);
+        return { crop: cropNow(), picture: await createImageBitmap(video) };
+      },
       record() {
         recording.current = new AbortController();
         return recordVideo(video, cropNow, recording.current.signal);
