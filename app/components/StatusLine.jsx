@@ -20,7 +20,7 @@ function adviceFor({ mode, blinking, alignment }, overlay, frame) {
   if (blinking) return "Blinking: what jumps is not lined up";
   if (suitsOtherOrientation(alignment, overlay, orientationOf(frame)))
     return "Turn the phone to suit this photo";
-  return "Drag, pinch and twist the old photo";
+  return "Drag, pinch and twist to line up";
 }
 
 /** One slot off the picture for what matters most now: a notice, fine adjust, or a hint. */

@@ -35,7 +35,7 @@ export default function ProjectScreen({ navigation, route }) {
             {summary}
           </ScrollView>
         )}
-        <View style={styles.body}>
+        <View style={[styles.body, isWide && styles.captures]}>
           <FlatList
             data={captures}
             initialNumToRender={6}
