@@ -5,7 +5,9 @@ const { LANDSCAPE, openPhone } = require("../e2e/rig/phone");
 const { liningUp, streetLongAgo, streetToday } = require("../e2e/rig/street");
 
 const OUT = path.join(__dirname, "../build/demo");
-const hasDisplay = process.platform !== "linux" || Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
+const hasDisplay =
+  process.platform !== "linux" ||
+  Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
 
 async function keep(what, name, bytes) {
   await fs.mkdir(OUT, { recursive: true });
@@ -14,23 +16,42 @@ async function keep(what, name, bytes) {
 }
 
 async function handOver({ page }) {
-  console.log("Drag the old photo, scroll to scale it, Shift+scroll to turn it, then press the shutter.");
+  console.log(
+    "Drag the old photo, scroll to scale it, Shift+scroll to turn it, then press the shutter.",
+  );
   console.log("Close the window to end.");
-  page.on("download", async (file) => keep("Shared", file.suggestedFilename(), await fs.readFile(await file.path())));
+  page.on("download", async (file) =>
+    keep(
+      "Shared",
+      file.suggestedFilename(),
+      await fs.readFile(await file.path()),
+    ),
+  );
   await page.waitForEvent("close", { timeout: 0 });
 }
 
 async function retake(phone) {
-  await phone.fingers.gesture(...liningUp(await phone.byId("viewfinder").boundingBox()));
+  await phone.fingers.gesture(
+    ...liningUp(await phone.byId("viewfinder").boundingBox()),
+  );
   await phone.painted();
-  await keep("The lined-up viewfinder", "camera.png", await phone.page.screenshot());
+  await keep(
+    "The lined-up viewfinder",
+    "camera.png",
+    await phone.page.screenshot(),
+  );
   await phone.shoot();
   await phone.byId("back").tap();
   await keep("The shot", "shot.jpg", (await phone.sharedFile()).bytes);
 }
 
 async function demo() {
-  const phone = await openPhone({ scene: await streetToday(), viewport: LANDSCAPE, headless: !hasDisplay, isMobile: !hasDisplay });
+  const phone = await openPhone({
+    scene: await streetToday(),
+    viewport: LANDSCAPE,
+    headless: !hasDisplay,
+    isMobile: !hasDisplay,
+  });
   try {
     await phone.createProject("Church Street, 1924", await streetLongAgo());
     await phone.openCamera();

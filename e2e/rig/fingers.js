@@ -2,12 +2,22 @@
 async function fingersOn(page) {
   const session = await page.context().newCDPSession(page);
   const send = (type, fingers = []) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints: fingers.map((finger, id) => ({ id, ...finger })) });
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: fingers.map((finger, id) => ({ id, ...finger })),
+    });
 
   async function glide(from, to, steps = 8) {
     for (let step = 1; step <= steps; step++) {
       const at = (a, b) => a + ((b - a) * step) / steps;
-      await send("touchMove", from.map((finger, n) => ({ ...finger, x: at(finger.x, to[n].x), y: at(finger.y, to[n].y) })));
+      await send(
+        "touchMove",
+        from.map((finger, n) => ({
+          ...finger,
+          x: at(finger.x, to[n].x),
+          y: at(finger.y, to[n].y),
+        })),
+      );
     }
   }
 

@@ -22,9 +22,16 @@ async function serveDist() {
 function controlsOf(page, fingers) {
   // Screens lower in the stack stay in the page, hidden.
   const byId = (id) => page.getByTestId(id).filter({ visible: true });
-  const byLabel = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+  const byLabel = (label) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true });
   const byText = (text) => page.getByText(text).filter({ visible: true });
-  const painted = () => page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+  const painted = () =>
+    page.evaluate(
+      () =>
+        new Promise((done) =>
+          requestAnimationFrame(() => requestAnimationFrame(done)),
+        ),
+    );
 
   /** A point of an element, in fractions of its size. */
   async function pointOn(id, across = 0.5, down = 0.5) {
@@ -36,7 +43,13 @@ function controlsOf(page, fingers) {
   async function pick(file, name = "old.png", button = "pick-from-files") {
     const choosing = page.waitForEvent("filechooser");
     await byId(button).tap();
-    await (await choosing).setFiles(typeof file === "string" ? file : { name, mimeType: "application/octet-stream", buffer: file });
+    await (
+      await choosing
+    ).setFiles(
+      typeof file === "string"
+        ? file
+        : { name, mimeType: "application/octet-stream", buffer: file },
+    );
   }
 
   async function createProject(name, file) {
@@ -50,7 +63,9 @@ function controlsOf(page, fingers) {
 
   async function cameraReady() {
     await byId("camera-ready").waitFor();
-    await byId("overlay").locator("img").evaluate((image) => image.decode());
+    await byId("overlay")
+      .locator("img")
+      .evaluate((image) => image.decode());
     await painted();
   }
 
@@ -58,7 +73,10 @@ function controlsOf(page, fingers) {
     const starting = page.waitForEvent("download");
     await button.tap();
     const file = await starting;
-    return { name: file.suggestedFilename(), bytes: await fs.readFile(await file.path()) };
+    return {
+      name: file.suggestedFilename(),
+      bytes: await fs.readFile(await file.path()),
+    };
   }
 
   return {
@@ -80,11 +98,19 @@ function controlsOf(page, fingers) {
       await byId("capture-toast").waitFor();
     },
     async slideOpacity(across) {
-      await fingers.gesture([await pointOn("opacity-slider")], [await pointOn("opacity-slider", across)]);
+      await fingers.gesture(
+        [await pointOn("opacity-slider")],
+        [await pointOn("opacity-slider", across)],
+      );
     },
     async see(id) {
       await painted();
-      return pixelsOf(await page.screenshot({ clip: await byId(id).boundingBox() }));
+      return pixelsOf(
+        await page.screenshot({
+          scale: "css",
+          clip: await byId(id).boundingBox(),
+        }),
+      );
     },
     /** The newest capture's file, from Project detail. */
     sharedFile: (row = 0) => download(byId("capture-share").nth(row)),
@@ -95,7 +121,12 @@ function controlsOf(page, fingers) {
 async function openPhone({ scene, headless, ...options }) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), "rephotography-"));
   const feed = path.join(folder, "scene.mjpeg");
-  await sharp(scene).jpeg({ quality: 95, optimiseCoding: false }).toFile(feed);
+  // Chromium plays no feed with an odd side.
+  const { width, height } = await sharp(scene).metadata();
+  await sharp(scene)
+    .extract({ left: 0, top: 0, width: width & ~1, height: height & ~1 })
+    .jpeg({ quality: 95, optimiseCoding: false })
+    .toFile(feed);
   const server = await serveDist();
   const browser = await launchChromium(feed, { headless });
   const context = await browser.newContext({
@@ -122,7 +153,15 @@ async function openPhone({ scene, headless, ...options }) {
     server.close();
     await fs.rm(folder, { recursive: true });
   }
-  return { page, url, faults, requests, fingers, close, ...controlsOf(page, fingers) };
+  return {
+    page,
+    url,
+    faults,
+    requests,
+    fingers,
+    close,
+    ...controlsOf(page, fingers),
+  };
 }
 
 module.exports = { openPhone, PORTRAIT, LANDSCAPE, DIST };

@@ -1,0 +1,106 @@
+import { execFileSync } from "node:child_process";
+import fs from "node:fs";
+import path from "node:path";
+import { isIOS } from "./fakes/phone";
+
+const root = path.join(__dirname, "..");
+const read = (...parts) => fs.readFileSync(path.join(root, ...parts), "utf8");
+const manifest = JSON.parse(read("package.json"));
+
+const config = JSON.parse(
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve("expo/bin/cli"),
+      "config",
+      "--type",
+      "introspect",
+      "--json",
+    ],
+    { cwd: root, maxBuffer: 2 ** 26 },
+  ),
+);
+const { ios, android } = config._internal.modResults;
+
+test("it is dark, turns both ways, and names no hosted service", () => {
+  expect(config).toMatchObject({
+    orientation: "default",
+    userInterfaceStyle: "dark",
+  });
+  expect([config.extra?.eas, config.updates]).toEqual([undefined, undefined]);
+});
+
+if (isIOS) {
+  test("iOS asks only for what is used, and says why", () => {
+    const texts = Object.entries(ios.infoPlist).filter(([key]) =>
+      key.endsWith("UsageDescription"),
+    );
+    expect(
+      texts.map(([key]) => key.replace(/^NS|UsageDescription$/g, "")).sort(),
+    ).toEqual([
+      "Camera",
+      "LocationWhenInUse",
+      "Microphone",
+      "PhotoLibrary",
+      "PhotoLibraryAdd",
+    ]);
+    expect(texts.filter(([, text]) => text.startsWith("Allow"))).toEqual([]);
+    expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+  });
+
+  test("iOS restores records with the photos, and leaves the barcode scanner out", () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+    expect(ios.podfileProperties["expo.camera.barcode-scanner-enabled"]).toBe(
+      "false",
+    );
+  });
+} else {
+  const { "uses-permission": own, application } = android.manifest.manifest;
+
+  // Gradle merges these into the app's own manifest.
+  const ofLibraries = Object.keys(manifest.dependencies)
+    .map((name) =>
+      path.join("node_modules", name, "android/src/main/AndroidManifest.xml"),
+    )
+    .filter((file) => fs.existsSync(path.join(root, file)))
+    .flatMap((file) =>
+      [
+        ...read(file).matchAll(/<uses-permission\s+android:name="([^"]+)"/g),
+      ].map((match) => match[1]),
+    );
+
+  test("Android asks only for what is used", () => {
+    const removed = own
+      .filter(({ $ }) => $["tools:node"] === "remove")
+      .map(({ $ }) => $["android:name"]);
+    const merged = new Set(
+      [...own.map(({ $ }) => $["android:name"]), ...ofLibraries].filter(
+        (name) => !removed.includes(name),
+      ),
+    );
+    expect([...merged].map((name) => name.split(".").at(-1)).sort()).toEqual([
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "ACCESS_NETWORK_STATE",
+      "CAMERA",
+      "INTERNET",
+      "RECORD_AUDIO",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
+  });
+
+  test("Android has no cloud backup and no barcode scanner, and has room for the records", () => {
+    const properties = Object.fromEntries(
+      android.gradleProperties.map(({ key, value }) => [key, value]),
+    );
+    expect(application[0].$["android:allowBackup"]).toBe("false");
+    expect(properties).toMatchObject({
+      "expo.camera.barcode-scanner-enabled": "false",
+      AsyncStorage_db_size_in_MB: "64",
+    });
+    expect(manifest.expo.autolinking.android.buildFromSource).toContain(
+      "expo-camera",
+    );
+  });
+}
