@@ -1,53 +1,52 @@
-// Draws and encodes for app/services/images.web.js, off the page's thread.
-self.onmessage = async ({ data: { source, copies }, ports: [reply] }) => {
-  let bitmap;
+// Resizes and encodes for app/services/images.web.js, off the page's thread.
+
+/** Hands a bitmap's pixels to a canvas without copying them. */
+function adopted(bitmap) {
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext("bitmaprenderer").transferFromImageBitmap(bitmap);
+  return canvas;
+}
+
+function shrunk(picture, factor) {
+  const [width, height] = [picture.width, picture.height].map((side) =>
+    Math.max(1, Math.round(side * factor)),
+  );
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  context.imageSmoothingQuality = "high";
+  context.drawImage(picture, 0, 0, width, height);
+  return canvas;
+}
+
+self.onmessage = async ({
+  data: { source, limits, encoding },
+  ports: [reply],
+}) => {
+  const canvases = [];
   try {
-    bitmap = source instanceof Blob ? await createImageBitmap(source) : source;
-    const whole = {
-      originX: 0,
-      originY: 0,
-      width: bitmap.width,
-      height: bitmap.height,
-    };
-    const blobs = [];
-    let previous;
-    for (const { crop = whole, limit = Infinity, type, quality } of copies) {
+    canvases.push(
+      adopted(
+        source instanceof Blob ? await createImageBitmap(source) : source,
+      ),
+    );
+    const copies = [];
+    for (const limit of limits) {
       // Each copy is drawn from the one before, which is smaller than the source.
-      const from = previous
-        ? { ...whole, width: previous.width, height: previous.height }
-        : crop;
-      const factor = Math.min(1, limit / Math.max(from.width, from.height));
-      const [width, height] = [from.width, from.height].map((side) =>
-        Math.max(1, Math.round(side * factor)),
-      );
-      const canvas = new OffscreenCanvas(width, height);
-      const context = canvas.getContext("2d", {
-        alpha: type !== "image/jpeg",
-        willReadFrequently: true,
+      const factor = limit / Math.max(canvases[0].width, canvases[0].height);
+      if (factor < 1) canvases.unshift(shrunk(canvases[0], factor));
+      const [canvas] = canvases;
+      copies.push({
+        file: { blob: await canvas.convertToBlob(encoding) },
+        width: canvas.width,
+        height: canvas.height,
       });
-      context.imageSmoothingQuality = factor < 1 ? "high" : "low";
-      context.drawImage(
-        previous ?? bitmap,
-        from.originX,
-        from.originY,
-        from.width,
-        from.height,
-        0,
-        0,
-        width,
-        height,
-      );
-      blobs.push({
-        blob: await canvas.convertToBlob({ type, quality }),
-        width,
-        height,
-      });
-      previous = canvas;
     }
-    reply.postMessage({ blobs });
+    reply.postMessage({ copies });
   } catch (error) {
     reply.postMessage({ fault: error.message });
   } finally {
-    bitmap?.close();
+    // The collector is slow to notice pixels, and a burst would pile them up.
+    canvases.pop()?.getContext("bitmaprenderer").transferFromImageBitmap(null);
+    canvases.forEach((canvas) => (canvas.width = 0));
   }
 };

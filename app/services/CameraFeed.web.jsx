@@ -29,6 +29,12 @@ async function openStream() {
   return navigator.mediaDevices.getUserMedia({ video: WISHES });
 }
 
+function release(track) {
+  // Chromium keeps old tracks for a while, and this handler would keep the whole screen.
+  track.onended = null;
+  track.stop();
+}
+
 const pictureSize = (element) => ({
   width: element.videoWidth,
   height: element.videoHeight,
@@ -81,7 +87,7 @@ export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
     return () => {
       wanted = false;
       video.srcObject = null;
-      opening.then((tracks) => tracks.forEach((track) => track.stop()));
+      opening.then((tracks) => tracks.forEach(release));
     };
   }, []);
 
@@ -93,7 +99,16 @@ export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
       async grab() {
         // A stream that has ended still gives a picture: a black one.
         if (!video.srcObject?.active) throw new Error(DISCONNECTED);
-        return { crop: cropNow(), picture: await createImageBitmap(video) };
+        const { originX, originY, width, height } = cropNow();
+        return {
+          picture: await createImageBitmap(
+            video,
+            originX,
+            originY,
+            width,
+            height,
+          ),
+        };
       },
       record() {
         recording.current = new AbortController();

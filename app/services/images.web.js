@@ -10,44 +10,41 @@ worker.onerror = () => {
   isBroken = true;
 };
 
-async function draw(source, copies, extension) {
+async function encodeWithin(source, limits, extension) {
   if (isBroken)
     throw new Error("The image worker could not start. Reload the page.");
   const { port1, port2 } = new MessageChannel();
   const encoding = { type: mimeTypeOf(extension), quality: JPEG_QUALITY };
   worker.postMessage(
-    { source, copies: copies.map((copy) => ({ ...copy, ...encoding })) },
+    { source, limits, encoding },
     source instanceof Blob ? [port2] : [port2, source],
   );
-  const { blobs, fault } = await new Promise((resolve) => {
-    port1.onmessage = ({ data }) => resolve(data);
+  const { data } = await new Promise((resolve) => {
+    port1.onmessage = resolve;
   });
   port1.close();
-  if (!blobs) throw new Error(fault);
-  return blobs.map(({ blob, ...size }) => ({ file: { blob }, ...size }));
+  if (!data.copies) throw new Error(data.fault);
+  return data.copies;
 }
 
 export async function thumbnailFrom(canvas) {
-  const [{ file }] = await draw(
+  const [{ file }] = await encodeWithin(
     await createImageBitmap(canvas),
-    [{ limit: THUMBNAIL_SIDE }],
+    [THUMBNAIL_SIDE],
     "jpg",
   );
   return file;
 }
 
-export async function develop({ picture, crop }) {
-  const [photo, thumb] = await draw(
+/** The browser's feed has cropped the picture already. */
+export async function develop({ picture }) {
+  const [photo, thumb] = await encodeWithin(
     picture,
-    [{ crop }, { limit: THUMBNAIL_SIDE }],
+    [Infinity, THUMBNAIL_SIDE],
     "jpg",
   );
   return { ...photo, thumb: thumb.file };
 }
 
 export const uprightCopies = (loose, info, limits, extension) =>
-  draw(
-    loose.blob,
-    limits.map((limit) => ({ limit })),
-    extension,
-  );
+  encodeWithin(loose.blob, limits, extension);
