@@ -6,6 +6,7 @@ import Explainer from "../components/Explainer";
 import IconButton from "../components/IconButton";
 import OverlaySummary from "../components/OverlaySummary";
 import Screen from "../components/Screen";
+import useFileUri from "../hooks/useFileUri";
 import { useRecords } from "../stores/records";
 import { orientationOf } from "../utils/alignment";
 import styles from "./ProjectScreen.styles";
@@ -15,6 +16,8 @@ export default function ProjectScreen({ navigation, route }) {
   const project = useRecords(({ records }) => records[projectId]?.project);
   const captures = useRecords(({ records }) => records[projectId]?.captures);
   const isWide = orientationOf(useWindowDimensions()) === "landscape";
+  // Held here, so that each visit to the Camera finds the overlay decoded.
+  useFileUri(project?.overlayUri);
   if (!project) return <Screen title="This project was deleted" />;
 
   const summary = <OverlaySummary project={project} />;

@@ -38,17 +38,24 @@ export const readBytes = async (source) =>
 // A full browser says so in its errors.
 export const freeBytes = () => Infinity;
 
+// One URL for all who show a file, since the browser decodes each new URL anew.
+const loans = new Map();
+
 export function lendUri(source, onUri, onError) {
+  if (!loans.has(source))
+    loans.set(source, {
+      borrowers: 0,
+      uri: blobOf(source).then(URL.createObjectURL),
+    });
+  const loan = loans.get(source);
   let wanted = true;
-  let uri;
-  blobOf(source).then((blob) => {
-    if (!wanted) return;
-    uri = URL.createObjectURL(blob);
-    onUri(uri);
-  }, onError);
+  loan.borrowers += 1;
+  loan.uri.then((uri) => wanted && onUri(uri), onError);
   return () => {
     wanted = false;
-    if (uri) URL.revokeObjectURL(uri);
+    if (--loan.borrowers > 0) return;
+    loans.delete(source);
+    loan.uri.then(URL.revokeObjectURL, () => {});
   };
 }
 
