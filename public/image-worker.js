@@ -7,15 +7,17 @@ function adopted(bitmap) {
   return canvas;
 }
 
-function shrunk(picture, factor) {
-  const [width, height] = [picture.width, picture.height].map((side) =>
-    Math.max(1, Math.round(side * factor)),
+async function shrunk(picture, factor) {
+  const [resizeWidth, resizeHeight] = [picture.width, picture.height].map(
+    (side) => Math.max(1, Math.round(side * factor)),
   );
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext("2d", { willReadFrequently: true });
-  context.imageSmoothingQuality = "high";
-  context.drawImage(picture, 0, 0, width, height);
-  return canvas;
+  return adopted(
+    await createImageBitmap(picture, {
+      resizeWidth,
+      resizeHeight,
+      resizeQuality: "medium",
+    }),
+  );
 }
 
 self.onmessage = async ({
@@ -33,7 +35,7 @@ self.onmessage = async ({
     for (const limit of limits) {
       // Each copy is drawn from the one before, which is smaller than the source.
       const factor = limit / Math.max(canvases[0].width, canvases[0].height);
-      if (factor < 1) canvases.unshift(shrunk(canvases[0], factor));
+      if (factor < 1) canvases.unshift(await shrunk(canvases[0], factor));
       const [canvas] = canvases;
       copies.push({
         file: { blob: await canvas.convertToBlob(encoding) },
@@ -46,7 +48,7 @@ self.onmessage = async ({
     reply.postMessage({ fault: error.message });
   } finally {
     // The collector is slow to notice pixels, and a burst would pile them up.
-    canvases.pop()?.getContext("bitmaprenderer").transferFromImageBitmap(null);
-    canvases.forEach((canvas) => (canvas.width = 0));
+    for (const canvas of canvases)
+      canvas.getContext("bitmaprenderer").transferFromImageBitmap(null);
   }
 };
