@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
+import { attempt } from "../stores/messages";
 
 /**
  * Runs one job on the camera at a time. Unmounting the camera would drop that
@@ -21,13 +22,13 @@ export default function useCameraWork() {
     [navigation],
   );
 
-  /** `work` handles its own faults. */
-  async function run(work, onLeave) {
+  /** A fault in `work` is shown under `failure`. */
+  async function run(failure, work, onLeave) {
     if (job.current) return;
     const mine = { onLeave };
     job.current = mine;
     setBusy(true);
-    await work();
+    await attempt(failure, work);
     job.current = null;
     setBusy(false);
     if (mine.leaving) navigation.dispatch(mine.leaving);

@@ -6,7 +6,6 @@ import {
 import { lightTap } from "../services/haptics";
 import { queuePhoto } from "../stores/captureQueue";
 import { describePress } from "../stores/captures";
-import { showError } from "../stores/messages";
 import { UserError } from "../utils/errors";
 import { within } from "../utils/patience";
 
@@ -24,7 +23,7 @@ export default function usePhotoShutter({
   const shade = useSharedValue(0);
 
   const shoot = () =>
-    run(async () => {
+    run("No photo was taken", async () => {
       const press = describePress(session.getState().alignment, orientation);
       const silence = new UserError(
         "The camera did not answer",
@@ -43,14 +42,12 @@ export default function usePhotoShutter({
           withTiming(0, { duration: 130 }),
         ),
       );
-      await grabbing.then(
-        (shot) => void queuePhoto(press, shot, location),
-        (error) => {
-          // iOS refuses every later shot while one is unanswered.
-          if (error === silence) restart();
-          showError(error, "No photo was taken");
-        },
-      );
+      const shot = await grabbing.catch((error) => {
+        // iOS refuses every later shot while one is unanswered.
+        if (error === silence) restart();
+        throw error;
+      });
+      queuePhoto(press, shot, location);
     });
 
   return { shoot, shade };
