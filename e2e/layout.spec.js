@@ -97,3 +97,14 @@ for (const [width, height, insets] of SCREENS)
     await phone.byLabel("Settings").tap();
     await expectTidy("restore");
   });
+
+test("the focused field stays in view when a keyboard takes half of the screen", async ({
+  launch,
+}) => {
+  const phone = await launch({ viewport: { width: 320, height: 568 } });
+  await phone.byId("new-project").tap();
+  await phone.byId("project-name").tap();
+  await phone.page.setViewportSize({ width: 320, height: 300 });
+  await expect(phone.byId("project-name")).toBeInViewport({ ratio: 1 });
+  await expect(phone.byId("save-project")).toBeInViewport({ ratio: 1 });
+});

@@ -2,9 +2,9 @@ import { Text, TextInput, View } from "react-native";
 import { colors } from "../theme";
 import styles from "./Field.styles";
 
-export default function Field({ label, invalid, ...props }) {
+export default function Field({ label, invalid, onLayout, ...props }) {
   return (
-    <View style={styles.box}>
+    <View style={styles.box} onLayout={onLayout}>
       <Text style={styles.label}>{label}</Text>
       <TextInput
         aria-label={label}

@@ -5,6 +5,7 @@ import Button from "../components/Button";
 import Field from "../components/Field";
 import OverlayPicker from "../components/OverlayPicker";
 import Screen from "../components/Screen";
+import useFieldInView from "../hooks/useFieldInView";
 import useOverlayDraft from "../hooks/useOverlayDraft";
 import useTask from "../hooks/useTask";
 import { attempt, showDialog } from "../stores/messages";
@@ -22,6 +23,7 @@ export default function ProjectFormScreen({ navigation, route }) {
   const { draft, isImporting, error: importError, choose } = useOverlayDraft();
   const [saving, start] = useTask();
   const scroller = useRef(null);
+  const inView = useFieldInView(scroller);
   const isSaved = useRef(false);
 
   const problems = {
@@ -49,6 +51,7 @@ export default function ProjectFormScreen({ navigation, route }) {
       </Text>
     );
   const fieldOf = (field) => ({
+    ...inView.field(field),
     value: details[field],
     invalid: Boolean(shown[field]),
     onChangeText: (text) => setDetails((now) => ({ ...now, [field]: text })),
@@ -90,6 +93,7 @@ export default function ProjectFormScreen({ navigation, route }) {
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <ScrollView
           ref={scroller}
+          {...inView.scroller}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.form}
         >
@@ -102,7 +106,7 @@ export default function ProjectFormScreen({ navigation, route }) {
             />
             {errorOf("overlay")}
           </View>
-          <View style={styles.half}>
+          <View style={styles.half} {...inView.group}>
             <Field
               testID="project-name"
               label="Name"
