@@ -63,7 +63,7 @@ module.exports = defineConfig([
   {
     files: ["{e2e,bench,scripts,plugins}/**", "*.config.js"],
     languageOptions: { globals: globals.node },
-    // Playwright's fixtures call a function named `use`, which is no hook.
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    // Playwright's fixtures take a pattern, empty or not, and call a `use` that is no hook.
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { AppState, Linking } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 import phone from "./fakes/phone";

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import exifr from "exifr";
+import * as exifr from "exifr";
 import phone from "../../test/fakes/phone";
 import { cornersOf, storedPixels, UPRIGHT } from "../../test/pictures";
 import {

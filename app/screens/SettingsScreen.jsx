@@ -40,7 +40,7 @@ export default function SettingsScreen() {
     <Screen title="Settings">
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.panel}>
-          <Text style={styles.label}>Default grid</Text>
+          <Text style={styles.label}>Default grid, for new projects</Text>
           <Pills
             label="Default grid"
             choices={GRID_CHOICES}

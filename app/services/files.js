@@ -71,7 +71,7 @@ export async function remove(path) {
 
 export const sizeOf = (loose) => fileOf(loose).size;
 export const readBytes = (source) => fileOf(source).bytes();
-export const uriOf = (source) => fileOf(source).uri;
+
 export const freeBytes = () => Paths.availableDiskSpace;
 
 export function lastBytes(loose, count) {
@@ -86,7 +86,7 @@ export function lastBytes(loose, count) {
 
 /** Tells `onUri` where views can load the file, until the returned function is called. */
 export function lendUri(source, onUri) {
-  onUri(uriOf(source));
+  onUri(fileOf(source).uri);
   return () => {};
 }
 

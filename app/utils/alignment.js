@@ -55,7 +55,7 @@ export function fittedSize(photo) {
   return { width: photo.width * fit, height: photo.height * fit };
 }
 
-export function centreOf(alignment) {
+function centreOf(alignment) {
   "worklet";
   const frame = frameOf(alignment.orientation, 1);
   return {

@@ -1,5 +1,5 @@
-import exifr from "exifr";
-import fc from "fast-check";
+import * as exifr from "exifr";
+import * as fc from "fast-check";
 import sharp from "sharp";
 import { edit, oldPhoto, quarters, storedPixels } from "../../test/pictures";
 import { exifFor } from "./exif";

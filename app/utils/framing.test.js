@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { turnToScreen, viewfinderCrop } from "./framing";
 import { magnificationAt, ZOOM_CURVES, zoomed } from "./zoom";
 

@@ -1,6 +1,6 @@
 export const FREE_PROJECT_LIMIT = 3;
-export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NAME_LENGTH = 60;
+const MAX_NOTE_LENGTH = 500;
 
 // Code points, so that a rare Chinese character or an emoji counts as one.
 const lengthOf = (text) => [...text].length;
