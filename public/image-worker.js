@@ -1,25 +1,33 @@
 // Resizes and encodes for app/services/images.web.js, off the page's thread.
 
-/** Hands a bitmap's pixels to a canvas without copying them. */
+/** Hands a bitmap's pixels to a canvas without copying them. It ignores orientation tags. */
 function adopted(bitmap) {
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
   canvas.getContext("bitmaprenderer").transferFromImageBitmap(bitmap);
   return canvas;
 }
 
-async function shrunk(picture, factor) {
-  const [resizeWidth, resizeHeight] = [picture.width, picture.height].map(
-    (side) => Math.max(1, Math.round(side * factor)),
+/** An upright bitmap of the picture, at most `limit` on its long side. */
+function drawnWithin(picture, limit) {
+  const factor = Math.min(1, limit / Math.max(picture.width, picture.height));
+  const [width, height] = [picture.width, picture.height].map((side) =>
+    Math.max(1, Math.round(side * factor)),
   );
-  return adopted(
-    await createImageBitmap(picture, {
-      resizeWidth,
-      resizeHeight,
-      resizeQuality: "medium",
-    }),
-  );
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  context.imageSmoothingQuality = "high";
+  context.drawImage(picture, 0, 0, width, height);
+  return canvas.transferToImageBitmap();
 }
 
+async function decodedWithin(blob, limit) {
+  const whole = await createImageBitmap(blob);
+  const bitmap = drawnWithin(whole, limit);
+  whole.close();
+  return bitmap;
+}
+
+// `source` is a file, or a bitmap that is upright and within the first limit already.
 self.onmessage = async ({
   data: { source, limits, encoding },
   ports: [reply],
@@ -28,21 +36,20 @@ self.onmessage = async ({
   try {
     canvases.push(
       adopted(
-        source instanceof Blob ? await createImageBitmap(source) : source,
+        source instanceof Blob
+          ? await decodedWithin(source, limits[0])
+          : source,
       ),
     );
+    for (const limit of limits.slice(1))
+      canvases.push(adopted(drawnWithin(canvases.at(-1), limit)));
     const copies = [];
-    for (const limit of limits) {
-      // Each copy is drawn from the one before, which is smaller than the source.
-      const factor = limit / Math.max(canvases[0].width, canvases[0].height);
-      if (factor < 1) canvases.unshift(await shrunk(canvases[0], factor));
-      const [canvas] = canvases;
+    for (const canvas of canvases)
       copies.push({
         file: { blob: await canvas.convertToBlob(encoding) },
         width: canvas.width,
         height: canvas.height,
       });
-    }
     reply.postMessage({ copies });
   } catch (error) {
     reply.postMessage({ fault: error.message });

@@ -100,15 +100,12 @@ export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
         // A stream that has ended still gives a picture: a black one.
         if (!video.srcObject?.active) throw new Error(DISCONNECTED);
         const { originX, originY, width, height } = cropNow();
-        return {
-          picture: await createImageBitmap(
-            video,
-            originX,
-            originY,
-            width,
-            height,
-          ),
-        };
+        // Drawn, since a bitmap taken from the video may keep its turn as a tag only.
+        const canvas = new OffscreenCanvas(width, height);
+        canvas
+          .getContext("2d", { alpha: false })
+          .drawImage(video, -originX, -originY);
+        return { picture: canvas.transferToImageBitmap() };
       },
       record() {
         recording.current = new AbortController();

@@ -1,4 +1,4 @@
-import { JPEG_QUALITY, THUMBNAIL_SIDE } from "../utils/framing";
+import { JPEG_QUALITY, shrunkTo, THUMBNAIL_SIDE } from "../utils/framing";
 import { mimeTypeOf } from "../utils/paths";
 
 export const SYSTEM_READS_TIFF = false;
@@ -28,11 +28,13 @@ async function encodeWithin(source, limits, extension) {
 }
 
 export async function thumbnailFrom(canvas) {
-  const [{ file }] = await encodeWithin(
-    await createImageBitmap(canvas),
-    [THUMBNAIL_SIDE],
-    "jpg",
-  );
+  const { width, height } = shrunkTo(canvas, THUMBNAIL_SIDE);
+  const small = await createImageBitmap(canvas, {
+    resizeWidth: width,
+    resizeHeight: height,
+    resizeQuality: "high",
+  });
+  const [{ file }] = await encodeWithin(small, [THUMBNAIL_SIDE], "jpg");
   return file;
 }
 
