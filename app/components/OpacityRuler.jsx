@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Platform, Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
-import { keepTouches } from "../services/pointer";
+import { preventFling } from "../services/pointer";
 import { changeOpacity, stepOpacity } from "../stores/opacity";
 import { colors, TIGHT_TEXT_GROWTH } from "../theme";
 import Adjustable from "./Adjustable";
@@ -98,7 +98,7 @@ export default function OpacityRuler({ session }) {
       style={styles.ruler}
     >
       <Ticks />
-      <View ref={keepTouches} aria-hidden>
+      <View ref={preventFling} aria-hidden>
         <Thumb session={session} />
       </View>
     </Adjustable>

@@ -2,4 +2,5 @@
 export const watchWheel = () => () => {};
 
 /** A phone's gestures keep their touches to themselves. */
+export const preventFling = undefined;
 export const keepTouches = undefined;

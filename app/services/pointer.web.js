@@ -17,9 +17,14 @@ export function watchWheel(view, onWheel) {
   return () => view.removeEventListener("wheel", listener);
 }
 
-const preventDefault = (event) => event.preventDefault();
+const onTouchMove = (listener) => (view) =>
+  view?.addEventListener("touchmove", listener, { passive: false });
 
-/** A ref for views that are dragged. Chromium takes a quick drag for a fling, and drops the tap after it. */
-export function keepTouches(view) {
-  view?.addEventListener("touchmove", preventDefault, { passive: false });
-}
+/** A ref for a view that is dragged. Chromium takes a quick drag for a fling, and drops the tap after it. */
+export const preventFling = onTouchMove((event) => event.preventDefault());
+
+/** The same for a view with a gesture, whose moves React need not hear of at all. */
+export const keepTouches = onTouchMove((event) => {
+  event.preventDefault();
+  event.stopPropagation();
+});
