@@ -28,31 +28,24 @@ async function decodedWithin(blob, limit) {
 }
 
 // `source` is a file, or a bitmap that is upright and within the first limit already.
+// Each copy is sent back on its own port as soon as it is made.
 self.onmessage = async ({
   data: { source, limits, encoding },
-  ports: [reply],
+  ports: replies,
 }) => {
   const canvases = [];
   try {
-    canvases.push(
-      adopted(
-        source instanceof Blob
-          ? await decodedWithin(source, limits[0])
-          : source,
-      ),
-    );
-    for (const limit of limits.slice(1))
-      canvases.push(adopted(drawnWithin(canvases.at(-1), limit)));
-    const copies = [];
-    for (const canvas of canvases)
-      copies.push({
-        file: { blob: await canvas.convertToBlob(encoding) },
-        width: canvas.width,
-        height: canvas.height,
-      });
-    reply.postMessage({ copies });
+    let bitmap =
+      source instanceof Blob ? await decodedWithin(source, limits[0]) : source;
+    for (const [at, limit] of limits.entries()) {
+      if (at > 0) bitmap = drawnWithin(canvases.at(-1), limit);
+      const { width, height } = bitmap;
+      canvases.push(adopted(bitmap));
+      const blob = await canvases.at(-1).convertToBlob(encoding);
+      replies[at].postMessage({ file: { blob }, width, height });
+    }
   } catch (error) {
-    reply.postMessage({ fault: error.message });
+    replies.forEach((reply) => reply.postMessage({ fault: error.message }));
   } finally {
     // The collector is slow to notice pixels, and a burst would pile them up.
     for (const canvas of canvases)

@@ -10,21 +10,27 @@ worker.onerror = () => {
   isBroken = true;
 };
 
-async function encodeWithin(source, limits, extension) {
+async function replyOn(port) {
+  const { data } = await new Promise((resolve) => {
+    port.onmessage = resolve;
+  });
+  port.close();
+  if (!data.file) throw new Error(data.fault);
+  return data;
+}
+
+/** A promise for each copy. */
+function encodeWithin(source, limits, extension) {
   if (isBroken)
     throw new Error("The image worker could not start. Reload the page.");
-  const { port1, port2 } = new MessageChannel();
+  const channels = limits.map(() => new MessageChannel());
+  const ports = channels.map(({ port2 }) => port2);
   const encoding = { type: mimeTypeOf(extension), quality: JPEG_QUALITY };
   worker.postMessage(
     { source, limits, encoding },
-    source instanceof Blob ? [port2] : [port2, source],
+    source instanceof Blob ? ports : [...ports, source],
   );
-  const { data } = await new Promise((resolve) => {
-    port1.onmessage = resolve;
-  });
-  port1.close();
-  if (!data.copies) throw new Error(data.fault);
-  return data.copies;
+  return channels.map(({ port1 }) => replyOn(port1));
 }
 
 export async function thumbnailFrom(canvas) {
@@ -34,19 +40,22 @@ export async function thumbnailFrom(canvas) {
     resizeHeight: height,
     resizeQuality: "high",
   });
-  const [{ file }] = await encodeWithin(small, [THUMBNAIL_SIDE], "jpg");
-  return file;
+  return (await encodeWithin(small, [THUMBNAIL_SIDE], "jpg")[0]).file;
 }
 
-/** The browser's feed has cropped the picture already. */
+/** The feed has cropped the picture already. `thumb` is a promise: it is made while the photo is stored. */
 export async function develop({ picture }) {
-  const [photo, thumb] = await encodeWithin(
+  const [photo, small] = encodeWithin(
     picture,
     [Infinity, THUMBNAIL_SIDE],
     "jpg",
   );
-  return { ...photo, thumb: thumb.file };
+  const thumb = small.then(
+    ({ file }) => file,
+    () => null,
+  );
+  return { ...(await photo), thumb };
 }
 
 export const uprightCopies = (loose, info, limits, extension) =>
-  encodeWithin(loose.blob, limits, extension);
+  Promise.all(encodeWithin(loose.blob, limits, extension));

@@ -30,10 +30,11 @@ const placeOf = (fix) => ({ lat: fix?.lat ?? null, lon: fix?.lon ?? null });
 const stamped = (bytes, capture, fix) =>
   looseFromBytes(withExif(bytes, exifFor(capture, fix)), "jpg");
 
-async function addCapture(fields, file, thumb) {
+async function addCapture(fields, file, thumbnail) {
   const thumbUri = pathOf(fields, ".thumb.jpg");
   await allOrNothing([fields.fileUri, thumbUri], async () => {
     await store(file, fields.fileUri);
+    const thumb = await thumbnail;
     const hasThumb =
       thumb &&
       (await store(thumb, thumbUri).then(
@@ -62,7 +63,7 @@ export async function addPhoto(press, { file, thumb, width, height }, fix) {
     const bytes = await readBytes(file).finally(() => discard(file));
     await addCapture(fields, await stamped(bytes, fields, fix), thumb);
   } finally {
-    discard(thumb);
+    discard(await thumb);
   }
 }
 
@@ -86,7 +87,7 @@ export async function addVideo(
       thumb,
     );
   } finally {
-    discard(thumb);
+    discard(await thumb);
   }
 }
 
