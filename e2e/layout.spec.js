@@ -108,3 +108,12 @@ test("the focused field stays in view when a keyboard takes half of the screen",
   await expect(phone.byId("project-name")).toBeInViewport({ ratio: 1 });
   await expect(phone.byId("save-project")).toBeInViewport({ ratio: 1 });
 });
+
+test("an import's error is in view on the smallest screen", async ({
+  launch,
+}) => {
+  const phone = await launch({ viewport: { width: 568, height: 320 } });
+  await phone.byId("new-project").tap();
+  await phone.pick(Buffer.from("no picture"));
+  await expect(phone.byId("form-error")).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, Text, View } from "react-native";
 import Button from "../components/Button";
 import Field from "../components/Field";
@@ -25,6 +25,10 @@ export default function ProjectFormScreen({ navigation, route }) {
   const scroller = useRef(null);
   const inView = useFieldInView(scroller);
   const isSaved = useRef(false);
+
+  useEffect(() => {
+    if (importError) scroller.current.scrollTo({ y: 0 });
+  }, [importError]);
 
   const problems = {
     ...(!draft &&
@@ -98,13 +102,13 @@ export default function ProjectFormScreen({ navigation, route }) {
           contentContainerStyle={styles.form}
         >
           <View style={styles.half}>
+            {errorOf("overlay")}
             <OverlayPicker
               draft={draft}
               current={project && overlayThumbnail(project.overlayUri)}
               isImporting={isImporting}
               choose={choose}
             />
-            {errorOf("overlay")}
           </View>
           <View style={styles.half} {...inView.group}>
             <Field
