@@ -55,3 +55,6 @@ export const layout = {
     padding: space.m,
   },
 };
+
+/** A screen's main button, pinned under its content. */
+export const footer = { ...layout.column, paddingVertical: space.s };

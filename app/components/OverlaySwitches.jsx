@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { lightTap } from "../services/haptics";
+import { felt } from "../services/haptics";
 import IconButton from "./IconButton";
 
 /** A tap hides or shows the overlay; holding hides it until the finger lifts. */
@@ -12,10 +12,7 @@ export function HideSwitch({ session }) {
       label="Hide overlay"
       on={isHidden}
       delayLongPress={250}
-      onPress={() => {
-        lightTap();
-        toggleHidden();
-      }}
+      onPress={felt(toggleHidden)}
       onLongPress={() => hold(true)}
       onPressOut={() => hold(false)}
     />
@@ -29,10 +26,7 @@ export function BlinkSwitch({ session }) {
       icon="pulse-outline"
       label="Blink"
       on={isBlinking}
-      onPress={() => {
-        lightTap();
-        session.getState().toggleBlink();
-      }}
+      onPress={felt(() => session.getState().toggleBlink())}
     />
   );
 }

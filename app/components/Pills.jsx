@@ -1,5 +1,5 @@
 import { Text, View } from "react-native";
-import { lightTap } from "../services/haptics";
+import { felt } from "../services/haptics";
 import { TIGHT_TEXT_GROWTH } from "../theme";
 import styles from "./Pills.styles";
 import Tappable from "./Tappable";
@@ -18,10 +18,7 @@ export default function Pills({ label, choices, value, onChange }) {
             label={choice.label}
             aria-checked={isChosen}
             style={styles.target}
-            onPress={() => {
-              lightTap();
-              onChange(choice.value);
-            }}
+            onPress={felt(() => onChange(choice.value))}
           >
             <View style={[styles.pill, isChosen && styles.chosen]}>
               <Text

@@ -1,5 +1,5 @@
 import { Text, View } from "react-native";
-import { lightTap } from "../services/haptics";
+import { felt } from "../services/haptics";
 import Tappable from "./Tappable";
 import styles from "./ToggleRow.styles";
 
@@ -11,10 +11,7 @@ export default function ToggleRow({ label, detail, on, onChange }) {
       accessibilityHint={detail}
       aria-checked={on}
       style={styles.row}
-      onPress={() => {
-        lightTap();
-        onChange(!on);
-      }}
+      onPress={felt(() => onChange(!on))}
     >
       <View style={styles.words}>
         <Text style={styles.label}>{label}</Text>

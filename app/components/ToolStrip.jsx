@@ -1,16 +1,11 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
-import { lightTap } from "../services/haptics";
+import { felt } from "../services/haptics";
 import { colors } from "../theme";
 import IconButton from "./IconButton";
 import styles from "./ToolStrip.styles";
 import WayBack from "./WayBack";
-
-const felt = (act) => () => {
-  lightTap();
-  act();
-};
 
 export default function ToolStrip({ session, upright }) {
   const [grid, flipH, flipV, fine, canUndo] = useStore(

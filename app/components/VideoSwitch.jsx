@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text } from "react-native";
-import { lightTap } from "../services/haptics";
+import { felt } from "../services/haptics";
 import { useIsPro } from "../stores/entitlement";
 import Tappable from "./Tappable";
 import styles from "./VideoSwitch.styles";
@@ -21,11 +21,10 @@ export default function VideoSwitch({ camera }) {
       aria-checked={camera.video}
       disabled={camera.isBusy}
       style={styles.switch}
-      onPress={() => {
-        lightTap();
+      onPress={felt(() => {
         if (isLocked) navigation.navigate("Upgrade");
         else camera.toggleVideo();
-      }}
+      })}
     >
       {word("Photo", !camera.video && styles.chosen)}
       {word("Video", camera.video && styles.chosen)}

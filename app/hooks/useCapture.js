@@ -1,9 +1,10 @@
 import { useRecords } from "../stores/records";
+import { captureIn } from "../utils/records";
 
 /** A capture and its project's name; both undefined once it is deleted. */
 export default function useCapture({ projectId, captureId }) {
   const capture = useRecords(({ records }) =>
-    records[projectId]?.captures.find(({ id }) => id === captureId),
+    captureIn(records[projectId], captureId),
   );
   const projectName = useRecords(
     ({ records }) => records[projectId]?.project.name,

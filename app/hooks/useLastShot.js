@@ -4,7 +4,7 @@ import { useRecords } from "../stores/records";
 
 const TOAST_MS = 5000;
 
-/** The project's newest capture, and whether it was stored just now  . */
+/** The project's newest capture, and whether it was stored just now. */
 export default function useLastShot(projectId) {
   const capture = useRecords(({ records }) => records[projectId]?.captures[0]);
   const stored = useCaptureQueue((queue) => queue.stored);

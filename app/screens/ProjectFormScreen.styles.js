@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, layout, space, type } from "../theme";
+import { colors, footer, layout, space, type } from "../theme";
 
 export default StyleSheet.create({
   body: { flex: 1 },
@@ -13,6 +13,6 @@ export default StyleSheet.create({
   },
   // Two columns where there is room.
   half: { flexGrow: 1, flexBasis: 250, gap: space.m },
-  footer: { ...layout.column, paddingVertical: space.s },
+  footer,
   error: { ...type.secondary, color: colors.danger },
 });

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
-import { layout, space } from "../theme";
+import { footer, layout, space } from "../theme";
 
 export default StyleSheet.create({
   body: { flex: 1 },
   captures: { minWidth: 320 },
   wide: { flexDirection: "row" },
   list: { ...layout.column, flexGrow: 1, paddingVertical: space.s },
-  footer: { ...layout.column, paddingVertical: space.s },
+  footer,
 });

@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-import { colors, layout, space, type } from "../theme";
+import { colors, footer, space, type } from "../theme";
 
 export default StyleSheet.create({
   grid: { flexGrow: 1, padding: 10 },
-  footer: { ...layout.column, paddingVertical: space.s },
+  footer,
   warning: {
     ...type.caption,
     color: colors.accent,

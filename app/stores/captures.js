@@ -5,11 +5,11 @@ import { inOrientation } from "../utils/alignment";
 import { exifFor } from "../utils/exif";
 import { withExif } from "../utils/jpeg";
 import { projectFolder } from "../utils/paths";
-import { overlayOf, withTrash } from "../utils/records";
+import { captureIn, overlayOf, withTrash } from "../utils/records";
 import { allOrNothing, changeRecord, recordOf, touched } from "./records";
 
 export const captureOf = (projectId, captureId) =>
-  recordOf(projectId)?.captures.find((capture) => capture.id === captureId);
+  captureIn(recordOf(projectId), captureId);
 
 /** What is known of a capture at the moment of the press. */
 export function describePress({ projectId, ...alignment }, orientation) {

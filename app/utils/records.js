@@ -59,10 +59,12 @@ export function thumbnailOf(capture) {
   );
 }
 
-export function coverOf({ project, captures }) {
-  const cover = captures.find(
-    (capture) => capture.id === project.coverCaptureId,
-  );
+export const captureIn = (record, captureId) =>
+  record?.captures.find(({ id }) => id === captureId);
+
+export function coverOf(record) {
+  const { project } = record;
+  const cover = captureIn(record, project.coverCaptureId);
   return (cover && thumbnailOf(cover)) ?? overlayThumbnail(project.overlayUri);
 }
 
