@@ -9,7 +9,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import DialogHost from "./components/DialogHost";
+import DialogHost from "./components/ui/DialogHost";
 import styles from "./Root.styles";
 import CameraScreen from "./screens/CameraScreen";
 import CompareScreen from "./screens/CompareScreen";

@@ -1,10 +1,16 @@
 // The stores on the pretend phone, with no screen.
-import { discardDraft, draftOverlay } from "../app/services/overlayImport";
-import { queuePhoto, useCaptureQueue } from "../app/stores/captureQueue";
-import { describePress } from "../app/stores/captures";
+import {
+  discardDraft,
+  draftOverlay,
+} from "../app/services/images/overlayImport";
+import {
+  queuePhoto,
+  useCaptureQueue,
+} from "../app/stores/library/captureQueue";
+import { describePress } from "../app/stores/library/captures";
 import { useMessages } from "../app/stores/messages";
-import { createProject } from "../app/stores/projects";
-import { recordOf, useRecords } from "../app/stores/records";
+import { createProject } from "../app/stores/library/projects";
+import { recordOf, useRecords } from "../app/stores/library/records";
 import { startUp } from "../app/stores/startup";
 import { imageRef } from "./fakes/images";
 import phone from "./fakes/phone";

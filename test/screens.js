@@ -4,8 +4,8 @@ import { Dimensions } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
 import Root from "../app/Root";
-import { useCaptureQueue } from "../app/stores/captureQueue";
-import { recordOf } from "../app/stores/records";
+import { useCaptureQueue } from "../app/stores/library/captureQueue";
+import { recordOf } from "../app/stores/library/records";
 import phone from "./fakes/phone";
 import { addProject, relaunch } from "./library";
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { lendUri } from "../services/files";
+import { lendUri } from "../services/storage/files";
 
 /** `{ uri }` for a stored path or a loose file; `{}` until it is known; `{ error }` if it is missing. */
 export default function useFileUri(source) {

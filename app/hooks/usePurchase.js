@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { explained } from "../services/faults";
+import { explained } from "../services/storage/diskSpace";
 import { buyPro, restorePro, useEntitlement } from "../stores/entitlement";
-import useTask from "./useTask";
+import useTask from "./useExclusiveTask";
 
 const PENDING =
   "Your purchase is pending. Pro unlocks when the store completes it.";

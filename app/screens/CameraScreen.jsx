@@ -2,16 +2,16 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import CameraControls from "../components/CameraControls";
-import ToolStrip from "../components/ToolStrip";
-import Viewfinder from "../components/Viewfinder";
-import useAlignSession from "../hooks/useAlignSession";
-import useCamera from "../hooks/useCamera";
-import { sensorOrientation } from "../services/screen";
-import { recordOf } from "../stores/records";
-import { orientationOf } from "../utils/alignment";
-import { viewfinderFrame } from "../utils/layout";
-import { overlayOf } from "../utils/records";
+import CameraControls from "../components/camera/CameraControls";
+import ToolStrip from "../components/camera/ToolStrip";
+import Viewfinder from "../components/camera/Viewfinder";
+import useAlignSession from "../hooks/camera/useAlignSession";
+import useCamera from "../hooks/camera/useCamera";
+import { sensorOrientation } from "../services/camera/screenOrientation";
+import { recordOf } from "../stores/library/records";
+import { orientationOf } from "../utils/geometry/alignment";
+import { viewfinderFrame } from "../utils/geometry/layout";
+import { overlayOf } from "../utils/library/projectRecord";
 import styles from "./CameraScreen.styles";
 
 function StayAwake() {

@@ -16,7 +16,7 @@ import {
   turnScreen,
   until,
 } from "../../test/screens";
-import { recordOf } from "../stores/records";
+import { recordOf } from "../stores/library/records";
 import { saveSettings } from "../stores/settings";
 
 const gpsOf = (bytes) => exifr.gps(Buffer.from(bytes));

@@ -12,7 +12,7 @@ import {
   until,
 } from "../../test/screens";
 import { saveEntitlement } from "../stores/entitlement";
-import { recordOf } from "../stores/records";
+import { recordOf } from "../stores/library/records";
 
 const nativeCamera = () => screen.getByTestId("native-camera");
 

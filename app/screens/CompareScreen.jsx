@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { ActivityIndicator, Text, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
-import CompareExport from "../components/CompareExport";
-import CompareStage from "../components/CompareStage";
-import IconButton from "../components/IconButton";
-import Pills from "../components/Pills";
-import Screen from "../components/Screen";
-import useCapture from "../hooks/useCapture";
-import useSize from "../hooks/useSize";
+import CompareExport from "../components/compare/CompareExport";
+import CompareStage from "../components/compare/CompareStage";
+import IconButton from "../components/ui/IconButton";
+import Pills from "../components/ui/Pills";
+import Screen from "../components/ui/Screen";
+import useCapture from "../hooks/projects/useCapture";
+import useSize from "../hooks/ui/useLayoutSize";
 import { colors } from "../theme";
-import { comparisonPane } from "../utils/layout";
-import { sharedFileName } from "../utils/words";
+import { comparisonPane } from "../utils/geometry/layout";
+import { sharedFileName } from "../utils/text";
 import styles from "./CompareScreen.styles";
 
 const VIEWS = [

@@ -1,18 +1,18 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, Text, View } from "react-native";
-import Button from "../components/Button";
-import Field from "../components/Field";
-import OverlayPicker from "../components/OverlayPicker";
-import Screen from "../components/Screen";
-import useFieldInView from "../hooks/useFieldInView";
-import useOverlayDraft from "../hooks/useOverlayDraft";
-import useTask from "../hooks/useTask";
+import Button from "../components/ui/Button";
+import Field from "../components/ui/TextField";
+import OverlayPicker from "../components/projects/OverlayPicker";
+import Screen from "../components/ui/Screen";
+import useFieldInView from "../hooks/ui/useScrollToFocusedField";
+import useOverlayDraft from "../hooks/projects/useOverlayDraft";
+import useTask from "../hooks/useExclusiveTask";
 import { attempt, showDialog } from "../stores/messages";
-import { createProject, editProject } from "../stores/projects";
-import { recordOf } from "../stores/records";
-import { overlayThumbnail } from "../utils/paths";
-import { detailErrors } from "../utils/rules";
+import { createProject, editProject } from "../stores/library/projects";
+import { recordOf } from "../stores/library/records";
+import { overlayThumbnail } from "../utils/library/paths";
+import { detailErrors } from "../utils/library/projectRules";
 import styles from "./ProjectFormScreen.styles";
 
 export default function ProjectFormScreen({ navigation, route }) {

@@ -1,14 +1,14 @@
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
-import AdBanner from "../components/AdBanner";
-import Button from "../components/Button";
-import CaptureRow from "../components/CaptureRow";
-import Explainer from "../components/Explainer";
-import IconButton from "../components/IconButton";
-import OverlaySummary from "../components/OverlaySummary";
-import Screen from "../components/Screen";
+import AdBanner from "../components/pro/AdBanner";
+import Button from "../components/ui/Button";
+import CaptureRow from "../components/projects/CaptureRow";
+import Explainer from "../components/ui/EmptyState";
+import IconButton from "../components/ui/IconButton";
+import OverlaySummary from "../components/projects/OverlaySummary";
+import Screen from "../components/ui/Screen";
 import useFileUri from "../hooks/useFileUri";
-import { useRecords } from "../stores/records";
-import { orientationOf } from "../utils/alignment";
+import { useRecords } from "../stores/library/records";
+import { orientationOf } from "../utils/geometry/alignment";
 import styles from "./ProjectScreen.styles";
 
 export default function ProjectScreen({ navigation, route }) {

@@ -12,8 +12,8 @@ import {
   tapLabel,
   until,
 } from "../../test/screens";
-import { editProject } from "../stores/projects";
-import { recordOf } from "../stores/records";
+import { editProject } from "../stores/library/projects";
+import { recordOf } from "../stores/library/records";
 import { useSettings } from "../stores/settings";
 
 describe("the form", () => {

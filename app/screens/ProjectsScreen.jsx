@@ -1,14 +1,14 @@
 import { FlatList, Text, useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/shallow";
-import AdBanner from "../components/AdBanner";
-import Button from "../components/Button";
-import Explainer from "../components/Explainer";
-import IconButton from "../components/IconButton";
-import ProjectCard from "../components/ProjectCard";
-import Screen from "../components/Screen";
-import { hasFreeSlot } from "../stores/projects";
-import { useRecords } from "../stores/records";
-import { countText } from "../utils/words";
+import AdBanner from "../components/pro/AdBanner";
+import Button from "../components/ui/Button";
+import Explainer from "../components/ui/EmptyState";
+import IconButton from "../components/ui/IconButton";
+import ProjectCard from "../components/projects/ProjectCard";
+import Screen from "../components/ui/Screen";
+import { hasFreeSlot } from "../stores/library/projects";
+import { useRecords } from "../stores/library/records";
+import { countText } from "../utils/text";
 import styles from "./ProjectsScreen.styles";
 
 const CARD_WIDTH = 160;

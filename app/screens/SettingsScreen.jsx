@@ -1,14 +1,14 @@
 import { ScrollView, Text, View } from "react-native";
-import Pills from "../components/Pills";
-import RestoreButton from "../components/RestoreButton";
-import Screen from "../components/Screen";
-import ToggleRow from "../components/ToggleRow";
+import Pills from "../components/ui/Pills";
+import RestoreButton from "../components/pro/RestoreButton";
+import Screen from "../components/ui/Screen";
+import ToggleRow from "../components/ui/ToggleRow";
 import usePurchase from "../hooks/usePurchase";
-import { mayAddToGallery } from "../services/gallery";
+import { mayAddToGallery } from "../services/sharing/gallery";
 import { useIsPro } from "../stores/entitlement";
 import { attempt } from "../stores/messages";
 import { saveSettings, useSettings } from "../stores/settings";
-import { GRIDS } from "../utils/alignment";
+import { GRIDS } from "../utils/geometry/alignment";
 import { UserError } from "../utils/errors";
 import styles from "./SettingsScreen.styles";
 

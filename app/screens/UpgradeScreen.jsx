@@ -1,15 +1,15 @@
 import { useEffect } from "react";
 import { ScrollView, Text, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import Button from "../components/Button";
-import Icon from "../components/Icon";
-import RestoreButton from "../components/RestoreButton";
-import WayBack from "../components/WayBack";
-import useAnswer from "../hooks/useAnswer";
+import Button from "../components/ui/Button";
+import Icon from "../components/ui/Icon";
+import RestoreButton from "../components/pro/RestoreButton";
+import WayBack from "../components/ui/HeaderBackButton";
+import useAnswer from "../hooks/useAsyncValue";
 import usePurchase from "../hooks/usePurchase";
 import { fetchProduct, useIsPro } from "../stores/entitlement";
 import { colors } from "../theme";
-import { FREE_PROJECT_LIMIT } from "../utils/rules";
+import { FREE_PROJECT_LIMIT } from "../utils/library/projectRules";
 import styles from "./UpgradeScreen.styles";
 
 const BENEFITS = {

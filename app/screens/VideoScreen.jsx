@@ -1,11 +1,11 @@
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect } from "react";
-import Explainer from "../components/Explainer";
-import Screen from "../components/Screen";
-import useCapture from "../hooks/useCapture";
+import Explainer from "../components/ui/EmptyState";
+import Screen from "../components/ui/Screen";
+import useCapture from "../hooks/projects/useCapture";
 import useFileUri from "../hooks/useFileUri";
-import { momentText } from "../utils/words";
+import { momentText } from "../utils/text";
 import styles from "./VideoScreen.styles";
 
 const Unplayable = ({ error }) => (

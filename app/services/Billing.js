@@ -4,7 +4,7 @@
 //   restore()    → the purchases that the user owns
 //   onUpdate(cb) → stops when its result is called; cb gets purchases that change later
 // A purchase is { productId, purchaseToken, state: "pending" | "active" | "revoked" }.
-import { sleep } from "../utils/patience";
+import { sleep } from "../utils/timeout";
 
 const PRODUCT = { productId: "pro", price: "$4.99" };
 const DELAY_MS = 600;

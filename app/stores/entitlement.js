@@ -1,6 +1,6 @@
 import Billing from "../services/Billing";
 import { UserError } from "../utils/errors";
-import { within } from "../utils/patience";
+import { within } from "../utils/timeout";
 import { attempt, showNotice } from "./messages";
 import { createStoredState } from "./storedState";
 

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { explained } from "../services/faults";
+import { explained } from "../services/storage/diskSpace";
 
 const NOTICE_MS = 8000;
 

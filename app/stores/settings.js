@@ -1,4 +1,4 @@
-import { GRIDS } from "../utils/alignment";
+import { GRIDS } from "../utils/geometry/alignment";
 import { createStoredState } from "./storedState";
 
 export const [useSettings, loadSettings, saveSettings] = createStoredState(

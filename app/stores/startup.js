@@ -1,9 +1,9 @@
-import { prepareFiles } from "../services/files";
-import { onStoredElsewhere } from "../services/otherWindows";
-import { freeOrientation } from "../services/screen";
+import { prepareFiles } from "../services/storage/files";
+import { onStoredElsewhere } from "../services/storage/otherTabs";
+import { freeOrientation } from "../services/camera/screenOrientation";
 import { followStore, loadEntitlement } from "./entitlement";
 import { attempt } from "./messages";
-import { loadRecords } from "./records";
+import { loadRecords } from "./library/records";
 import { loadSettings } from "./settings";
 
 const loadAll = () =>

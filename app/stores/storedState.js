@@ -1,6 +1,10 @@
 import pLimit from "p-limit";
 import { create } from "zustand";
-import { readRecord, setAside, writeRecord } from "../services/recordStorage";
+import {
+  readRecord,
+  setAside,
+  writeRecord,
+} from "../services/storage/recordStorage";
 
 /** A small zustand store kept under one key. It changes only once the change is stored. */
 export function createStoredState(key, defaults, isValid, ifUnreadable) {

@@ -1,6 +1,0 @@
-import { StyleSheet } from "react-native";
-import { layout } from "../theme";
-
-export default StyleSheet.create({
-  layer: { ...layout.fill, pointerEvents: "none" },
-});

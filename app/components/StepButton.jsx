@@ -1,6 +1,0 @@
-import useRepeatingPress from "../hooks/useRepeatingPress";
-import IconButton from "./IconButton";
-
-export default function StepButton({ onStep, disabled, ...props }) {
-  return <IconButton {...useRepeatingPress(onStep, disabled)} {...props} />;
-}

@@ -1,0 +1,90 @@
+import { Text, View } from "react-native";
+import { useStore } from "zustand";
+import { isOverlaySeen } from "../../stores/camera/alignSession";
+import { nudged } from "../../utils/geometry/alignment";
+import { tenthsText } from "../../utils/text";
+import styles from "./FineAdjust.styles";
+import StepButton from "../ui/StepButton";
+
+function Nudge({ session, frame, overlay, by, ...props }) {
+  const isSeen = useStore(session, isOverlaySeen);
+  const step = (isFirst) =>
+    session
+      .getState()
+      .edit((alignment) => nudged(alignment, by, frame, overlay), isFirst);
+  return <StepButton disabled={!isSeen} onStep={step} {...props} />;
+}
+
+function Stepper({ read, less, more, ...scene }) {
+  const text = useStore(scene.session, (state) => read(state.alignment));
+  return (
+    <View style={styles.stepper}>
+      <Nudge size={17} style={styles.less} {...less} {...scene} />
+      <Nudge size={17} style={styles.more} {...more} {...scene} />
+      <View style={styles.readout}>
+        <Text style={styles.number} allowFontScaling={false}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function FineMove(scene) {
+  return (
+    <View style={styles.arrows}>
+      <Nudge
+        icon="arrow-back-outline"
+        label="Move left"
+        by={{ dx: -1 }}
+        {...scene}
+      />
+      <Nudge
+        icon="arrow-up-outline"
+        label="Move up"
+        by={{ dy: -1 }}
+        {...scene}
+      />
+      <Nudge
+        icon="arrow-down-outline"
+        label="Move down"
+        by={{ dy: 1 }}
+        {...scene}
+      />
+      <Nudge
+        icon="arrow-forward-outline"
+        label="Move right"
+        by={{ dx: 1 }}
+        {...scene}
+      />
+    </View>
+  );
+}
+
+export function FineTurnAndScale(scene) {
+  return (
+    <View style={styles.steppers}>
+      <Stepper
+        read={({ rotationDeg }) => `${tenthsText(rotationDeg)}°`}
+        less={{
+          icon: "reload-outline",
+          style: styles.anticlockwise,
+          label: "Turn anticlockwise",
+          by: { turnDeg: -0.1 },
+        }}
+        more={{
+          icon: "reload-outline",
+          label: "Turn clockwise",
+          by: { turnDeg: 0.1 },
+        }}
+        {...scene}
+      />
+      <Stepper
+        read={({ scale }) => `${tenthsText(scale * 100)}%`}
+        less={{ icon: "remove", label: "Make smaller", by: { dScale: -0.001 } }}
+        more={{ icon: "add", label: "Make larger", by: { dScale: 0.001 } }}
+        {...scene}
+      />
+    </View>
+  );
+}

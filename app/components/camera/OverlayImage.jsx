@@ -1,0 +1,46 @@
+import { PixelRatio } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import {
+  fittedSize,
+  overlayTransform,
+  shortSide,
+} from "../../utils/geometry/alignment";
+import styles from "./OverlayImage.styles";
+import StoredImage from "../ui/StoredImage";
+
+const wholePixels = (length) =>
+  PixelRatio.roundToNearestPixel(Math.max(1, Math.round(length)));
+
+/**
+ * The old photo placed in a frame, for the Camera, Compare and the export alike.
+ * `pose` (an alignment) and `opacity` are shared values, so moving it renders nothing.
+ */
+export default function OverlayImage({
+  overlay,
+  frame,
+  pose,
+  opacity,
+  ...events
+}) {
+  const fitted = fittedSize(overlay);
+  const box = {
+    width: wholePixels(fitted.width * shortSide(frame)),
+    height: wholePixels(fitted.height * shortSide(frame)),
+  };
+  const placed = useAnimatedStyle(() => ({
+    opacity: opacity ? opacity.get() : 1,
+    transform: overlayTransform(pose.get(), frame, overlay, box),
+  }));
+  return (
+    <Animated.View testID="overlay" style={[styles.origin, box, placed]}>
+      {/* Decoded in full, so that it stays sharp when enlarged. */}
+      <StoredImage
+        file={overlay.uri}
+        contentFit="fill"
+        allowDownscaling={false}
+        style={box}
+        {...events}
+      />
+    </Animated.View>
+  );
+}

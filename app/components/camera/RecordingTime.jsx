@@ -1,0 +1,17 @@
+import { useEffect, useState } from "react";
+import { Text } from "react-native";
+import { durationText } from "../../utils/text";
+import styles from "./RecordingTime.styles";
+
+export default function RecordingTime({ since }) {
+  const [now, setNow] = useState(since);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 250);
+    return () => clearInterval(timer);
+  }, []);
+  return (
+    <Text role="timer" style={styles.time} allowFontScaling={false}>
+      {durationText(now - since)}
+    </Text>
+  );
+}

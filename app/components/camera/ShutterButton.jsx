@@ -1,0 +1,21 @@
+import { View } from "react-native";
+import styles from "./ShutterButton.styles";
+import Tappable from "../ui/Touchable";
+
+export default function ShutterButton({ camera }) {
+  const isRecording = camera.recordingSince !== null;
+  const videoLabel = isRecording ? "Stop recording" : "Start recording";
+  return (
+    <Tappable
+      testID="shutter"
+      label={camera.video ? videoLabel : "Take photo"}
+      disabled={!camera.canPress}
+      style={styles.shutter}
+      onPress={camera.press}
+    >
+      {camera.video && (
+        <View style={[styles.dot, isRecording && styles.stop]} />
+      )}
+    </Tappable>
+  );
+}

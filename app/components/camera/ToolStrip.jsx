@@ -1,0 +1,63 @@
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/shallow";
+import { felt } from "../../services/haptics";
+import { colors } from "../../theme";
+import IconButton from "../ui/IconButton";
+import styles from "./ToolStrip.styles";
+import WayBack from "../ui/HeaderBackButton";
+
+export default function ToolStrip({ session, upright }) {
+  const [grid, flipH, flipV, fine, canUndo] = useStore(
+    session,
+    useShallow(({ alignment, fine, history }) => [
+      alignment.grid,
+      alignment.flipH,
+      alignment.flipV,
+      fine,
+      history.length > 0,
+    ]),
+  );
+  const { nextGrid, flip, toggleFine, undo, reset } = session.getInitialState();
+  return (
+    <View style={upright ? styles.column : styles.row}>
+      <WayBack />
+      <IconButton
+        icon={grid === "fine" ? "apps-outline" : "grid-outline"}
+        color={grid === "off" ? colors.text : colors.accent}
+        label={`Grid: ${grid}`}
+        onPress={felt(nextGrid)}
+      />
+      <IconButton
+        icon="swap-horizontal-outline"
+        label="Flip horizontal"
+        on={flipH}
+        onPress={felt(() => flip("flipH"))}
+      />
+      <IconButton
+        icon="swap-vertical-outline"
+        label="Flip vertical"
+        on={flipV}
+        onPress={felt(() => flip("flipV"))}
+      />
+      <IconButton
+        icon="move-outline"
+        label="Fine adjust"
+        on={fine}
+        onPress={felt(toggleFine)}
+      />
+      <IconButton
+        icon="arrow-undo-outline"
+        label="Undo"
+        disabled={!canUndo}
+        onPress={felt(undo)}
+      />
+      <IconButton
+        testID="reset-alignment"
+        icon="refresh-outline"
+        label="Reset alignment"
+        onPress={felt(reset)}
+      />
+    </View>
+  );
+}

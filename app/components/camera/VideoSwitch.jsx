@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { Text } from "react-native";
+import { felt } from "../../services/haptics";
+import { useIsPro } from "../../stores/entitlement";
+import Tappable from "../ui/Touchable";
+import styles from "./VideoSwitch.styles";
+
+export default function VideoSwitch({ camera }) {
+  const navigation = useNavigation();
+  const isLocked = !useIsPro();
+  const word = (text, style) => (
+    <Text style={[styles.word, style]} allowFontScaling={false}>
+      {text}
+    </Text>
+  );
+  return (
+    <Tappable
+      testID="mode-video"
+      role="switch"
+      label={isLocked ? "Video, needs Pro" : "Video"}
+      aria-checked={camera.video}
+      disabled={camera.isBusy}
+      style={styles.switch}
+      onPress={felt(() => {
+        if (isLocked) navigation.navigate("Upgrade");
+        else camera.toggleVideo();
+      })}
+    >
+      {word("Photo", !camera.video && styles.chosen)}
+      {word("Video", camera.video && styles.chosen)}
+      {isLocked && word("PRO", styles.badge)}
+    </Tappable>
+  );
+}

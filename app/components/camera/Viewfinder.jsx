@@ -1,0 +1,72 @@
+import { useRef } from "react";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useStore } from "zustand";
+import useOverlayOpacity from "../../hooks/camera/useOverlayOpacity";
+import useOverlayTouch from "../../hooks/camera/useOverlayGesture";
+import useOverlayWheel from "../../hooks/camera/useOverlayWheel";
+import CameraFeed from "../../services/camera/CameraFeed";
+import { keepTouches } from "../../services/pointer";
+import { showNotice } from "../../stores/messages";
+import CameraProblem from "./CameraProblem";
+import GridLines from "./GridLines";
+import OverlayImage from "./OverlayImage";
+import styles from "./Viewfinder.styles";
+
+const tellOverlayIsMissing = () =>
+  showNotice("The old photo could not be loaded.");
+
+function ZoomedFeed({ session, ...props }) {
+  const zoom = useStore(session, (state) => state.alignment.cameraZoom);
+  return <CameraFeed zoom={zoom} {...props} />;
+}
+
+export default function Viewfinder({ session, frame, overlay, camera }) {
+  const { feed, feedRef, shade, video, muted } = camera;
+  const view = useRef(null);
+  const { gesture, pose } = useOverlayTouch(session, frame, overlay);
+  const opacity = useOverlayOpacity(session);
+  useOverlayWheel(view, session, frame, overlay);
+  const shaded = useAnimatedStyle(() => ({ opacity: shade.get() }));
+
+  return (
+    <View ref={view} style={frame}>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={keepTouches}
+          testID="viewfinder"
+          collapsable={false}
+          style={[styles.frame, frame]}
+        >
+          {(feed.status === "starting" || feed.status === "ready") && (
+            <View testID={`camera-${feed.status}`} style={styles.layer}>
+              <ZoomedFeed
+                key={feed.feedKey}
+                ref={feedRef}
+                session={session}
+                frame={frame}
+                video={video}
+                muted={muted}
+                onReady={feed.onReady}
+                onFail={feed.onFail}
+              />
+            </View>
+          )}
+          <OverlayImage
+            overlay={overlay}
+            frame={frame}
+            pose={pose}
+            opacity={opacity}
+            onError={tellOverlayIsMissing}
+          />
+          <GridLines session={session} frame={frame} />
+          <Animated.View style={[styles.layer, styles.shade, shaded]} />
+        </View>
+      </GestureDetector>
+      {(feed.status === "denied" || feed.status === "failed") && (
+        <CameraProblem feed={feed} />
+      )}
+    </View>
+  );
+}

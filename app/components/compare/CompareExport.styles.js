@@ -1,0 +1,13 @@
+import { StyleSheet } from "react-native";
+import { colors, layout } from "../../theme";
+
+export default StyleSheet.create({
+  // Hidden under the screen, which is opaque and drawn after it.
+  backstage: { ...layout.fill, overflow: "hidden", pointerEvents: "none" },
+  sheet: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    backgroundColor: colors.ground,
+  },
+});

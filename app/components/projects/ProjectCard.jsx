@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { Text, View } from "react-native";
+import { attempt, showDialog } from "../../stores/messages";
+import { deleteProject } from "../../stores/library/projects";
+import { useRecords } from "../../stores/library/records";
+import { coverOf } from "../../utils/library/projectRecord";
+import { countText, dayText } from "../../utils/text";
+import IconButton from "../ui/IconButton";
+import styles from "./ProjectCard.styles";
+import StoredImage from "../ui/StoredImage";
+import Tappable from "../ui/Touchable";
+
+function askToDelete({ project, captures }) {
+  showDialog({
+    title: `Delete “${project.name}”?`,
+    message: `Its old photo and ${countText(captures.length, "capture")} will be removed from this device. This cannot be undone.`,
+    actions: [
+      {
+        label: "Delete project",
+        danger: true,
+        run: () =>
+          attempt("The project could not be deleted", () =>
+            deleteProject(project.id),
+          ),
+      },
+    ],
+  });
+}
+
+export default function ProjectCard({ projectId, width }) {
+  const navigation = useNavigation();
+  const record = useRecords(({ records }) => records[projectId]);
+  if (!record) return null;
+  const { name, updatedAt } = record.project;
+  const count = countText(record.captures.length, "capture");
+
+  const showOptions = () =>
+    showDialog({
+      title: name,
+      actions: [
+        {
+          label: "Rename",
+          run: () => navigation.navigate("ProjectForm", { projectId }),
+        },
+        { label: "Delete", danger: true, run: () => askToDelete(record) },
+      ],
+    });
+
+  return (
+    <View style={[styles.cell, { width }]}>
+      <Tappable
+        testID="project-card"
+        label={`${name}, ${count}, updated ${dayText(updatedAt)}`}
+        onPress={() => navigation.navigate("Project", { projectId })}
+        onLongPress={showOptions}
+      >
+        <StoredImage file={coverOf(record)} style={styles.cover} />
+        <Text numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Text style={styles.facts}>{count}</Text>
+        <Text style={styles.facts}>{dayText(updatedAt)}</Text>
+      </Tappable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        size={18}
+        label={`Rename or delete ${name}`}
+        style={styles.options}
+        onPress={showOptions}
+      />
+    </View>
+  );
+}

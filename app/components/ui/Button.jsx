@@ -1,0 +1,28 @@
+import { ActivityIndicator, Text } from "react-native";
+import styles from "./Button.styles";
+import Icon from "./Icon";
+import Tappable from "./Touchable";
+
+/** `kind` is "plain", "primary" or "danger". */
+export default function Button({
+  label,
+  icon,
+  kind = "plain",
+  busy = false,
+  style,
+  ...props
+}) {
+  const text = styles[`${kind}Text`];
+  return (
+    <Tappable
+      label={label}
+      aria-busy={busy}
+      style={[styles.button, kind === "primary" && styles.primary, style]}
+      {...props}
+    >
+      {busy && <ActivityIndicator color={text.color} />}
+      {icon && !busy && <Icon name={icon} size={20} color={text.color} />}
+      <Text style={[styles.text, text]}>{label}</Text>
+    </Tappable>
+  );
+}

@@ -1,0 +1,17 @@
+import { StyleSheet } from "react-native";
+import { colors, layout, radius, space, type } from "../../theme";
+
+export default StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  centre: { ...layout.centred, flexGrow: 1, padding: space.l },
+  card: {
+    width: "100%",
+    maxWidth: 360,
+    gap: space.m,
+    padding: space.xl,
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.raised,
+  },
+  title: { ...type.title, textAlign: "center" },
+  message: { ...type.secondary, textAlign: "center" },
+});

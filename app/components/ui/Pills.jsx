@@ -1,0 +1,37 @@
+import { Text, View } from "react-native";
+import { felt } from "../../services/haptics";
+import { TIGHT_TEXT_GROWTH } from "../../theme";
+import styles from "./Pills.styles";
+import Tappable from "./Touchable";
+
+/** One of several `choices`, each `{ value, label, testID }`. */
+export default function Pills({ label, choices, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {choices.map((choice) => {
+        const isChosen = choice.value === value;
+        return (
+          <Tappable
+            key={choice.value}
+            testID={choice.testID}
+            role="radio"
+            label={choice.label}
+            aria-checked={isChosen}
+            style={styles.target}
+            onPress={felt(() => onChange(choice.value))}
+          >
+            <View style={[styles.pill, isChosen && styles.chosen]}>
+              <Text
+                style={[styles.text, isChosen && styles.chosenText]}
+                numberOfLines={1}
+                maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
+              >
+                {choice.label}
+              </Text>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

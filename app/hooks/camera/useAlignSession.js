@@ -1,0 +1,42 @@
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { explained } from "../../services/storage/diskSpace";
+import { createAlignSession } from "../../stores/camera/alignSession";
+import { showNotice } from "../../stores/messages";
+import { saveAlignment } from "../../stores/library/projects";
+import { recordOf } from "../../stores/library/records";
+
+const SAVE_AFTER_MS = 500;
+
+function keepSaved(session, projectId) {
+  let timer = null;
+  function flush() {
+    if (timer === null) return;
+    clearTimeout(timer);
+    timer = null;
+    saveAlignment(projectId, session.getState().alignment).catch((error) =>
+      showNotice(
+        `Alignment not saved. ${explained(error, error.message).title}`,
+      ),
+    );
+  }
+  const unsubscribe = session.subscribe((now, before) => {
+    if (now.alignment !== before.alignment)
+      timer ??= setTimeout(flush, SAVE_AFTER_MS);
+  });
+  const appState = AppState.addEventListener("change", flush);
+  return () => {
+    unsubscribe();
+    appState.remove();
+    flush();
+  };
+}
+
+/** The project's alignment as a live store, saved soon after each change and on any way out. */
+export default function useAlignSession(projectId) {
+  const [session] = useState(() =>
+    createAlignSession(recordOf(projectId).alignment),
+  );
+  useEffect(() => keepSaved(session, projectId), [session, projectId]);
+  return session;
+}

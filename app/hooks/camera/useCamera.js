@@ -1,0 +1,74 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import {
+  MAX_SHOTS_IN_MEMORY,
+  REBINDS_VIDEO_ON_TURN,
+} from "../../services/camera/capabilities";
+import { mayUseMicrophone } from "../../services/permissions";
+import { useCaptureQueue } from "../../stores/library/captureQueue";
+import { useIsPro } from "../../stores/entitlement";
+import { showNotice } from "../../stores/messages";
+import useCameraStatus from "./useCameraStatus";
+import useCameraWork from "./useCameraWork";
+import useForeground from "../useIsForeground";
+import useLocator from "./useLocationTracker";
+import usePhotoShutter from "./usePhotoShutter";
+import useVideoRecording from "./useVideoRecording";
+
+/** Joins the camera's hooks into what the viewfinder and the shutter need. */
+export default function useCamera(session, orientation) {
+  const feedRef = useRef(null);
+  const isFocused = useIsFocused();
+  const isInFront = useForeground() && isFocused;
+  const isPro = useIsPro();
+  const hasRoom = useCaptureQueue(
+    (queue) => queue.waiting < MAX_SHOTS_IN_MEMORY,
+  );
+  const [videoChoice, setVideoChoice] = useState(null);
+  const { isBusy, run } = useCameraWork();
+  const recording = useVideoRecording({
+    feedRef,
+    session,
+    orientation,
+    isInFront,
+    run,
+  });
+
+  const isRecording = recording.startedAt !== null;
+  const video = videoChoice !== null && (isPro || isRecording);
+  const setup = video
+    ? `video-${REBINDS_VIDEO_ON_TURN ? orientation : ""}`
+    : "photo";
+  const feed = useCameraStatus(isInFront || isBusy, setup);
+  const isReady = feed.status === "ready";
+  // Only once the camera runs, so that the two prompts come one after the other.
+  const locator = useLocator(isReady && !video);
+  const { shoot, shade } = usePhotoShutter({
+    feedRef,
+    session,
+    orientation,
+    locator,
+    run,
+    restart: feed.retry,
+  });
+
+  async function toggleVideo() {
+    if (video) return setVideoChoice(null);
+    const hasSound = await mayUseMicrophone().catch(() => false);
+    if (!hasSound) showNotice("No microphone access: videos will be silent.");
+    setVideoChoice({ hasSound });
+  }
+
+  return {
+    feed,
+    feedRef,
+    shade,
+    video,
+    muted: !(video && videoChoice.hasSound),
+    isBusy,
+    recordingSince: recording.startedAt,
+    canPress: isRecording || (isReady && hasRoom && !isBusy),
+    press: video ? recording.toggle : shoot,
+    toggleVideo,
+  };
+}

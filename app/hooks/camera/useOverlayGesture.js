@@ -1,0 +1,108 @@
+import { useEffect, useMemo } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { ZOOM_CURVE } from "../../services/camera/capabilities";
+import { isOverlaySeen } from "../../stores/camera/alignSession";
+import { moved } from "../../utils/geometry/alignment";
+import { motionSince, takeGrip } from "../../utils/geometry/grip";
+import { zoomed } from "../../utils/geometry/cameraZoom";
+
+/** What touches act on: "overlay", "camera", or nothing while the overlay cannot be seen. */
+export const targetOf = (state) =>
+  state.mode === "camera" || isOverlaySeen(state) ? state.mode : null;
+
+export function applyMotion(target, alignment, motion, frame, photo) {
+  "worklet";
+  if (target === "camera") return zoomed(alignment, motion.factor, ZOOM_CURVE);
+  return target === "overlay"
+    ? moved(alignment, motion, frame, photo)
+    : alignment;
+}
+
+// One manual gesture, since the stock pinch and rotation have dead zones and slip.
+function touchGesture(
+  { pose, grip, target, hasMoved },
+  frame,
+  photo,
+  followTouch,
+) {
+  return Gesture.Manual()
+    .withTestId("viewfinder")
+    .onTouchesDown((event, manager) => {
+      "worklet";
+      if (event.allTouches.length === event.changedTouches.length) {
+        hasMoved.set(false);
+        manager.activate();
+      }
+      grip.set(takeGrip(grip.get(), event.allTouches, pose.get()));
+    })
+    .onTouchesMove((event) => {
+      "worklet";
+      const held = grip.get();
+      const motion = held && motionSince(held, event.allTouches);
+      if (!motion) {
+        grip.set(takeGrip(held, event.allTouches, pose.get()));
+        return;
+      }
+      const next = applyMotion(
+        target.get(),
+        held.alignment,
+        motion,
+        frame,
+        photo,
+      );
+      if (next === held.alignment && !hasMoved.get()) return;
+      pose.set(next);
+      scheduleOnRN(followTouch, next, !hasMoved.get());
+      hasMoved.set(true);
+    })
+    .onTouchesUp((event, manager) => {
+      "worklet";
+      // allTouches may still hold the lifted fingers.
+      const staying = event.allTouches.filter(
+        (touch) =>
+          !event.changedTouches.some((lifted) => lifted.id === touch.id),
+      );
+      grip.set(takeGrip(grip.get(), staying, pose.get()));
+      if (staying.length === 0) manager.end();
+    })
+    .onTouchesCancelled((event, manager) => {
+      "worklet";
+      grip.set(null);
+      manager.end();
+    });
+}
+
+/** The viewfinder's gesture, and the `pose` that it moves on the UI thread. */
+export default function useOverlayTouch(session, frame, photo) {
+  const pose = useSharedValue(session.getState().alignment);
+  const target = useSharedValue(targetOf(session.getState()));
+  const grip = useSharedValue(null);
+  const hasMoved = useSharedValue(false);
+
+  useEffect(() => {
+    // A grip is void once anything else changes under the fingers.
+    grip.set(null);
+    return session.subscribe((now, before) => {
+      if (now.edits === before.edits && targetOf(now) === targetOf(before))
+        return;
+      if (now.edits !== before.edits) pose.set(now.alignment);
+      target.set(targetOf(now));
+      grip.set(null);
+      hasMoved.set(false);
+    });
+  }, [session, frame, pose, target, grip, hasMoved]);
+
+  const gesture = useMemo(
+    () =>
+      touchGesture(
+        { pose, grip, target, hasMoved },
+        frame,
+        photo,
+        session.getState().followTouch,
+      ),
+    [session, frame, photo, pose, grip, target, hasMoved],
+  );
+  return { gesture, pose };
+}

@@ -1,0 +1,129 @@
+// expo-camera's web version is small, mirrored against its photo, and cannot zoom or record.
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { orientationOf } from "../../utils/geometry/alignment";
+import { viewfinderCrop } from "../../utils/geometry/framing";
+import { magnificationAt, ZOOM_CURVES } from "../../utils/geometry/cameraZoom";
+import { recordVideo } from "./recorder.web";
+
+// Ideals above any sensor's size give its largest picture.
+const WISHES = {
+  facingMode: "environment",
+  width: { ideal: 8192 },
+  height: { ideal: 6144 },
+  resizeMode: "none",
+};
+
+const DISCONNECTED = "The camera was disconnected.";
+
+async function openStream() {
+  if (!navigator.mediaDevices)
+    throw new Error(
+      "A browser gives the camera only to https pages and localhost.",
+    );
+  return navigator.mediaDevices.getUserMedia({ video: WISHES });
+}
+
+function release(track) {
+  // Chromium keeps old tracks for a while, and this handler would keep the whole screen.
+  track.onended = null;
+  track.stop();
+}
+
+const pictureSize = (element) => ({
+  width: element.videoWidth,
+  height: element.videoHeight,
+});
+const cropOf = (picture, orientation, zoom) =>
+  viewfinderCrop(picture, orientation, magnificationAt(zoom, ZOOM_CURVES.web));
+
+/** Shows exactly the crop that a shot will keep. */
+function previewStyle(picture, frame, zoom) {
+  const crop = cropOf(picture, orientationOf(frame), zoom);
+  return {
+    ...picture,
+    position: "absolute",
+    transformOrigin: "0 0",
+    transform: `scale(${frame.width / crop.width}) translate(${-crop.originX}px, ${-crop.originY}px)`,
+  };
+}
+
+export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
+  const element = useRef(null);
+  const recording = useRef(null);
+  const latestZoom = useRef(zoom);
+  const [picture, setPicture] = useState(null);
+  const fail = useEffectEvent(onFail);
+
+  useEffect(() => {
+    latestZoom.current = zoom;
+  }, [zoom]);
+
+  useEffect(() => {
+    const video = element.current;
+    let wanted = true;
+    const opening = openStream().then(
+      (stream) => {
+        if (wanted) video.srcObject = stream;
+        const onEnded = () => wanted && fail({ message: DISCONNECTED });
+        stream.getVideoTracks()[0].onended = onEnded;
+        if (!stream.active) onEnded();
+        return stream.getTracks();
+      },
+      (error) => {
+        if (wanted)
+          fail({
+            denied: error.name === "NotAllowedError",
+            message: error.message,
+          });
+        return [];
+      },
+    );
+    return () => {
+      wanted = false;
+      video.srcObject = null;
+      opening.then((tracks) => tracks.forEach(release));
+    };
+  }, []);
+
+  useImperativeHandle(ref, () => {
+    const video = element.current;
+    const cropNow = () =>
+      cropOf(pictureSize(video), orientationOf(frame), latestZoom.current);
+    return {
+      async grab() {
+        // A stream that has ended still gives a picture: a black one.
+        if (!video.srcObject?.active) throw new Error(DISCONNECTED);
+        const { originX, originY, width, height } = cropNow();
+        // Drawn, since a bitmap taken from the video may keep its turn as a tag only.
+        const canvas = new OffscreenCanvas(width, height);
+        canvas
+          .getContext("2d", { alpha: false })
+          .drawImage(video, -originX, -originY);
+        return { picture: canvas.transferToImageBitmap() };
+      },
+      record() {
+        recording.current = new AbortController();
+        return recordVideo(video, cropNow, recording.current.signal);
+      },
+      stop: () => recording.current?.abort(),
+    };
+  });
+
+  return (
+    <video
+      ref={element}
+      autoPlay
+      muted
+      playsInline
+      style={picture ? previewStyle(picture, frame, zoom) : frame}
+      onResize={({ currentTarget }) => setPicture(pictureSize(currentTarget))}
+      onPlaying={onReady}
+    />
+  );
+}

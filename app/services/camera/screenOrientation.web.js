@@ -1,0 +1,7 @@
+import { orientationOf } from "../../utils/geometry/alignment";
+
+export const sensorOrientation = orientationOf;
+
+// A page cannot lock the screen; its recording keeps the shape that it began with.
+export const holdOrientation = async () => {};
+export const freeOrientation = async () => {};

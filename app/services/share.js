@@ -1,9 +1,0 @@
-import { shareAsync } from "expo-sharing";
-import { mimeTypeOf } from "../utils/paths";
-import { looseCopy } from "./files";
-
-/** The copy stays until the next launch, since Android apps read it after the sheet closes. */
-export async function shareFile(source, name) {
-  const { uri } = await looseCopy(source, name);
-  await shareAsync(uri, { mimeType: mimeTypeOf(name) });
-}

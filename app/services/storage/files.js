@@ -1,0 +1,96 @@
+// App storage. A stored file is named by its relative path. A loose file is one
+// on its way in or out: `{ uri }` here, `{ blob }` in the browser.
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { v4 as uuid } from "uuid";
+import { noSpace } from "../../utils/errors";
+
+const scratch = () => new Directory(Paths.cache, "scratch");
+const fileOf = (source) =>
+  typeof source === "string"
+    ? new File(Paths.document, source)
+    : new File(source.uri);
+
+function scratchFile(name) {
+  scratch().create({ intermediates: true, idempotent: true });
+  // The library leaves [ and ] bare, which Android refuses in a URI.
+  return new File(scratch().uri + encodeURIComponent(name));
+}
+
+export function discard(loose) {
+  try {
+    if (loose) fileOf(loose).delete();
+  } catch {
+    // It is gone already, or in a cache that the system clears.
+  }
+}
+
+/** Fills a scratch file, and keeps it only if all `size` bytes arrived. */
+async function checkedFile(name, size, fill) {
+  const file = scratchFile(name);
+  const loose = { uri: file.uri };
+  try {
+    await fill(file);
+    if (file.size !== size) throw noSpace();
+    return loose;
+  } catch (error) {
+    discard(loose);
+    throw error;
+  }
+}
+
+export const looseFromBytes = (bytes, extension) =>
+  checkedFile(`${uuid()}.${extension}`, bytes.length, (file) =>
+    file.write(bytes),
+  );
+
+export function looseCopy(source, name = uuid()) {
+  const original = fileOf(source);
+  return checkedFile(name, original.size, (file) =>
+    original.copy(file, { overwrite: true }),
+  );
+}
+
+/** Moves a loose file in, so a stored path holds a whole file or none. */
+export async function store(loose, path) {
+  const target = fileOf(path);
+  try {
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    await fileOf(loose).move(target);
+  } catch (error) {
+    discard(loose);
+    throw error;
+  }
+}
+
+/** Removes a file or a whole folder, if it is there. */
+export async function remove(path) {
+  const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+  if (exists)
+    new (isDirectory ? Directory : File)(Paths.document, path).delete();
+}
+
+export const sizeOf = (loose) => fileOf(loose).size;
+export const readBytes = (source) => fileOf(source).bytes();
+
+export const freeBytes = () => Paths.availableDiskSpace;
+
+export function lastBytes(loose, count) {
+  const handle = fileOf(loose).open(FileMode.ReadOnly);
+  try {
+    handle.offset = Math.max(0, handle.size - count);
+    return handle.readBytes(count);
+  } finally {
+    handle.close();
+  }
+}
+
+/** Tells `onUri` where views can load the file, until the returned function is called. */
+export function lendUri(source, onUri) {
+  onUri(fileOf(source).uri);
+  return () => {};
+}
+
+/** Clears what an earlier run left half done or handed to the share sheet. */
+export async function prepareFiles() {
+  if (scratch().exists) scratch().delete();
+}

@@ -1,0 +1,121 @@
+// How a photo or a video becomes a file and a row of its project.
+import { v4 as uuid } from "uuid";
+import {
+  discard,
+  looseFromBytes,
+  readBytes,
+  store,
+} from "../../services/storage/files";
+import { inOrientation } from "../../utils/geometry/alignment";
+import { exifFor } from "../../utils/formats/exif";
+import { withExif } from "../../utils/formats/jpeg";
+import { projectFolder } from "../../utils/library/paths";
+import {
+  captureIn,
+  overlayOf,
+  withTrash,
+} from "../../utils/library/projectRecord";
+import { allOrNothing, changeRecord, recordOf, touched } from "./records";
+
+export const captureOf = (projectId, captureId) =>
+  captureIn(recordOf(projectId), captureId);
+
+/** What is known of a capture at the moment of the press. */
+export function describePress({ projectId, ...alignment }, orientation) {
+  return {
+    id: uuid(),
+    projectId,
+    takenAt: new Date().toISOString(),
+    alignmentSnapshot: {
+      ...inOrientation(alignment, orientation),
+      overlay: overlayOf(recordOf(projectId).project),
+    },
+  };
+}
+
+const pathOf = ({ projectId, id }, ending) =>
+  `${projectFolder(projectId)}/${id}${ending}`;
+const placeOf = (fix) => ({ lat: fix?.lat ?? null, lon: fix?.lon ?? null });
+const stamped = (bytes, capture, fix) =>
+  looseFromBytes(withExif(bytes, exifFor(capture, fix)), "jpg");
+
+async function addCapture(fields, file, thumbnail) {
+  const thumbUri = pathOf(fields, ".thumb.jpg");
+  await allOrNothing([fields.fileUri, thumbUri], async () => {
+    await store(file, fields.fileUri);
+    const thumb = await thumbnail;
+    const hasThumb =
+      thumb &&
+      (await store(thumb, thumbUri).then(
+        () => true,
+        () => false,
+      ));
+    const capture = { ...fields, thumbUri: hasThumb ? thumbUri : null };
+    await changeRecord(fields.projectId, (record) =>
+      touched({ ...record, captures: [capture, ...record.captures] }),
+    );
+  });
+}
+
+export async function addPhoto(press, { file, thumb, width, height }, fix) {
+  const fields = {
+    ...press,
+    kind: "photo",
+    fileUri: pathOf(press, ".jpg"),
+    width,
+    height,
+    durationMs: null,
+    ...placeOf(fix),
+  };
+  try {
+    // The encoder's file goes first, so that a nearly full disk needs room for one only.
+    const bytes = await readBytes(file).finally(() => discard(file));
+    await addCapture(fields, await stamped(bytes, fields, fix), thumb);
+  } finally {
+    discard(await thumb);
+  }
+}
+
+export async function addVideo(
+  press,
+  { file, thumb, extension, width, height, durationMs },
+) {
+  const fileUri = pathOf(press, `.${extension}`);
+  try {
+    await addCapture(
+      {
+        ...press,
+        kind: "video",
+        fileUri,
+        width,
+        height,
+        durationMs,
+        ...placeOf(null),
+      },
+      file,
+      thumb,
+    );
+  } finally {
+    discard(await thumb);
+  }
+}
+
+/** Writes a second file and then points the row at it, so the photo is never at risk. */
+export async function addPosition({ projectId, id }, fix) {
+  const capture = captureOf(projectId, id);
+  if (!capture) return;
+  const fileUri = pathOf(capture, ".located.jpg");
+  await allOrNothing([fileUri], async () => {
+    await store(
+      await stamped(await readBytes(capture.fileUri), capture, fix),
+      fileUri,
+    );
+    await changeRecord(projectId, (record) => {
+      if (!captureOf(projectId, id)) throw new Error("The photo was deleted.");
+      const captures = record.captures.map((each) =>
+        each.id === id ? { ...each, fileUri, ...placeOf(fix) } : each,
+      );
+      return withTrash(record, { ...record, captures });
+    });
+  });
+}

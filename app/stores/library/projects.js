@@ -1,0 +1,119 @@
+import { v4 as uuid } from "uuid";
+import { placeDraft } from "../../services/images/overlayImport";
+import { HOME, newAlignment } from "../../utils/geometry/alignment";
+import { UserError } from "../../utils/errors";
+import { projectFolder } from "../../utils/library/paths";
+import { withTrash } from "../../utils/library/projectRecord";
+import {
+  detailErrors,
+  FREE_PROJECT_LIMIT,
+  mayCreateProject,
+  tidyDetails,
+} from "../../utils/library/projectRules";
+import { capturesStored } from "./captureQueue";
+import { useEntitlement } from "../entitlement";
+import {
+  allOrNothing,
+  changeRecord,
+  putRecord,
+  touched,
+  useRecords,
+} from "./records";
+import { useSettings } from "../settings";
+
+export const hasFreeSlot = () =>
+  mayCreateProject(
+    useEntitlement.getState().isPro,
+    Object.keys(useRecords.getState().records).length,
+  );
+
+function checked(details) {
+  const [problem] = Object.values(detailErrors(details));
+  if (problem) throw new UserError("The project was not saved", problem);
+  return tidyDetails(details);
+}
+
+export async function createProject(details, draft) {
+  const id = uuid();
+  const now = new Date().toISOString();
+  const overlay = placeDraft(draft, id);
+  const project = {
+    id,
+    ...checked(details),
+    ...overlay.fields,
+    coverCaptureId: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+  await allOrNothing([projectFolder(id)], async () => {
+    await overlay.write();
+    await putRecord(id, () => {
+      if (!hasFreeSlot())
+        throw new UserError(
+          `The free version holds ${FREE_PROJECT_LIMIT} projects`,
+          "Delete one, or upgrade to Pro.",
+        );
+      return {
+        project,
+        alignment: newAlignment(id, useSettings.getState().defaultGrid),
+        captures: [],
+        trash: [],
+      };
+    });
+  });
+  return id;
+}
+
+const shapeOf = ({ overlayWidth, overlayHeight }) =>
+  overlayWidth / overlayHeight;
+
+/** With a `draft`, this replaces the overlay too. */
+export async function editProject(id, details, draft) {
+  const fields = checked(details);
+  if (!draft) return changeRecord(id, (record) => touched(record, fields));
+  const overlay = placeDraft(draft, id);
+  // A shot that is still on its way names the old overlay.
+  await capturesStored();
+  await allOrNothing([overlay.folder], async () => {
+    await overlay.write();
+    await changeRecord(id, (record) => {
+      // A better scan of the same photo keeps the work of lining it up.
+      const isSameShape =
+        Math.abs(shapeOf(overlay.fields) / shapeOf(record.project) - 1) < 0.01;
+      const alignment = isSameShape
+        ? record.alignment
+        : { ...record.alignment, ...HOME };
+      return withTrash(
+        record,
+        touched({ ...record, alignment }, { ...fields, ...overlay.fields }),
+      );
+    });
+  });
+}
+
+export async function deleteProject(id) {
+  await capturesStored();
+  await changeRecord(id, () => ({ project: null, trash: [projectFolder(id)] }));
+}
+
+/** A null `captureId` makes the overlay the cover. */
+export const setCover = (id, captureId) =>
+  changeRecord(id, (record) => touched(record, { coverCaptureId: captureId }));
+
+export const saveAlignment = (id, alignment) =>
+  changeRecord(id, (record) => ({ ...record, alignment }));
+
+export const deleteCapture = (id, captureId) =>
+  changeRecord(id, (record) => {
+    const captures = record.captures.filter(
+      (capture) => capture.id !== captureId,
+    );
+    const cover = record.project.coverCaptureId;
+    return withTrash(
+      record,
+      touched(
+        { ...record, captures },
+        { coverCaptureId: cover === captureId ? null : cover },
+      ),
+    );
+  });

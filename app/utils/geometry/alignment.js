@@ -1,0 +1,201 @@
+// The overlay's geometry. Lengths are in short sides of the frame and measured
+// from its centre, since neither changes against the scene when the phone turns.
+// Worklets are not hoisted: each stands above its callers.
+import { clamp, turnPoint, wrapDegrees } from "../numbers";
+
+const MIN_SCALE = 0.1;
+const MAX_SCALE = 10;
+// Some of the overlay stays within this circle, which both orientations show.
+const LEASH = 0.45;
+
+export const GRIDS = ["off", "thirds", "fine"];
+
+/** What Reset gives. */
+export const HOME = {
+  scale: 1,
+  rotationDeg: 0,
+  offsetX: 0,
+  offsetY: 0,
+  flipH: false,
+  flipV: false,
+  cameraZoom: 0,
+};
+
+export function newAlignment(projectId, grid) {
+  return { projectId, ...HOME, opacity: 50, grid, orientation: "portrait" };
+}
+
+export function clampOpacity(opacity) {
+  return clamp(Math.round(opacity), 0, 100);
+}
+
+export function orientationOf(size) {
+  "worklet";
+  return size.width > size.height ? "landscape" : "portrait";
+}
+
+export function shortSide(size) {
+  "worklet";
+  return Math.min(size.width, size.height);
+}
+
+export function frameOf(orientation, short) {
+  "worklet";
+  const long = (short * 4) / 3;
+  return orientation === "landscape"
+    ? { width: long, height: short }
+    : { width: short, height: long };
+}
+
+/** The overlay at scale 1: just fitting a frame held the way that suits it. */
+export function fittedSize(photo) {
+  "worklet";
+  const frame = frameOf(orientationOf(photo), 1);
+  const fit = Math.min(frame.width / photo.width, frame.height / photo.height);
+  return { width: photo.width * fit, height: photo.height * fit };
+}
+
+function centreOf(alignment) {
+  "worklet";
+  const frame = frameOf(alignment.orientation, 1);
+  return {
+    x: alignment.offsetX * frame.width,
+    y: alignment.offsetY * frame.height,
+  };
+}
+
+function centredAt(alignment, centre, orientation) {
+  "worklet";
+  const frame = frameOf(orientation, 1);
+  return {
+    ...alignment,
+    offsetX: centre.x / frame.width,
+    offsetY: centre.y / frame.height,
+    orientation,
+  };
+}
+
+/** The same place in the scene, with offsets for a frame held another way. */
+export function inOrientation(alignment, orientation) {
+  return alignment.orientation === orientation
+    ? alignment
+    : centredAt(alignment, centreOf(alignment), orientation);
+}
+
+function withinReach(centre, scale, rotationDeg, photo) {
+  "worklet";
+  const size = fittedSize(photo);
+  const reachX = (size.width * scale) / 2;
+  const reachY = (size.height * scale) / 2;
+  const own = turnPoint(centre, -rotationDeg);
+  const gap = turnPoint(
+    {
+      x: own.x - clamp(own.x, -reachX, reachX),
+      y: own.y - clamp(own.y, -reachY, reachY),
+    },
+    rotationDeg,
+  );
+  const excess = Math.max(0, 1 - LEASH / Math.hypot(gap.x, gap.y));
+  return { x: centre.x - gap.x * excess, y: centre.y - gap.y * excess };
+}
+
+/**
+ * Carries the overlay's point under `from` to `to` (both in the frame's pixels),
+ * scaling by `factor` and turning by `turnDeg` about it.
+ */
+export function moved(alignment, motion, frame, photo) {
+  "worklet";
+  const { from, to, factor = 1, turnDeg = 0 } = motion;
+  if (!Number.isFinite(from.x + from.y + to.x + to.y + factor + turnDeg))
+    return alignment;
+  const short = shortSide(frame);
+  const scale = clamp(alignment.scale * factor, MIN_SCALE, MAX_SCALE);
+  const rotationDeg = wrapDegrees(alignment.rotationDeg + turnDeg);
+  const growth = scale / alignment.scale;
+  const before = centreOf(alignment);
+  const arm = turnPoint(
+    {
+      x: before.x - (from.x - frame.width / 2) / short,
+      y: before.y - (from.y - frame.height / 2) / short,
+    },
+    turnDeg,
+  );
+  const centre = {
+    x: (to.x - frame.width / 2) / short + arm.x * growth,
+    y: (to.y - frame.height / 2) / short + arm.y * growth,
+  };
+  return centredAt(
+    { ...alignment, scale, rotationDeg },
+    withinReach(centre, scale, rotationDeg, photo),
+    orientationOf(frame),
+  );
+}
+
+/** A fine step: pixels, degrees and scale, about the overlay's own centre. */
+export function nudged(
+  alignment,
+  { dx = 0, dy = 0, turnDeg = 0, dScale = 0 },
+  frame,
+  photo,
+) {
+  const centre = centreOf(alignment);
+  const from = {
+    x: frame.width / 2 + centre.x * shortSide(frame),
+    y: frame.height / 2 + centre.y * shortSide(frame),
+  };
+  const to = { x: from.x + dx, y: from.y + dy };
+  const factor = 1 + dScale / alignment.scale;
+  return moved(alignment, { from, to, factor, turnDeg }, frame, photo);
+}
+
+/**
+ * Places a view of size `box`, laid out at the frame's top left. Layout snaps to
+ * whole pixels and transforms do not, so the transform makes up the difference.
+ */
+export function overlayTransform(alignment, frame, photo, box) {
+  "worklet";
+  const short = shortSide(frame);
+  const centre = centreOf(alignment);
+  const size = fittedSize(photo);
+  const pixels = short * alignment.scale;
+  return [
+    { translateX: (frame.width - box.width) / 2 + centre.x * short },
+    { translateY: (frame.height - box.height) / 2 + centre.y * short },
+    { rotate: `${alignment.rotationDeg.toFixed(6)}deg` },
+    { scaleX: ((alignment.flipH ? -pixels : pixels) * size.width) / box.width },
+    {
+      scaleY: ((alignment.flipV ? -pixels : pixels) * size.height) / box.height,
+    },
+  ];
+}
+
+/** The upright box of the frame that the overlay covers. */
+export function coveredRegion(alignment, photo, orientation) {
+  const frame = frameOf(orientation, 1);
+  const centre = centreOf(alignment);
+  const size = fittedSize(photo);
+  const corners = [1, -1].map((side) =>
+    turnPoint(
+      { x: size.width / 2, y: (side * size.height) / 2 },
+      alignment.rotationDeg,
+    ),
+  );
+  const span = (axis, length) => {
+    const reach =
+      alignment.scale *
+      Math.max(...corners.map((corner) => Math.abs(corner[axis])));
+    const start = clamp(length / 2 + centre[axis] - reach, 0, length);
+    return [start, clamp(length / 2 + centre[axis] + reach, 0, length) - start];
+  };
+  const [left, width] = span("x", frame.width);
+  const [top, height] = span("y", frame.height);
+  return { left, top, width, height };
+}
+
+/** True when the photo, as it is turned now, would suit the other orientation. */
+export function suitsOtherOrientation(alignment, photo, orientation) {
+  if (Math.max(photo.width, photo.height) < 1.1 * shortSide(photo))
+    return false;
+  const onItsSide = Math.abs(Math.abs(alignment.rotationDeg) - 90) < 45;
+  return (orientationOf(photo) !== orientation) !== onItsSide;
+}

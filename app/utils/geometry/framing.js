@@ -1,0 +1,63 @@
+// From the camera's picture to what the viewfinder showed.
+import { frameOf, orientationOf } from "./alignment";
+import { wrapDegrees } from "../numbers";
+
+export const JPEG_QUALITY = 0.92;
+export const WORKING_SIDE = 4096;
+export const THUMBNAIL_SIDE = 640;
+
+/** The largest centred crop, in whole pixels, of exactly the frame's shape. */
+export function viewfinderCrop(picture, orientation, magnification = 1) {
+  const shape = frameOf(orientation, 3);
+  const fit = Math.min(
+    picture.width / shape.width,
+    picture.height / shape.height,
+  );
+  const unit = Math.max(1, Math.floor(fit / magnification));
+  const width = shape.width * unit;
+  const height = shape.height * unit;
+  return {
+    originX: Math.floor((picture.width - width) / 2),
+    originY: Math.floor((picture.height - height) / 2),
+    width,
+    height,
+  };
+}
+
+/** How far the phone is turned clockwise, by Android's own rule; null when it lies flat. */
+export function tiltFromGravity({ x, y, z }) {
+  return (x * x + y * y) * 4 < z * z
+    ? null
+    : (Math.atan2(-x, y) * 180) / Math.PI;
+}
+
+// A tablet that is landscape by nature reads its tilt 90° high. Leaning the
+// guess this far serves it and phones alike.
+const TILT_BIAS = 30;
+
+const turnOf = (orientation) => (orientation === "landscape" ? 90 : 0);
+
+/**
+ * The clockwise turn from a picture that is upright by gravity to one that is
+ * upright on the screen. The picture's shape leaves two candidates, 180° apart,
+ * so a rough tilt is enough to choose.
+ */
+export function turnToScreen(picture, { tiltDeg, screenDeg, orientation }) {
+  if (screenDeg % 180 !== turnOf(orientation)) {
+    // The system's word is unknown or stale, and the frame's shape is not.
+    if (orientationOf(picture) === orientation) return 0;
+    screenDeg = turnOf(orientation);
+  }
+  const candidate = turnOf(orientationOf(picture));
+  const isNear = Math.abs(wrapDegrees(tiltDeg - TILT_BIAS - candidate)) < 90;
+  return (screenDeg - (isNear ? candidate : candidate + 180) + 360) % 360;
+}
+
+/** `size` shrunk, if need be, until its long side is at most `limit`. */
+export function shrunkTo(size, limit) {
+  const factor = Math.min(1, limit / Math.max(size.width, size.height));
+  return {
+    width: Math.max(1, Math.round(size.width * factor)),
+    height: Math.max(1, Math.round(size.height * factor)),
+  };
+}
