@@ -12,6 +12,7 @@ const LAYERS = [
 ];
 const DEVICE_LIBRARIES = [
   "@react-native-async-storage/*",
+  "@shopify/react-native-skia",
   "expo-camera",
   "expo-document-picker",
   "expo-file-system",
@@ -27,11 +28,16 @@ const DEVICE_LIBRARIES = [
   "react-native-view-shot",
 ];
 
+const FEATURES = {
+  regex: "^(\\.\\./)+(\\w+/)*(camera|compare|library|pro|projects)/",
+  message: "ui/ knows of no feature.",
+};
+
 function forbiddenIn(layer) {
   const above = LAYERS.slice(0, LAYERS.indexOf(layer));
   return [
     ...above.map((name) => ({
-      group: [`../${name}/*`],
+      regex: `^(\\.\\./)+(app/)?${name}/`,
       message: "Imports run downward only.",
     })),
     layer !== "services" && {
@@ -39,23 +45,26 @@ function forbiddenIn(layer) {
       message: "Only services touch the device.",
     },
     layer === "utils" && {
-      group: ["react", "react-*", "expo*"],
+      regex: "^@?(react|expo)",
       message: "Utils are pure.",
     },
   ].filter(Boolean);
 }
 
+const restrict = (files, patterns) => ({
+  files: [files],
+  ignores: ["**/*.test.*"],
+  rules: { "no-restricted-imports": ["error", { patterns }] },
+});
+
 module.exports = defineConfig([
   { ignores: ["dist", "build", "ios", "android", "test-results", ".expo"] },
   expo,
   { rules: { "import/no-cycle": ["error", { ignoreExternal: true }] } },
-  ...LAYERS.map((layer) => ({
-    files: [`app/${layer}/**`],
-    ignores: ["**/*.test.*"],
-    rules: {
-      "no-restricted-imports": ["error", { patterns: forbiddenIn(layer) }],
-    },
-  })),
+  ...LAYERS.flatMap((layer) => [
+    restrict(`app/${layer}/**`, forbiddenIn(layer)),
+    restrict(`app/${layer}/ui/**`, [...forbiddenIn(layer), FEATURES]),
+  ]),
   {
     files: ["**/*.test.*", "test/**"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
