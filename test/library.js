@@ -7,7 +7,7 @@ import {
   queuePhoto,
   useCaptureQueue,
 } from "../app/stores/library/captureQueue";
-import { describePress } from "../app/stores/library/captures";
+import { createPendingCapture } from "../app/stores/library/captures";
 import { useMessages } from "../app/stores/messages";
 import { createProject } from "../app/stores/library/projects";
 import { recordOf, useRecords } from "../app/stores/library/records";
@@ -36,9 +36,12 @@ export async function addProject(name = "Chapel", bytes = undefined) {
 
 /** Resolves to the capture's id once the queue has done all that it will. */
 export async function addShot(projectId, location = null) {
-  const press = describePress(recordOf(projectId).alignment, "landscape");
+  const pending = createPendingCapture(
+    recordOf(projectId).alignment,
+    "landscape",
+  );
   await queuePhoto(
-    press,
+    pending,
     {
       picture: imageRef(quarters(160, 120)),
       turnDeg: 0,
@@ -46,7 +49,7 @@ export async function addShot(projectId, location = null) {
     },
     location,
   );
-  return press.id;
+  return pending.id;
 }
 
 export const allRecords = () => Object.values(useRecords.getState().records);

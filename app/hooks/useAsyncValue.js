@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 
-/** Calls `ask` once: `{}` until it settles, then `{ value }` or `{ error }`. */
-export default function useAnswer(ask) {
-  const [answer, setAnswer] = useState({});
+/** Calls `load` once: `{}` until it settles, then `{ value }` or `{ error }`. */
+export default function useAsyncValue(load) {
+  const [result, setResult] = useState({});
   useEffect(() => {
-    ask().then(
-      (value) => setAnswer({ value }),
-      (error) => setAnswer({ error }),
+    load().then(
+      (value) => setResult({ value }),
+      (error) => setResult({ error }),
     );
-  }, [ask]);
-  return answer;
+  }, [load]);
+  return result;
 }

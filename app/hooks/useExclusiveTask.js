@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
 /** Runs one task at a time, so a double tap counts once. `running` is its name, or null. */
-export default function useTask() {
+export default function useExclusiveTask() {
   const isRunning = useRef(false);
   const [running, setRunning] = useState(null);
   function start(name, task) {

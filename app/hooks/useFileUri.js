@@ -1,16 +1,16 @@
 import { useEffect, useState } from "react";
-import { lendUri } from "../services/storage/files";
+import { retainFileUri } from "../services/storage/files";
 
-/** `{ uri }` for a stored path or a loose file; `{}` until it is known; `{ error }` if it is missing. */
+/** `{ uri }` for a stored path or a temp file; `{}` until it is known; `{ error }` if it is missing. */
 export default function useFileUri(source) {
-  const [lent, setLent] = useState(null);
+  const [resolved, setResolved] = useState(null);
   useEffect(() => {
     if (!source) return undefined;
-    return lendUri(
+    return retainFileUri(
       source,
-      (uri) => setLent({ source, uri }),
-      (error) => setLent({ source, error }),
+      (uri) => setResolved({ source, uri }),
+      (error) => setResolved({ source, error }),
     );
   }, [source]);
-  return lent && lent.source === source ? lent : {};
+  return resolved && resolved.source === source ? resolved : {};
 }

@@ -7,7 +7,7 @@ function subscribe(onChange) {
 }
 
 /** "inactive", as under a permission prompt on iOS, still counts as in front. */
-export default function useForeground() {
+export default function useIsForeground() {
   return useSyncExternalStore(
     subscribe,
     () => AppState.currentState !== "background",

@@ -1,13 +1,13 @@
 import { useState } from "react";
-import { explained } from "../services/storage/diskSpace";
+import { toUserError } from "../services/storage/diskSpace";
 import { buyPro, restorePro, useEntitlement } from "../stores/entitlement";
-import useTask from "./useExclusiveTask";
+import useExclusiveTask from "./useExclusiveTask";
 
 const PENDING =
   "Your purchase is pending. Pro unlocks when the store completes it.";
 
 function lineFor(error) {
-  const { title, message } = explained(
+  const { title, message } = toUserError(
     error,
     "Your purchase could not be saved",
   );
@@ -16,7 +16,7 @@ function lineFor(error) {
 
 /** Buy and Restore, with their progress and a line that says how they ended. */
 export default function usePurchase() {
-  const [running, start] = useTask();
+  const [running, start] = useExclusiveTask();
   const [line, setLine] = useState(null);
   const isPending = useEntitlement(
     (entitlement) => entitlement.state === "pending",

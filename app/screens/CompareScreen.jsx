@@ -7,10 +7,10 @@ import IconButton from "../components/ui/IconButton";
 import Pills from "../components/ui/Pills";
 import Screen from "../components/ui/Screen";
 import useCapture from "../hooks/projects/useCapture";
-import useSize from "../hooks/ui/useLayoutSize";
+import useLayoutSize from "../hooks/ui/useLayoutSize";
 import { colors } from "../theme";
 import { comparisonPane } from "../utils/geometry/layout";
-import { sharedFileName } from "../utils/text";
+import { sharedFileName } from "../utils/fileNames";
 import styles from "./CompareScreen.styles";
 
 const VIEWS = [
@@ -20,7 +20,7 @@ const VIEWS = [
 
 export default function CompareScreen({ route }) {
   const { capture, projectName } = useCapture(route.params);
-  const [room, onLayout] = useSize();
+  const [room, onLayout] = useLayoutSize();
   const [sideBySide, setSideBySide] = useState(false);
   const [exporting, setExporting] = useState(null);
   const split = useSharedValue(0.5);

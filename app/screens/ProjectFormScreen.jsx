@@ -2,17 +2,17 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, Text, View } from "react-native";
 import Button from "../components/ui/Button";
-import Field from "../components/ui/TextField";
+import TextField from "../components/ui/TextField";
 import OverlayPicker from "../components/projects/OverlayPicker";
 import Screen from "../components/ui/Screen";
-import useFieldInView from "../hooks/ui/useScrollToFocusedField";
+import useScrollToFocusedField from "../hooks/ui/useScrollToFocusedField";
 import useOverlayDraft from "../hooks/projects/useOverlayDraft";
-import useTask from "../hooks/useExclusiveTask";
-import { attempt, showDialog } from "../stores/messages";
+import useExclusiveTask from "../hooks/useExclusiveTask";
+import { withErrorDialog, showDialog } from "../stores/messages";
 import { createProject, editProject } from "../stores/library/projects";
 import { recordOf } from "../stores/library/records";
 import { overlayThumbnail } from "../utils/library/paths";
-import { detailErrors } from "../utils/library/projectRules";
+import { validateDetails } from "../utils/library/projectRules";
 import styles from "./ProjectFormScreen.styles";
 
 export default function ProjectFormScreen({ navigation, route }) {
@@ -21,9 +21,9 @@ export default function ProjectFormScreen({ navigation, route }) {
   const [details, setDetails] = useState(initial);
   const [wasSubmitted, setSubmitted] = useState(false);
   const { draft, isImporting, error: importError, choose } = useOverlayDraft();
-  const [saving, start] = useTask();
+  const [saving, start] = useExclusiveTask();
   const scroller = useRef(null);
-  const inView = useFieldInView(scroller);
+  const inView = useScrollToFocusedField(scroller);
   const isSaved = useRef(false);
 
   useEffect(() => {
@@ -35,7 +35,7 @@ export default function ProjectFormScreen({ navigation, route }) {
       !project && {
         overlay: "Choose an old photo from the gallery or files.",
       }),
-    ...detailErrors(details),
+    ...validateDetails(details),
   };
   const shown = {
     ...(wasSubmitted && problems),
@@ -82,7 +82,7 @@ export default function ProjectFormScreen({ navigation, route }) {
     else if (problems.name || problems.note) scroller.current.scrollToEnd();
     else if (!isSaved.current)
       start("save", () =>
-        attempt("The project could not be saved", async () => {
+        withErrorDialog("The project could not be saved", async () => {
           if (project) await editProject(project.id, details, draft);
           const projectId =
             project?.id ?? (await createProject(details, draft));
@@ -111,7 +111,7 @@ export default function ProjectFormScreen({ navigation, route }) {
             />
           </View>
           <View style={styles.half} {...inView.group}>
-            <Field
+            <TextField
               testID="project-name"
               label="Name"
               placeholder="The chapel, 1936"
@@ -119,7 +119,7 @@ export default function ProjectFormScreen({ navigation, route }) {
               {...fieldOf("name")}
             />
             {errorOf("name")}
-            <Field label="Note (optional)" multiline {...fieldOf("note")} />
+            <TextField label="Note (optional)" multiline {...fieldOf("note")} />
             {errorOf("note")}
           </View>
         </ScrollView>

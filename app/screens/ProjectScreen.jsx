@@ -2,7 +2,7 @@ import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import AdBanner from "../components/pro/AdBanner";
 import Button from "../components/ui/Button";
 import CaptureRow from "../components/projects/CaptureRow";
-import Explainer from "../components/ui/EmptyState";
+import EmptyState from "../components/ui/EmptyState";
 import IconButton from "../components/ui/IconButton";
 import OverlaySummary from "../components/projects/OverlaySummary";
 import Screen from "../components/ui/Screen";
@@ -49,7 +49,7 @@ export default function ProjectScreen({ navigation, route }) {
             contentContainerStyle={styles.list}
             ListHeaderComponent={isWide ? null : summary}
             ListEmptyComponent={
-              <Explainer
+              <EmptyState
                 title="Take your first matching shot"
                 text="Go to where the old photo was taken, and open the camera."
               />

@@ -24,7 +24,7 @@ describe("the form", () => {
   }
 
   test.each(["pick-from-gallery", "pick-from-files"])(
-    "%s makes one project, on a double tap too, and leaves no loose file",
+    "%s makes one project, on a double tap too, and leaves no temp file",
     async (button) => {
       await openForm();
       phone.nextPick = await oldPhoto();

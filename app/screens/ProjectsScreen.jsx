@@ -2,13 +2,13 @@ import { FlatList, Text, useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/shallow";
 import AdBanner from "../components/pro/AdBanner";
 import Button from "../components/ui/Button";
-import Explainer from "../components/ui/EmptyState";
+import EmptyState from "../components/ui/EmptyState";
 import IconButton from "../components/ui/IconButton";
 import ProjectCard from "../components/projects/ProjectCard";
 import Screen from "../components/ui/Screen";
 import { hasFreeSlot } from "../stores/library/projects";
 import { useRecords } from "../stores/library/records";
-import { countText } from "../utils/text";
+import { formatCount } from "../utils/text";
 import styles from "./ProjectsScreen.styles";
 
 const CARD_WIDTH = 160;
@@ -51,7 +51,7 @@ export default function ProjectsScreen({ navigation }) {
     >
       {unreadable > 0 && (
         <Text role="alert" style={styles.warning}>
-          {countText(unreadable, "project")} could not be read. No photo was
+          {formatCount(unreadable, "project")} could not be read. No photo was
           deleted.
         </Text>
       )}
@@ -67,13 +67,13 @@ export default function ProjectsScreen({ navigation }) {
         )}
         contentContainerStyle={styles.grid}
         ListEmptyComponent={
-          <Explainer
+          <EmptyState
             icon="images-outline"
             title="No projects yet"
             text="Choose an old photo, line it up on the live camera, and take the same view today."
           >
             {newProject}
-          </Explainer>
+          </EmptyState>
         }
       />
       {ids.length > 0 && <View style={styles.footer}>{newProject}</View>}

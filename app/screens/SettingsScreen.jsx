@@ -4,9 +4,9 @@ import RestoreButton from "../components/pro/RestoreButton";
 import Screen from "../components/ui/Screen";
 import ToggleRow from "../components/ui/ToggleRow";
 import usePurchase from "../hooks/usePurchase";
-import { mayAddToGallery } from "../services/sharing/gallery";
+import { ensureGalleryPermission } from "../services/sharing/gallery";
 import { useIsPro } from "../stores/entitlement";
-import { attempt } from "../stores/messages";
+import { withErrorDialog } from "../stores/messages";
 import { saveSettings, useSettings } from "../stores/settings";
 import { GRIDS } from "../utils/geometry/alignment";
 import { UserError } from "../utils/errors";
@@ -23,8 +23,8 @@ const PRIVACY =
   "On an iPhone or iPad, your own device backup holds them too.";
 
 const change = (changes) =>
-  attempt("The setting could not be saved", async () => {
-    if (changes.saveToGallery && !(await mayAddToGallery()))
+  withErrorDialog("The setting could not be saved", async () => {
+    if (changes.saveToGallery && !(await ensureGalleryPermission()))
       throw new UserError(
         "Gallery access is denied",
         "Allow this app to add photos in the system's settings. Your shots are still kept in the app.",

@@ -4,8 +4,8 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import Button from "../components/ui/Button";
 import Icon from "../components/ui/Icon";
 import RestoreButton from "../components/pro/RestoreButton";
-import WayBack from "../components/ui/HeaderBackButton";
-import useAnswer from "../hooks/useAsyncValue";
+import HeaderBackButton from "../components/ui/HeaderBackButton";
+import useAsyncValue from "../hooks/useAsyncValue";
 import usePurchase from "../hooks/usePurchase";
 import { fetchProduct, useIsPro } from "../stores/entitlement";
 import { colors } from "../theme";
@@ -24,7 +24,7 @@ function priceLine({ value, error }) {
 }
 
 export default function UpgradeScreen({ navigation }) {
-  const product = useAnswer(fetchProduct);
+  const product = useAsyncValue(fetchProduct);
   const purchase = usePurchase();
   const isPro = useIsPro();
   useEffect(() => {
@@ -38,7 +38,7 @@ export default function UpgradeScreen({ navigation }) {
           <Text role="heading" style={styles.title}>
             Upgrade to Pro
           </Text>
-          <WayBack icon="close" label="Close" />
+          <HeaderBackButton icon="close" label="Close" />
         </View>
         <ScrollView contentContainerStyle={styles.content}>
           {Object.entries(BENEFITS).map(([icon, text]) => (

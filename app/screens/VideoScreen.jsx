@@ -1,15 +1,15 @@
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect } from "react";
-import Explainer from "../components/ui/EmptyState";
+import EmptyState from "../components/ui/EmptyState";
 import Screen from "../components/ui/Screen";
 import useCapture from "../hooks/projects/useCapture";
 import useFileUri from "../hooks/useFileUri";
-import { momentText } from "../utils/text";
+import { formatDateTime } from "../utils/text";
 import styles from "./VideoScreen.styles";
 
 const Unplayable = ({ error }) => (
-  <Explainer title="The video cannot be played" text={error.message} />
+  <EmptyState title="The video cannot be played" text={error.message} />
 );
 
 function Player({ uri }) {
@@ -30,7 +30,9 @@ export default function VideoScreen({ route }) {
   const { uri, error } = useFileUri(capture?.fileUri);
   return (
     <Screen
-      title={capture ? momentText(capture.takenAt) : "This video was deleted"}
+      title={
+        capture ? formatDateTime(capture.takenAt) : "This video was deleted"
+      }
     >
       {uri && <Player uri={uri} />}
       {error && <Unplayable error={error} />}

@@ -2,20 +2,20 @@ import { Camera } from "expo-camera";
 import { Linking } from "react-native";
 
 /** Looks before it asks: on Android even a silent request pauses the app. */
-export async function isGranted(check, request, mayAsk) {
+export async function ensurePermission(check, request, mayAsk) {
   const { granted, canAskAgain } = await check();
   return granted || (mayAsk && canAskAgain && (await request()).granted);
 }
 
-export const mayUseCamera = (mayAsk) =>
-  isGranted(
+export const ensureCameraPermission = (mayAsk) =>
+  ensurePermission(
     Camera.getCameraPermissionsAsync,
     Camera.requestCameraPermissionsAsync,
     mayAsk,
   );
 
-export const mayUseMicrophone = () =>
-  isGranted(
+export const ensureMicrophonePermission = () =>
+  ensurePermission(
     Camera.getMicrophonePermissionsAsync,
     Camera.requestMicrophonePermissionsAsync,
     true,
@@ -24,4 +24,4 @@ export const mayUseMicrophone = () =>
 export const openSystemSettings = () => Linking.openSettings();
 
 /** A phone's grant changes only while the app is away, and is read on its return. */
-export const watchCameraGrant = () => () => {};
+export const watchCameraPermission = () => () => {};

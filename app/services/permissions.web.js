@@ -1,8 +1,8 @@
 // A browser asks when a stream is opened, so the feed reports a refusal.
 import { UserError } from "../utils/errors";
 
-export const mayUseCamera = async () => true;
-export const mayUseMicrophone = async () => true;
+export const ensureCameraPermission = async () => true;
+export const ensureMicrophonePermission = async () => true;
 
 export async function openSystemSettings() {
   throw new UserError(
@@ -11,7 +11,7 @@ export async function openSystemSettings() {
   );
 }
 
-export function watchCameraGrant(onChange) {
+export function watchCameraPermission(onChange) {
   const watch = new AbortController();
   navigator.permissions
     .query({ name: "camera" })

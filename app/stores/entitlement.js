@@ -1,10 +1,10 @@
 import Billing from "../services/Billing";
 import { UserError } from "../utils/errors";
-import { within } from "../utils/timeout";
-import { attempt, showNotice } from "./messages";
+import { withTimeout } from "../utils/timeout";
+import { withErrorDialog, showNotice } from "./messages";
 import { createStoredState } from "./storedState";
 
-const STORE_PATIENCE_MS = 60000;
+const STORE_TIMEOUT_MS = 60000;
 
 export const [useEntitlement, loadEntitlement, saveEntitlement] =
   createStoredState(
@@ -22,7 +22,7 @@ export const [useEntitlement, loadEntitlement, saveEntitlement] =
 export const useIsPro = () =>
   useEntitlement((entitlement) => entitlement.isPro);
 
-async function honour({ productId, purchaseToken, state }) {
+async function applyPurchase({ productId, purchaseToken, state }) {
   if (state === "pending" && useEntitlement.getState().isPro) return;
   const isPro = state === "active";
   await saveEntitlement({
@@ -36,8 +36,8 @@ async function honour({ productId, purchaseToken, state }) {
 }
 
 function fromStore(request) {
-  return within(
-    STORE_PATIENCE_MS,
+  return withTimeout(
+    STORE_TIMEOUT_MS,
     request,
     new Error("It did not answer in time."),
   ).catch((error) => {
@@ -54,7 +54,7 @@ export const fetchProduct = () => fromStore(Billing.getProduct());
 export async function buyPro() {
   const purchase = await fromStore(Billing.buy());
   if (!purchase) return "The purchase was cancelled.";
-  await honour(purchase);
+  await applyPurchase(purchase);
   return null;
 }
 
@@ -62,11 +62,13 @@ export async function restorePro() {
   const owned = await fromStore(Billing.restore());
   const purchase = owned.find(({ state }) => state === "active") ?? owned[0];
   if (!purchase) return "The store has no purchase to restore.";
-  await honour(purchase);
+  await applyPurchase(purchase);
   return null;
 }
 
 export const followStore = () =>
   Billing.onUpdate((purchase) =>
-    attempt("Your purchase could not be saved", () => honour(purchase)),
+    withErrorDialog("Your purchase could not be saved", () =>
+      applyPurchase(purchase),
+    ),
   );

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { explained } from "../services/storage/diskSpace";
+import { toUserError } from "../services/storage/diskSpace";
 
 const NOTICE_MS = 8000;
 
@@ -31,11 +31,11 @@ export function closeDialog() {
 }
 
 export function showError(error, title) {
-  showDialog(explained(error, title));
+  showDialog(toUserError(error, title));
 }
 
 /** Runs `work`, and tells the user under `title` if it fails. */
-export async function attempt(title, work) {
+export async function withErrorDialog(title, work) {
   try {
     await work();
   } catch (error) {

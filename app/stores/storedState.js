@@ -2,18 +2,18 @@ import pLimit from "p-limit";
 import { create } from "zustand";
 import {
   readRecord,
-  setAside,
+  backUpRecord,
   writeRecord,
 } from "../services/storage/recordStorage";
 
 /** A small zustand store kept under one key. It changes only once the change is stored. */
 export function createStoredState(key, defaults, isValid, ifUnreadable) {
   const useStored = create(() => defaults);
-  const inTurn = pLimit(1);
+  const serially = pLimit(1);
   let isUnreadable = false;
 
   const load = () =>
-    inTurn(async () => {
+    serially(async () => {
       const { record, unreadable } = await readRecord(key, isValid);
       isUnreadable = unreadable;
       useStored.setState({
@@ -23,8 +23,8 @@ export function createStoredState(key, defaults, isValid, ifUnreadable) {
     });
 
   const save = (changes) =>
-    inTurn(async () => {
-      if (isUnreadable) await setAside(key);
+    serially(async () => {
+      if (isUnreadable) await backUpRecord(key);
       isUnreadable = false;
       const previous = useStored.getState();
       await writeRecord(key, { ...previous, ...changes }, previous);

@@ -6,14 +6,14 @@ export class UserError extends Error {
   }
 }
 
-export const noSpace = () =>
+export const noSpaceError = () =>
   new UserError(
     "Not enough space",
     "Nothing was saved. Free some storage on this device, then try again.",
   );
 
 /** No library has a code for a full disk, so its words are all there is. */
-export function tellsOfFullDisk(error) {
+export function isDiskFullMessage(error) {
   return /ENOSPC|no space|enough space|out of space|QuotaExceeded|disk is full|SQLITE_FULL/i.test(
     `${error.name} ${error.message}`,
   );

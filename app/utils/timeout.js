@@ -1,5 +1,5 @@
 /** Settles as `promise` does, or rejects with `error` after `ms`. */
-export function within(ms, promise, error) {
+export function withTimeout(ms, promise, error) {
   let timer;
   const deadline = new Promise((_, reject) => {
     timer = setTimeout(() => reject(error), ms);

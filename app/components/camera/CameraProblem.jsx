@@ -1,9 +1,9 @@
 import { ScrollView } from "react-native";
 import { openSystemSettings } from "../../services/permissions";
-import { attempt } from "../../stores/messages";
+import { withErrorDialog } from "../../stores/messages";
 import Button from "../ui/Button";
 import styles from "./CameraProblem.styles";
-import Explainer from "../ui/EmptyState";
+import EmptyState from "../ui/EmptyState";
 
 /** Stands in the viewfinder's place when the camera is denied or has failed. */
 export default function CameraProblem({ feed }) {
@@ -11,7 +11,7 @@ export default function CameraProblem({ feed }) {
   return (
     <ScrollView style={styles.cover} contentContainerStyle={styles.content}>
       {feed.status === "denied" ? (
-        <Explainer
+        <EmptyState
           title="Camera access is denied"
           text="The app needs the camera to show today's view under your old photo."
         >
@@ -19,15 +19,18 @@ export default function CameraProblem({ feed }) {
             kind="primary"
             label="Open settings"
             onPress={() =>
-              attempt("Settings could not be opened", openSystemSettings)
+              withErrorDialog(
+                "Settings could not be opened",
+                openSystemSettings,
+              )
             }
           />
           {retry}
-        </Explainer>
+        </EmptyState>
       ) : (
-        <Explainer title="The camera did not start" text={feed.message}>
+        <EmptyState title="The camera did not start" text={feed.message}>
           {retry}
-        </Explainer>
+        </EmptyState>
       )}
     </ScrollView>
   );

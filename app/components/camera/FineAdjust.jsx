@@ -1,8 +1,8 @@
 import { Text, View } from "react-native";
 import { useStore } from "zustand";
 import { isOverlaySeen } from "../../stores/camera/alignSession";
-import { nudged } from "../../utils/geometry/alignment";
-import { tenthsText } from "../../utils/text";
+import { nudgeOverlay } from "../../utils/geometry/alignment";
+import { formatTenths } from "../../utils/text";
 import styles from "./FineAdjust.styles";
 import StepButton from "../ui/StepButton";
 
@@ -11,7 +11,10 @@ function Nudge({ session, frame, overlay, by, ...props }) {
   const step = (isFirst) =>
     session
       .getState()
-      .edit((alignment) => nudged(alignment, by, frame, overlay), isFirst);
+      .edit(
+        (alignment) => nudgeOverlay(alignment, by, frame, overlay),
+        isFirst,
+      );
   return <StepButton disabled={!isSeen} onStep={step} {...props} />;
 }
 
@@ -65,7 +68,7 @@ export function FineTurnAndScale(scene) {
   return (
     <View style={styles.steppers}>
       <Stepper
-        read={({ rotationDeg }) => `${tenthsText(rotationDeg)}°`}
+        read={({ rotationDeg }) => `${formatTenths(rotationDeg)}°`}
         less={{
           icon: "reload-outline",
           style: styles.anticlockwise,
@@ -80,7 +83,7 @@ export function FineTurnAndScale(scene) {
         {...scene}
       />
       <Stepper
-        read={({ scale }) => `${tenthsText(scale * 100)}%`}
+        read={({ scale }) => `${formatTenths(scale * 100)}%`}
         less={{ icon: "remove", label: "Make smaller", by: { dScale: -0.001 } }}
         more={{ icon: "add", label: "Make larger", by: { dScale: 0.001 } }}
         {...scene}

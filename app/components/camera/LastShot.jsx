@@ -1,20 +1,20 @@
 import { Text, View } from "react-native";
 import useOpenCapture from "../../hooks/projects/useOpenCapture";
 import styles from "./LastShot.styles";
-import Tappable from "../ui/Touchable";
-import Thumbnail from "../projects/CaptureThumbnail";
+import Touchable from "../ui/Touchable";
+import CaptureThumbnail from "../projects/CaptureThumbnail";
 
 export function ShotToast({ capture }) {
   const action = capture.kind === "photo" ? "Compare" : "Play";
   return (
-    <Tappable
+    <Touchable
       testID="capture-toast"
       label={`Saved. ${action}`}
       aria-live="polite"
       style={styles.toast}
       onPress={useOpenCapture(capture)}
     >
-      <Thumbnail capture={capture} style={styles.small} />
+      <CaptureThumbnail capture={capture} style={styles.small} />
       <View>
         <Text style={styles.saved} allowFontScaling={false}>
           Saved
@@ -23,17 +23,17 @@ export function ShotToast({ capture }) {
           {action}
         </Text>
       </View>
-    </Tappable>
+    </Touchable>
   );
 }
 
 export default function LastShot({ capture }) {
   return (
-    <Tappable
+    <Touchable
       label={`Open the last ${capture.kind}`}
       onPress={useOpenCapture(capture)}
     >
-      <Thumbnail capture={capture} style={styles.thumbnail} />
-    </Tappable>
+      <CaptureThumbnail capture={capture} style={styles.thumbnail} />
+    </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { preventFling } from "../../services/pointer";
 import { changeOpacity, stepOpacity } from "../../stores/camera/opacity";
 import { colors, TIGHT_TEXT_GROWTH } from "../../theme";
-import Adjustable from "../ui/AccessibleSlider";
+import AccessibleSlider from "../ui/AccessibleSlider";
 import styles from "./OpacityRuler.styles";
 
 const THUMB = 20;
@@ -89,7 +89,7 @@ export function OpacityValue({ session }) {
 
 export default function OpacityRuler({ session }) {
   return (
-    <Adjustable
+    <AccessibleSlider
       testID="opacity-slider"
       label="Overlay opacity"
       percent={useOpacity(session)}
@@ -101,6 +101,6 @@ export default function OpacityRuler({ session }) {
       <View ref={preventFling} aria-hidden>
         <Thumb session={session} />
       </View>
-    </Adjustable>
+    </AccessibleSlider>
   );
 }

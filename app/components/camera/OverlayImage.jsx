@@ -13,12 +13,12 @@ const wholePixels = (length) =>
 
 /**
  * The old photo placed in a frame, for the Camera, Compare and the export alike.
- * `pose` (an alignment) and `opacity` are shared values, so moving it renders nothing.
+ * `liveAlignment` (an alignment) and `opacity` are shared values, so moving it renders nothing.
  */
 export default function OverlayImage({
   overlay,
   frame,
-  pose,
+  liveAlignment,
   opacity,
   ...events
 }) {
@@ -29,7 +29,7 @@ export default function OverlayImage({
   };
   const placed = useAnimatedStyle(() => ({
     opacity: opacity ? opacity.get() : 1,
-    transform: overlayTransform(pose.get(), frame, overlay, box),
+    transform: overlayTransform(liveAlignment.get(), frame, overlay, box),
   }));
   return (
     <Animated.View testID="overlay" style={[styles.origin, box, placed]}>

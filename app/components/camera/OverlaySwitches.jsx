@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { felt } from "../../services/haptics";
+import { withHaptic } from "../../services/haptics";
 import IconButton from "../ui/IconButton";
 
 /** A tap hides or shows the overlay; holding hides it until the finger lifts. */
@@ -12,7 +12,7 @@ export function HideSwitch({ session }) {
       label="Hide overlay"
       on={isHidden}
       delayLongPress={250}
-      onPress={felt(toggleHidden)}
+      onPress={withHaptic(toggleHidden)}
       onLongPress={() => hold(true)}
       onPressOut={() => hold(false)}
     />
@@ -26,7 +26,7 @@ export function BlinkSwitch({ session }) {
       icon="pulse-outline"
       label="Blink"
       on={isBlinking}
-      onPress={felt(() => session.getState().toggleBlink())}
+      onPress={withHaptic(() => session.getState().toggleBlink())}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { Text } from "react-native";
-import { durationText } from "../../utils/text";
+import { formatDuration } from "../../utils/text";
 import styles from "./RecordingTime.styles";
 
 export default function RecordingTime({ since }) {
@@ -11,7 +11,7 @@ export default function RecordingTime({ since }) {
   }, []);
   return (
     <Text role="timer" style={styles.time} allowFontScaling={false}>
-      {durationText(now - since)}
+      {formatDuration(now - since)}
     </Text>
   );
 }

@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import styles from "./ShutterButton.styles";
-import Tappable from "../ui/Touchable";
+import Touchable from "../ui/Touchable";
 
 export default function ShutterButton({ camera }) {
   const isRecording = camera.recordingSince !== null;
   const videoLabel = isRecording ? "Stop recording" : "Start recording";
   return (
-    <Tappable
+    <Touchable
       testID="shutter"
       label={camera.video ? videoLabel : "Take photo"}
       disabled={!camera.canPress}
@@ -16,6 +16,6 @@ export default function ShutterButton({ camera }) {
       {camera.video && (
         <View style={[styles.dot, isRecording && styles.stop]} />
       )}
-    </Tappable>
+    </Touchable>
   );
 }

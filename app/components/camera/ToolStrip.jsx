@@ -1,11 +1,11 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
-import { felt } from "../../services/haptics";
+import { withHaptic } from "../../services/haptics";
 import { colors } from "../../theme";
 import IconButton from "../ui/IconButton";
 import styles from "./ToolStrip.styles";
-import WayBack from "../ui/HeaderBackButton";
+import HeaderBackButton from "../ui/HeaderBackButton";
 
 export default function ToolStrip({ session, upright }) {
   const [grid, flipH, flipV, fine, canUndo] = useStore(
@@ -21,42 +21,42 @@ export default function ToolStrip({ session, upright }) {
   const { nextGrid, flip, toggleFine, undo, reset } = session.getInitialState();
   return (
     <View style={upright ? styles.column : styles.row}>
-      <WayBack />
+      <HeaderBackButton />
       <IconButton
         icon={grid === "fine" ? "apps-outline" : "grid-outline"}
         color={grid === "off" ? colors.text : colors.accent}
         label={`Grid: ${grid}`}
-        onPress={felt(nextGrid)}
+        onPress={withHaptic(nextGrid)}
       />
       <IconButton
         icon="swap-horizontal-outline"
         label="Flip horizontal"
         on={flipH}
-        onPress={felt(() => flip("flipH"))}
+        onPress={withHaptic(() => flip("flipH"))}
       />
       <IconButton
         icon="swap-vertical-outline"
         label="Flip vertical"
         on={flipV}
-        onPress={felt(() => flip("flipV"))}
+        onPress={withHaptic(() => flip("flipV"))}
       />
       <IconButton
         icon="move-outline"
         label="Fine adjust"
         on={fine}
-        onPress={felt(toggleFine)}
+        onPress={withHaptic(toggleFine)}
       />
       <IconButton
         icon="arrow-undo-outline"
         label="Undo"
         disabled={!canUndo}
-        onPress={felt(undo)}
+        onPress={withHaptic(undo)}
       />
       <IconButton
         testID="reset-alignment"
         icon="refresh-outline"
         label="Reset alignment"
-        onPress={felt(reset)}
+        onPress={withHaptic(reset)}
       />
     </View>
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text } from "react-native";
-import { felt } from "../../services/haptics";
+import { withHaptic } from "../../services/haptics";
 import { useIsPro } from "../../stores/entitlement";
-import Tappable from "../ui/Touchable";
+import Touchable from "../ui/Touchable";
 import styles from "./VideoSwitch.styles";
 
 export default function VideoSwitch({ camera }) {
@@ -14,14 +14,14 @@ export default function VideoSwitch({ camera }) {
     </Text>
   );
   return (
-    <Tappable
+    <Touchable
       testID="mode-video"
       role="switch"
       label={isLocked ? "Video, needs Pro" : "Video"}
       aria-checked={camera.video}
       disabled={camera.isBusy}
       style={styles.switch}
-      onPress={felt(() => {
+      onPress={withHaptic(() => {
         if (isLocked) navigation.navigate("Upgrade");
         else camera.toggleVideo();
       })}
@@ -29,6 +29,6 @@ export default function VideoSwitch({ camera }) {
       {word("Photo", !camera.video && styles.chosen)}
       {word("Video", camera.video && styles.chosen)}
       {isLocked && word("PRO", styles.badge)}
-    </Tappable>
+    </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useStore } from "zustand";
 import useOverlayOpacity from "../../hooks/camera/useOverlayOpacity";
-import useOverlayTouch from "../../hooks/camera/useOverlayGesture";
+import useOverlayGesture from "../../hooks/camera/useOverlayGesture";
 import useOverlayWheel from "../../hooks/camera/useOverlayWheel";
 import CameraFeed from "../../services/camera/CameraFeed";
 import { keepTouches } from "../../services/pointer";
@@ -23,12 +23,12 @@ function ZoomedFeed({ session, ...props }) {
 }
 
 export default function Viewfinder({ session, frame, overlay, camera }) {
-  const { feed, feedRef, shade, video, muted } = camera;
+  const { feed, feedRef, flash, video, muted } = camera;
   const view = useRef(null);
-  const { gesture, pose } = useOverlayTouch(session, frame, overlay);
+  const { gesture, liveAlignment } = useOverlayGesture(session, frame, overlay);
   const opacity = useOverlayOpacity(session);
   useOverlayWheel(view, session, frame, overlay);
-  const shaded = useAnimatedStyle(() => ({ opacity: shade.get() }));
+  const flashStyle = useAnimatedStyle(() => ({ opacity: flash.get() }));
 
   return (
     <View ref={view} style={frame}>
@@ -56,12 +56,12 @@ export default function Viewfinder({ session, frame, overlay, camera }) {
           <OverlayImage
             overlay={overlay}
             frame={frame}
-            pose={pose}
+            liveAlignment={liveAlignment}
             opacity={opacity}
             onError={tellOverlayIsMissing}
           />
           <GridLines session={session} frame={frame} />
-          <Animated.View style={[styles.layer, styles.shade, shaded]} />
+          <Animated.View style={[styles.layer, styles.flash, flashStyle]} />
         </View>
       </GestureDetector>
       {(feed.status === "denied" || feed.status === "failed") && (

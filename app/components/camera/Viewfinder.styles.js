@@ -8,5 +8,5 @@ export default StyleSheet.create({
     backgroundColor: colors.raised,
   },
   layer: { ...layout.fill, pointerEvents: "none" },
-  shade: { backgroundColor: colors.ground },
+  flash: { backgroundColor: colors.ground },
 });

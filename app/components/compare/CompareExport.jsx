@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { PixelRatio, View } from "react-native";
 import { shareFile } from "../../services/sharing/share";
 import { withPictureOf } from "../../services/images/viewShot";
-import { attempt, showError } from "../../stores/messages";
+import { withErrorDialog, showError } from "../../stores/messages";
 import { comparisonPane } from "../../utils/geometry/layout";
 import { sleep } from "../../utils/timeout";
 import styles from "./CompareExport.styles";
@@ -38,7 +38,7 @@ export default function CompareExport({
       return;
     await sleep(DRAW_MS);
     if (view.current)
-      await attempt(FAILURE, () =>
+      await withErrorDialog(FAILURE, () =>
         withPictureOf(view.current, (picture) => shareFile(picture, fileName)),
       );
     onDone();

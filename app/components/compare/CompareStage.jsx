@@ -7,7 +7,7 @@ import { keepTouches } from "../../services/pointer";
 import { showNotice } from "../../stores/messages";
 import { colors } from "../../theme";
 import { clamp } from "../../utils/numbers";
-import Adjustable from "../ui/AccessibleSlider";
+import AccessibleSlider from "../ui/AccessibleSlider";
 import styles from "./CompareStage.styles";
 import Comparison from "./Comparison";
 import Icon from "../ui/Icon";
@@ -63,7 +63,7 @@ export default function CompareStage({ capture, pane, sideBySide, split }) {
         />
         {!sideBySide && (
           <Animated.View style={[styles.carriage, atSplit]}>
-            <Adjustable
+            <AccessibleSlider
               testID="compare-divider"
               label="Share of the old photo"
               percent={percent}
@@ -75,7 +75,7 @@ export default function CompareStage({ capture, pane, sideBySide, split }) {
               <View style={styles.handle}>
                 <Icon name="code-outline" size={18} color={colors.ground} />
               </View>
-            </Adjustable>
+            </AccessibleSlider>
           </Animated.View>
         )}
       </View>

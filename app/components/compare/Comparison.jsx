@@ -19,7 +19,7 @@ export default function Comparison({
   ...events
 }) {
   const { frame, left, top, width, height } = pane;
-  const pose = useSharedValue(capture.alignmentSnapshot);
+  const liveAlignment = useSharedValue(capture.alignmentSnapshot);
   const size = { width, height };
   const wholeFrame = [styles.placed, frame, { left: -left, top: -top }];
   // The cut slides one way and its content the other, so dragging lays nothing out.
@@ -44,7 +44,7 @@ export default function Comparison({
             <OverlayImage
               overlay={capture.alignmentSnapshot.overlay}
               frame={frame}
-              pose={pose}
+              liveAlignment={liveAlignment}
               {...events}
             />
           </Animated.View>

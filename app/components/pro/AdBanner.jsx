@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import useAnswer from "../../hooks/useAsyncValue";
+import useAsyncValue from "../../hooks/useAsyncValue";
 import AdSlot from "../../services/AdSlot";
 import { useIsPro } from "../../stores/entitlement";
 
 function LoadedAd() {
-  const { value: ad } = useAnswer(AdSlot.load);
+  const { value: ad } = useAsyncValue(AdSlot.load);
   return ad ? <View testID="ad-banner">{AdSlot.render(ad)}</View> : null;
 }
 

@@ -1,15 +1,16 @@
 import { Text, View } from "react-native";
 import useOpenCapture from "../../hooks/projects/useOpenCapture";
 import { shareFile } from "../../services/sharing/share";
-import { attempt, showDialog } from "../../stores/messages";
+import { withErrorDialog, showDialog } from "../../stores/messages";
 import { deleteCapture } from "../../stores/library/projects";
 import { colors } from "../../theme";
-import { captureFileName, durationText, momentText } from "../../utils/text";
+import { captureFileName } from "../../utils/fileNames";
+import { formatDuration, formatDateTime } from "../../utils/text";
 import styles from "./CaptureRow.styles";
 import CoverButton from "./CoverButton";
 import IconButton from "../ui/IconButton";
-import Tappable from "../ui/Touchable";
-import Thumbnail from "./CaptureThumbnail";
+import Touchable from "../ui/Touchable";
+import CaptureThumbnail from "./CaptureThumbnail";
 
 export default function CaptureRow({ project, capture }) {
   const open = useOpenCapture(capture);
@@ -18,12 +19,12 @@ export default function CaptureRow({ project, capture }) {
   const isPhoto = kind === "photo";
   const facts = [
     `${width} × ${height}`,
-    !isPhoto && durationText(durationMs),
+    !isPhoto && formatDuration(durationMs),
     lat !== null && "GPS",
   ];
 
   const share = () =>
-    attempt(`The ${kind} could not be shared`, () =>
+    withErrorDialog(`The ${kind} could not be shared`, () =>
       shareFile(fileUri, captureFileName(project.name, capture)),
     );
   const askToDelete = () =>
@@ -35,7 +36,7 @@ export default function CaptureRow({ project, capture }) {
           label: `Delete ${kind}`,
           danger: true,
           run: () =>
-            attempt(`The ${kind} could not be deleted`, () =>
+            withErrorDialog(`The ${kind} could not be deleted`, () =>
               deleteCapture(project.id, id),
             ),
         },
@@ -44,14 +45,14 @@ export default function CaptureRow({ project, capture }) {
 
   return (
     <View testID="capture-item" style={styles.row}>
-      <Tappable
-        label={`Open the ${kind} of ${momentText(takenAt)}`}
+      <Touchable
+        label={`Open the ${kind} of ${formatDateTime(takenAt)}`}
         onPress={open}
       >
-        <Thumbnail capture={capture} style={styles.thumbnail} />
-      </Tappable>
+        <CaptureThumbnail capture={capture} style={styles.thumbnail} />
+      </Touchable>
       <View style={styles.body}>
-        <Text style={styles.moment}>{momentText(takenAt)}</Text>
+        <Text style={styles.moment}>{formatDateTime(takenAt)}</Text>
         <Text style={styles.facts}>{facts.filter(Boolean).join(" · ")}</Text>
         <View style={styles.actions}>
           {isPhoto ? (

@@ -4,7 +4,7 @@ import Icon from "../ui/Icon";
 import StoredImage from "../ui/StoredImage";
 import styles from "./CaptureThumbnail.styles";
 
-export default function Thumbnail({ capture, style }) {
+export default function CaptureThumbnail({ capture, style }) {
   return (
     <View style={[styles.box, style]}>
       <StoredImage file={thumbnailOf(capture)} style={styles.picture} />

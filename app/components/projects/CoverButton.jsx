@@ -1,4 +1,4 @@
-import { attempt } from "../../stores/messages";
+import { withErrorDialog } from "../../stores/messages";
 import { setCover } from "../../stores/library/projects";
 import { colors } from "../../theme";
 import IconButton from "../ui/IconButton";
@@ -13,7 +13,7 @@ export default function CoverButton({ project, captureId }) {
       color={isCover ? colors.accent : colors.text}
       label={isCover ? "Current cover" : "Set cover"}
       onPress={() =>
-        attempt("The cover could not be set", () =>
+        withErrorDialog("The cover could not be set", () =>
           setCover(project.id, captureId),
         )
       }

@@ -1,25 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text, View } from "react-native";
-import { attempt, showDialog } from "../../stores/messages";
+import { withErrorDialog, showDialog } from "../../stores/messages";
 import { deleteProject } from "../../stores/library/projects";
 import { useRecords } from "../../stores/library/records";
 import { coverOf } from "../../utils/library/projectRecord";
-import { countText, dayText } from "../../utils/text";
+import { formatCount, formatDate } from "../../utils/text";
 import IconButton from "../ui/IconButton";
 import styles from "./ProjectCard.styles";
 import StoredImage from "../ui/StoredImage";
-import Tappable from "../ui/Touchable";
+import Touchable from "../ui/Touchable";
 
 function askToDelete({ project, captures }) {
   showDialog({
     title: `Delete “${project.name}”?`,
-    message: `Its old photo and ${countText(captures.length, "capture")} will be removed from this device. This cannot be undone.`,
+    message: `Its old photo and ${formatCount(captures.length, "capture")} will be removed from this device. This cannot be undone.`,
     actions: [
       {
         label: "Delete project",
         danger: true,
         run: () =>
-          attempt("The project could not be deleted", () =>
+          withErrorDialog("The project could not be deleted", () =>
             deleteProject(project.id),
           ),
       },
@@ -32,7 +32,7 @@ export default function ProjectCard({ projectId, width }) {
   const record = useRecords(({ records }) => records[projectId]);
   if (!record) return null;
   const { name, updatedAt } = record.project;
-  const count = countText(record.captures.length, "capture");
+  const count = formatCount(record.captures.length, "capture");
 
   const showOptions = () =>
     showDialog({
@@ -48,9 +48,9 @@ export default function ProjectCard({ projectId, width }) {
 
   return (
     <View style={[styles.cell, { width }]}>
-      <Tappable
+      <Touchable
         testID="project-card"
-        label={`${name}, ${count}, updated ${dayText(updatedAt)}`}
+        label={`${name}, ${count}, updated ${formatDate(updatedAt)}`}
         onPress={() => navigation.navigate("Project", { projectId })}
         onLongPress={showOptions}
       >
@@ -59,8 +59,8 @@ export default function ProjectCard({ projectId, width }) {
           {name}
         </Text>
         <Text style={styles.facts}>{count}</Text>
-        <Text style={styles.facts}>{dayText(updatedAt)}</Text>
-      </Tappable>
+        <Text style={styles.facts}>{formatDate(updatedAt)}</Text>
+      </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
         size={18}

@@ -13,7 +13,7 @@ const KEY_STEPS = {
 };
 
 /** Makes its children one percentage control for screen readers and the keyboard. */
-export default function Adjustable({
+export default function AccessibleSlider({
   label,
   percent,
   spokenStep,

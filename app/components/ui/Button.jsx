@@ -1,7 +1,7 @@
 import { ActivityIndicator, Text } from "react-native";
 import styles from "./Button.styles";
 import Icon from "./Icon";
-import Tappable from "./Touchable";
+import Touchable from "./Touchable";
 
 /** `kind` is "plain", "primary" or "danger". */
 export default function Button({
@@ -14,7 +14,7 @@ export default function Button({
 }) {
   const text = styles[`${kind}Text`];
   return (
-    <Tappable
+    <Touchable
       label={label}
       aria-busy={busy}
       style={[styles.button, kind === "primary" && styles.primary, style]}
@@ -23,6 +23,6 @@ export default function Button({
       {busy && <ActivityIndicator color={text.color} />}
       {icon && !busy && <Icon name={icon} size={20} color={text.color} />}
       <Text style={[styles.text, text]}>{label}</Text>
-    </Tappable>
+    </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import styles from "./EmptyState.styles";
 import Icon from "./Icon";
 
 /** An empty or failed state: what it is, and what to do next. */
-export default function Explainer({ icon, title, text, children }) {
+export default function EmptyState({ icon, title, text, children }) {
   return (
     <View style={styles.box}>
       {icon && <Icon name={icon} size={40} color={colors.accent} />}

@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import IconButton from "./IconButton";
 
-export default function WayBack({ icon = "chevron-back", label = "Back" }) {
+export default function HeaderBackButton({
+  icon = "chevron-back",
+  label = "Back",
+}) {
   const navigation = useNavigation();
   return (
     <IconButton

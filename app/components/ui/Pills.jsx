@@ -1,8 +1,8 @@
 import { Text, View } from "react-native";
-import { felt } from "../../services/haptics";
+import { withHaptic } from "../../services/haptics";
 import { TIGHT_TEXT_GROWTH } from "../../theme";
 import styles from "./Pills.styles";
-import Tappable from "./Touchable";
+import Touchable from "./Touchable";
 
 /** One of several `choices`, each `{ value, label, testID }`. */
 export default function Pills({ label, choices, value, onChange }) {
@@ -11,14 +11,14 @@ export default function Pills({ label, choices, value, onChange }) {
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (
-          <Tappable
+          <Touchable
             key={choice.value}
             testID={choice.testID}
             role="radio"
             label={choice.label}
             aria-checked={isChosen}
             style={styles.target}
-            onPress={felt(() => onChange(choice.value))}
+            onPress={withHaptic(() => onChange(choice.value))}
           >
             <View style={[styles.pill, isChosen && styles.chosen]}>
               <Text
@@ -29,7 +29,7 @@ export default function Pills({ label, choices, value, onChange }) {
                 {choice.label}
               </Text>
             </View>
-          </Tappable>
+          </Touchable>
         );
       })}
     </View>

@@ -2,10 +2,15 @@ import { Text, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import useNotice from "../../hooks/ui/useNotice";
 import styles from "./Screen.styles";
-import WayBack from "./HeaderBackButton";
+import HeaderBackButton from "./HeaderBackButton";
 
 /** A screen's safe area and title bar. A notice takes the title's place, so nothing shifts under a finger. */
-export default function Screen({ title, left = <WayBack />, right, children }) {
+export default function Screen({
+  title,
+  left = <HeaderBackButton />,
+  right,
+  children,
+}) {
   const notice = useNotice();
   return (
     <SafeAreaView style={styles.screen}>

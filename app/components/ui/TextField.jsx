@@ -2,7 +2,7 @@ import { Text, TextInput, View } from "react-native";
 import { colors } from "../../theme";
 import styles from "./TextField.styles";
 
-export default function Field({ label, invalid, onLayout, ...props }) {
+export default function TextField({ label, invalid, onLayout, ...props }) {
   return (
     <View style={styles.box} onLayout={onLayout}>
       <Text style={styles.label}>{label}</Text>

@@ -1,17 +1,17 @@
 import { Text, View } from "react-native";
-import { felt } from "../../services/haptics";
-import Tappable from "./Touchable";
+import { withHaptic } from "../../services/haptics";
+import Touchable from "./Touchable";
 import styles from "./ToggleRow.styles";
 
 export default function ToggleRow({ label, detail, on, onChange }) {
   return (
-    <Tappable
+    <Touchable
       role="switch"
       label={label}
       accessibilityHint={detail}
       aria-checked={on}
       style={styles.row}
-      onPress={felt(() => onChange(!on))}
+      onPress={withHaptic(() => onChange(!on))}
     >
       <View style={styles.words}>
         <Text style={styles.label}>{label}</Text>
@@ -20,6 +20,6 @@ export default function ToggleRow({ label, detail, on, onChange }) {
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={styles.knob} />
       </View>
-    </Tappable>
+    </Touchable>
   );
 }

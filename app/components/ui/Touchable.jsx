@@ -2,7 +2,7 @@ import { Pressable } from "react-native";
 import styles from "./Touchable.styles";
 
 /** The base of every control: thumb-sized, labelled, and dimmed when pressed or disabled. */
-export default function Tappable({ label, style, disabled, ...props }) {
+export default function Touchable({ label, style, disabled, ...props }) {
   return (
     <Pressable
       role="button"

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
-import { explained } from "../../services/storage/diskSpace";
+import { toUserError } from "../../services/storage/diskSpace";
 import { createAlignSession } from "../../stores/camera/alignSession";
 import { showNotice } from "../../stores/messages";
 import { saveAlignment } from "../../stores/library/projects";
@@ -16,7 +16,7 @@ function keepSaved(session, projectId) {
     timer = null;
     saveAlignment(projectId, session.getState().alignment).catch((error) =>
       showNotice(
-        `Alignment not saved. ${explained(error, error.message).title}`,
+        `Alignment not saved. ${toUserError(error, error.message).title}`,
       ),
     );
   }

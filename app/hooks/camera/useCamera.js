@@ -4,14 +4,14 @@ import {
   MAX_SHOTS_IN_MEMORY,
   REBINDS_VIDEO_ON_TURN,
 } from "../../services/camera/capabilities";
-import { mayUseMicrophone } from "../../services/permissions";
+import { ensureMicrophonePermission } from "../../services/permissions";
 import { useCaptureQueue } from "../../stores/library/captureQueue";
 import { useIsPro } from "../../stores/entitlement";
 import { showNotice } from "../../stores/messages";
 import useCameraStatus from "./useCameraStatus";
 import useCameraWork from "./useCameraWork";
-import useForeground from "../useIsForeground";
-import useLocator from "./useLocationTracker";
+import useIsForeground from "../useIsForeground";
+import useLocationTracker from "./useLocationTracker";
 import usePhotoShutter from "./usePhotoShutter";
 import useVideoRecording from "./useVideoRecording";
 
@@ -19,7 +19,7 @@ import useVideoRecording from "./useVideoRecording";
 export default function useCamera(session, orientation) {
   const feedRef = useRef(null);
   const isFocused = useIsFocused();
-  const isInFront = useForeground() && isFocused;
+  const isInFront = useIsForeground() && isFocused;
   const isPro = useIsPro();
   const hasRoom = useCaptureQueue(
     (queue) => queue.waiting < MAX_SHOTS_IN_MEMORY,
@@ -42,19 +42,19 @@ export default function useCamera(session, orientation) {
   const feed = useCameraStatus(isInFront || isBusy, setup);
   const isReady = feed.status === "ready";
   // Only once the camera runs, so that the two prompts come one after the other.
-  const locator = useLocator(isReady && !video);
-  const { shoot, shade } = usePhotoShutter({
+  const locationTracker = useLocationTracker(isReady && !video);
+  const { shoot, flash } = usePhotoShutter({
     feedRef,
     session,
     orientation,
-    locator,
+    locationTracker,
     run,
     restart: feed.retry,
   });
 
   async function toggleVideo() {
     if (video) return setVideoChoice(null);
-    const hasSound = await mayUseMicrophone().catch(() => false);
+    const hasSound = await ensureMicrophonePermission().catch(() => false);
     if (!hasSound) showNotice("No microphone access: videos will be silent.");
     setVideoChoice({ hasSound });
   }
@@ -62,7 +62,7 @@ export default function useCamera(session, orientation) {
   return {
     feed,
     feedRef,
-    shade,
+    flash,
     video,
     muted: !(video && videoChoice.hasSound),
     isBusy,

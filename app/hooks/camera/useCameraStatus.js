@@ -1,7 +1,10 @@
 import { useEffect, useRef, useState } from "react";
-import { mayUseCamera, watchCameraGrant } from "../../services/permissions";
+import {
+  ensureCameraPermission,
+  watchCameraPermission,
+} from "../../services/permissions";
 
-const START_PATIENCE_MS = 12000;
+const START_TIMEOUT_MS = 12000;
 
 /**
  * The life of the camera while it is `wanted`. A new `setup` or a retry mounts
@@ -25,7 +28,7 @@ export default function useCameraStatus(wanted, setup) {
     // Android's prompt pauses the app: asking again on the return would loop.
     const mayAsk = askedOnTry.current !== tries;
     askedOnTry.current = tries;
-    mayUseCamera(mayAsk).then(
+    ensureCameraPermission(mayAsk).then(
       (granted) => settle({ status: granted ? "starting" : "denied" }),
       ({ message }) => settle({ status: "failed", message }),
     );
@@ -38,7 +41,7 @@ export default function useCameraStatus(wanted, setup) {
   useEffect(
     () =>
       isStopped
-        ? watchCameraGrant(() => setTries((count) => count + 1))
+        ? watchCameraPermission(() => setTries((count) => count + 1))
         : undefined,
     [isStopped],
   );
@@ -48,7 +51,7 @@ export default function useCameraStatus(wanted, setup) {
     const timer = setTimeout(
       () =>
         setState({ feedKey, status: "failed", message: "It did not answer." }),
-      START_PATIENCE_MS,
+      START_TIMEOUT_MS,
     );
     return () => clearTimeout(timer);
   }, [feedKey, status]);

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { attempt } from "../../stores/messages";
+import { withErrorDialog } from "../../stores/messages";
 
 /**
  * Runs one job on the camera at a time. Unmounting the camera would drop that
@@ -28,7 +28,7 @@ export default function useCameraWork() {
     const mine = { onLeave };
     job.current = mine;
     setBusy(true);
-    await attempt(failure, work);
+    await withErrorDialog(failure, work);
     job.current = null;
     setBusy(false);
     if (mine.leaving) navigation.dispatch(mine.leaving);

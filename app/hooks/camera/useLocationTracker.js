@@ -1,15 +1,15 @@
 import { useEffect, useState } from "react";
-import { createLocator } from "../../services/location/locationTracker";
+import { createLocationTracker } from "../../services/location/locationTracker";
 import { useSettings } from "../../stores/settings";
 
 /** Follows the position while `wanted`. Null when the user keeps location out of photos. */
-export default function useLocator(wanted) {
+export default function useLocationTracker(wanted) {
   const embedLocation = useSettings((settings) => settings.embedLocation);
-  const [locator] = useState(createLocator);
+  const [locationTracker] = useState(createLocationTracker);
   useEffect(() => {
     if (!wanted || !embedLocation) return undefined;
-    locator.start();
-    return locator.stop;
-  }, [locator, wanted, embedLocation]);
-  return embedLocation ? locator : null;
+    locationTracker.start();
+    return locationTracker.stop;
+  }, [locationTracker, wanted, embedLocation]);
+  return embedLocation ? locationTracker : null;
 }

@@ -4,9 +4,9 @@ import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { ZOOM_CURVE } from "../../services/camera/capabilities";
 import { isOverlaySeen } from "../../stores/camera/alignSession";
-import { moved } from "../../utils/geometry/alignment";
+import { moveOverlay } from "../../utils/geometry/alignment";
 import { motionSince, takeGrip } from "../../utils/geometry/grip";
-import { zoomed } from "../../utils/geometry/cameraZoom";
+import { zoomCamera } from "../../utils/geometry/cameraZoom";
 
 /** What touches act on: "overlay", "camera", or nothing while the overlay cannot be seen. */
 export const targetOf = (state) =>
@@ -14,15 +14,16 @@ export const targetOf = (state) =>
 
 export function applyMotion(target, alignment, motion, frame, photo) {
   "worklet";
-  if (target === "camera") return zoomed(alignment, motion.factor, ZOOM_CURVE);
+  if (target === "camera")
+    return zoomCamera(alignment, motion.factor, ZOOM_CURVE);
   return target === "overlay"
-    ? moved(alignment, motion, frame, photo)
+    ? moveOverlay(alignment, motion, frame, photo)
     : alignment;
 }
 
 // One manual gesture, since the stock pinch and rotation have dead zones and slip.
 function touchGesture(
-  { pose, grip, target, hasMoved },
+  { liveAlignment, grip, target, hasMoved },
   frame,
   photo,
   followTouch,
@@ -35,14 +36,14 @@ function touchGesture(
         hasMoved.set(false);
         manager.activate();
       }
-      grip.set(takeGrip(grip.get(), event.allTouches, pose.get()));
+      grip.set(takeGrip(grip.get(), event.allTouches, liveAlignment.get()));
     })
     .onTouchesMove((event) => {
       "worklet";
       const held = grip.get();
       const motion = held && motionSince(held, event.allTouches);
       if (!motion) {
-        grip.set(takeGrip(held, event.allTouches, pose.get()));
+        grip.set(takeGrip(held, event.allTouches, liveAlignment.get()));
         return;
       }
       const next = applyMotion(
@@ -53,7 +54,7 @@ function touchGesture(
         photo,
       );
       if (next === held.alignment && !hasMoved.get()) return;
-      pose.set(next);
+      liveAlignment.set(next);
       scheduleOnRN(followTouch, next, !hasMoved.get());
       hasMoved.set(true);
     })
@@ -64,7 +65,7 @@ function touchGesture(
         (touch) =>
           !event.changedTouches.some((lifted) => lifted.id === touch.id),
       );
-      grip.set(takeGrip(grip.get(), staying, pose.get()));
+      grip.set(takeGrip(grip.get(), staying, liveAlignment.get()));
       if (staying.length === 0) manager.end();
     })
     .onTouchesCancelled((event, manager) => {
@@ -74,9 +75,9 @@ function touchGesture(
     });
 }
 
-/** The viewfinder's gesture, and the `pose` that it moves on the UI thread. */
-export default function useOverlayTouch(session, frame, photo) {
-  const pose = useSharedValue(session.getState().alignment);
+/** The viewfinder's gesture, and the `liveAlignment` that it moves on the UI thread. */
+export default function useOverlayGesture(session, frame, photo) {
+  const liveAlignment = useSharedValue(session.getState().alignment);
   const target = useSharedValue(targetOf(session.getState()));
   const grip = useSharedValue(null);
   const hasMoved = useSharedValue(false);
@@ -87,22 +88,22 @@ export default function useOverlayTouch(session, frame, photo) {
     return session.subscribe((now, before) => {
       if (now.edits === before.edits && targetOf(now) === targetOf(before))
         return;
-      if (now.edits !== before.edits) pose.set(now.alignment);
+      if (now.edits !== before.edits) liveAlignment.set(now.alignment);
       target.set(targetOf(now));
       grip.set(null);
       hasMoved.set(false);
     });
-  }, [session, frame, pose, target, grip, hasMoved]);
+  }, [session, frame, liveAlignment, target, grip, hasMoved]);
 
   const gesture = useMemo(
     () =>
       touchGesture(
-        { pose, grip, target, hasMoved },
+        { liveAlignment, grip, target, hasMoved },
         frame,
         photo,
         session.getState().followTouch,
       ),
-    [session, frame, photo, pose, grip, target, hasMoved],
+    [session, frame, photo, liveAlignment, grip, target, hasMoved],
   );
-  return { gesture, pose };
+  return { gesture, liveAlignment };
 }

@@ -5,38 +5,41 @@ import {
 } from "react-native-reanimated";
 import { lightTap } from "../../services/haptics";
 import { queuePhoto } from "../../stores/library/captureQueue";
-import { describePress } from "../../stores/library/captures";
+import { createPendingCapture } from "../../stores/library/captures";
 import { UserError } from "../../utils/errors";
-import { within } from "../../utils/timeout";
+import { withTimeout } from "../../utils/timeout";
 
-const GRAB_PATIENCE_MS = 10000;
+const GRAB_TIMEOUT_MS = 10000;
 
-/** `shoot` grabs a picture and hands it to the queue; `shade` darkens the viewfinder for a moment. */
+/** `shoot` grabs a picture and hands it to the queue; `flash` darkens the viewfinder for a moment. */
 export default function usePhotoShutter({
   feedRef,
   session,
   orientation,
-  locator,
+  locationTracker,
   run,
   restart,
 }) {
-  const shade = useSharedValue(0);
+  const flash = useSharedValue(0);
 
   const shoot = () =>
     run("No photo was taken", async () => {
-      const press = describePress(session.getState().alignment, orientation);
-      const silence = new UserError(
+      const pending = createPendingCapture(
+        session.getState().alignment,
+        orientation,
+      );
+      const timeoutError = new UserError(
         "The camera did not answer",
         "No photo was taken. The camera has been restarted.",
       );
-      const grabbing = within(
-        GRAB_PATIENCE_MS,
+      const grabbing = withTimeout(
+        GRAB_TIMEOUT_MS,
         feedRef.current.grab(),
-        silence,
+        timeoutError,
       );
-      const location = locator?.locate() ?? null;
+      const location = locationTracker?.locate() ?? null;
       lightTap();
-      shade.set(
+      flash.set(
         withSequence(
           withTiming(0.8, { duration: 30 }),
           withTiming(0, { duration: 130 }),
@@ -44,11 +47,11 @@ export default function usePhotoShutter({
       );
       const shot = await grabbing.catch((error) => {
         // iOS refuses every later shot while one is unanswered.
-        if (error === silence) restart();
+        if (error === timeoutError) restart();
         throw error;
       });
-      queuePhoto(press, shot, location);
+      queuePhoto(pending, shot, location);
     });
 
-  return { shoot, shade };
+  return { shoot, flash };
 }

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 import { isLowOnSpace } from "../../services/storage/diskSpace";
 import { lightTap } from "../../services/haptics";
-import { startTake } from "../../services/camera/recordingSession";
+import { startRecording } from "../../services/camera/recordingSession";
 import { queueVideo } from "../../stores/library/captureQueue";
-import { describePress } from "../../stores/library/captures";
+import { createPendingCapture } from "../../stores/library/captures";
 import { showNotice } from "../../stores/messages";
 
 /** `startedAt` is null unless a recording runs. It stops, and is kept, when the screen leaves the front. */
@@ -22,16 +22,19 @@ export default function useVideoRecording({
   }, [isInFront]);
 
   async function record() {
-    const press = describePress(session.getState().alignment, orientation);
-    const take = startTake(feedRef.current);
-    running.current = take;
+    const pending = createPendingCapture(
+      session.getState().alignment,
+      orientation,
+    );
+    const recording = startRecording(feedRef.current);
+    running.current = recording;
     setStartedAt(Date.now());
-    const video = await take.video.finally(() => {
+    const video = await recording.video.finally(() => {
       running.current = null;
       setStartedAt(null);
     });
-    queueVideo(press, video);
-    if (!take.wasStopped)
+    queueVideo(pending, video);
+    if (!recording.wasStopped)
       showNotice(
         isLowOnSpace()
           ? "Recording stopped: not enough space."

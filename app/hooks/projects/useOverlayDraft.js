@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { explained } from "../../services/storage/diskSpace";
+import { toUserError } from "../../services/storage/diskSpace";
 import {
   discardDraft,
   draftOverlay,
@@ -33,7 +33,7 @@ export default function useOverlayDraft() {
     pick()
       .then(importPick)
       .catch((fault) =>
-        setError(explained(fault, "The picture could not be imported")),
+        setError(toUserError(fault, "The picture could not be imported")),
       )
       .then(() => setImporting(false));
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 /** A view's size, null until it is laid out, and the `onLayout` that measures it. */
-export default function useSize() {
+export default function useLayoutSize() {
   const [size, setSize] = useState(null);
   function onLayout({ nativeEvent: { layout } }) {
     const { width, height } = layout;

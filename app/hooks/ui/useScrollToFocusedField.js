@@ -4,7 +4,7 @@ import { useRef } from "react";
  * Keeps the focused field in view as the keyboard shrinks a form, which iOS does
  * not do. Gives props for the `scroller`, its `group` of fields, and each `field`.
  */
-export default function useFieldInView(scrollerRef) {
+export default function useScrollToFocusedField(scrollerRef) {
   const groupTop = useRef(0);
   const fieldTops = useRef({});
   const focused = useRef(null);

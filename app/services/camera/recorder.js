@@ -1,6 +1,6 @@
 import { createVideoPlayer } from "expo-video";
 import { frameOf } from "../../utils/geometry/alignment";
-import { noSpace } from "../../utils/errors";
+import { noSpaceError } from "../../utils/errors";
 import { extensionOf } from "../../utils/library/paths";
 import { sleep } from "../../utils/timeout";
 import { LOW_SPACE_BYTES } from "../storage/diskSpace";
@@ -38,7 +38,7 @@ async function firstFrame(uri) {
 /** Records until the camera is stopped, or just before the disk is full, which would lose it all. */
 export async function recordVideo(camera, orientation) {
   const room = Math.floor(freeBytes() - LOW_SPACE_BYTES / 2);
-  if (room < LOW_SPACE_BYTES / 2) throw noSpace();
+  if (room < LOW_SPACE_BYTES / 2) throw noSpaceError();
   const startedAt = Date.now();
   const result = await camera.recordAsync({
     maxFileSize: Math.min(room, MAX_VIDEO_BYTES),

@@ -1,5 +1,5 @@
 import { UserError } from "../../utils/errors";
-import { freeOrientation, holdOrientation } from "./screenOrientation";
+import { unlockOrientation, lockOrientation } from "./screenOrientation";
 
 const STOP_AGAIN_MS = 500;
 const STOP_TRIES = 30;
@@ -8,22 +8,22 @@ const STOP_TRIES = 30;
  * Starts one recording on a feed, with the screen's orientation held until it ends.
  * `stop` insists, since iOS ignores a stop that comes before it has begun.
  */
-export function startTake(feed) {
+export function startRecording(feed) {
   let timer;
   let giveUp;
-  const silence = new Promise((_, reject) => {
+  const stopTimeout = new Promise((_, reject) => {
     giveUp = reject;
   });
-  holdOrientation().catch(() => {});
-  const take = {
+  lockOrientation().catch(() => {});
+  const recording = {
     wasStopped: false,
-    video: Promise.race([feed.record(), silence]).finally(() => {
+    video: Promise.race([feed.record(), stopTimeout]).finally(() => {
       clearInterval(timer);
-      freeOrientation().catch(() => {});
+      unlockOrientation().catch(() => {});
     }),
     stop() {
-      if (take.wasStopped) return;
-      take.wasStopped = true;
+      if (recording.wasStopped) return;
+      recording.wasStopped = true;
       let tries = 0;
       feed.stop();
       timer = setInterval(() => {
@@ -38,5 +38,5 @@ export function startTake(feed) {
       }, STOP_AGAIN_MS);
     },
   };
-  return take;
+  return recording;
 }

@@ -7,7 +7,7 @@ import {
 import { Dimensions } from "react-native";
 import { orientationOf } from "../../utils/geometry/alignment";
 
-const POSES = {
+const ORIENTATIONS = {
   [Orientation.PORTRAIT_UP]: { degrees: 0, lock: OrientationLock.PORTRAIT_UP },
   [Orientation.LANDSCAPE_LEFT]: {
     degrees: 90,
@@ -23,21 +23,23 @@ const POSES = {
   },
 };
 
-const pose = () =>
+const currentOrientation = () =>
   getOrientationAsync().then(
-    (orientation) => POSES[orientation],
+    (orientation) => ORIENTATIONS[orientation],
     () => undefined,
   );
 
 /** How far clockwise the phone is turned when the screen reads upright, if that is known. */
-export const screenDegrees = async () => (await pose())?.degrees;
+export const screenDegrees = async () => (await currentOrientation())?.degrees;
 
 /** The sensor turns with the whole screen, whatever shape a split screen gives the app. */
 export const sensorOrientation = () => orientationOf(Dimensions.get("screen"));
 
-export async function holdOrientation() {
-  await lockAsync((await pose())?.lock ?? OrientationLock.DEFAULT);
+export async function lockOrientation() {
+  await lockAsync(
+    (await currentOrientation())?.lock ?? OrientationLock.DEFAULT,
+  );
 }
 
 /** Never upside down on iOS, where the camera would crop to the wrong shape. */
-export const freeOrientation = () => lockAsync(OrientationLock.DEFAULT);
+export const unlockOrientation = () => lockAsync(OrientationLock.DEFAULT);

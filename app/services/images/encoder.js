@@ -1,14 +1,14 @@
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
-import { noSpace } from "../../utils/errors";
+import { noSpaceError } from "../../utils/errors";
 import {
   JPEG_QUALITY,
   shrunkTo,
   THUMBNAIL_SIDE,
   viewfinderCrop,
 } from "../../utils/geometry/framing";
-import { discard, lastBytes } from "../storage/files";
+import { deleteTempFile, lastBytes } from "../storage/files";
 
 export const SYSTEM_READS_TIFF = Platform.OS === "ios";
 
@@ -39,8 +39,8 @@ async function encode(image, extension) {
   });
   // Android reports success for a file that a full disk cut short.
   if (!uri || lastBytes({ uri }, ending.length).join() !== ending.join()) {
-    if (uri) discard({ uri });
-    throw noSpace();
+    if (uri) deleteTempFile({ uri });
+    throw noSpaceError();
   }
   return { file: { uri }, width, height };
 }
@@ -64,7 +64,7 @@ export const thumbnailFrom = (image) =>
   );
 
 /** Turns, crops and encodes what the camera grabbed. The phone has zoomed it already. */
-export async function develop({ picture, turnDeg, orientation }) {
+export async function encodeShot({ picture, turnDeg, orientation }) {
   const turned =
     turnDeg % 180 ? { width: picture.height, height: picture.width } : picture;
   const crop = viewfinderCrop(turned, orientation);
@@ -84,21 +84,21 @@ export async function develop({ picture, turnDeg, orientation }) {
 }
 
 /** Upright copies of a picture, one within each of `limits`, largest first. */
-export async function uprightCopies(loose, info, limits, extension) {
+export async function uprightCopies(tempFile, info, limits, extension) {
   // The manipulator decodes at full size; expo-image can decode smaller, but
   // gives a GIF in a form that the manipulator refuses on Android.
   const isLarge =
     Math.max(info.width, info.height) > limits[0] && info.type !== "gif";
   const reduced =
     isLarge &&
-    (await Image.loadAsync(loose.uri, {
+    (await Image.loadAsync(tempFile.uri, {
       maxWidth: limits[0],
       maxHeight: limits[0],
     }));
   const copies = [];
   try {
     await withRendered(
-      reduced || loose.uri,
+      reduced || tempFile.uri,
       () => {},
       async (image) => {
         for (const limit of limits)
@@ -107,7 +107,7 @@ export async function uprightCopies(loose, info, limits, extension) {
     );
     return copies;
   } catch (error) {
-    copies.forEach(({ file }) => discard(file));
+    copies.forEach(({ file }) => deleteTempFile(file));
     throw error;
   } finally {
     if (reduced) {

@@ -48,7 +48,7 @@ export async function thumbnailFrom(canvas) {
 }
 
 /** The feed has cropped the picture already. `thumb` is a promise: it is made while the photo is stored. */
-export async function develop({ picture }) {
+export async function encodeShot({ picture }) {
   const [photo, small] = encodeWithin(
     picture,
     [Infinity, THUMBNAIL_SIDE],
@@ -61,5 +61,5 @@ export async function develop({ picture }) {
   return { ...(await photo), thumb };
 }
 
-export const uprightCopies = (loose, info, limits, extension) =>
-  Promise.all(encodeWithin(loose.blob, limits, extension));
+export const uprightCopies = (tempFile, info, limits, extension) =>
+  Promise.all(encodeWithin(tempFile.blob, limits, extension));

@@ -1,4 +1,4 @@
-// From a picked file to a draft overlay: loose files that no project holds yet.
+// From a picked file to a draft overlay: temp files that no project holds yet.
 import { v4 as uuid } from "uuid";
 import { UserError } from "../../utils/errors";
 import { THUMBNAIL_SIDE, WORKING_SIDE } from "../../utils/geometry/framing";
@@ -6,19 +6,19 @@ import {
   checkFileSize,
   inspectImage,
   isTiff,
-  undecodable,
+  undecodableError,
 } from "../../utils/formats/imageFile";
 import { sleep } from "../../utils/timeout";
 import { overlayThumbnail, projectFolder } from "../../utils/library/paths";
 import { inspectTiff, tiffToBitmap } from "../../utils/formats/tiff";
 import { isDiskFull } from "../storage/diskSpace";
 import {
-  discard,
-  looseCopy,
-  looseFromBytes,
+  deleteTempFile,
+  copyToTempFile,
+  writeTempFile,
   readBytes,
   sizeOf,
-  store,
+  moveToStorage,
 } from "../storage/files";
 import { SYSTEM_READS_TIFF, uprightCopies } from "./encoder";
 
@@ -46,9 +46,9 @@ async function drawableCopies(original, bytes, info) {
   try {
     if (info.type === "tif" && !SYSTEM_READS_TIFF) {
       const bitmap = await tiffToBitmap(bytes, info, () => sleep(0));
-      converted = await looseFromBytes(bitmap.bytes, "bmp");
+      converted = await writeTempFile(bitmap.bytes, "bmp");
     }
-    const extension = info.mayBeClear ? "png" : "jpg";
+    const extension = info.mayHaveAlpha ? "png" : "jpg";
     const [{ file, width, height }, thumb] = await uprightCopies(
       converted ?? original,
       info,
@@ -57,7 +57,7 @@ async function drawableCopies(original, bytes, info) {
     );
     return { extension, width, height, working: file, thumb: thumb.file };
   } finally {
-    discard(converted);
+    deleteTempFile(converted);
   }
 }
 
@@ -73,15 +73,15 @@ export async function draftOverlay(original) {
       ...(await drawableCopies(original, bytes, info)),
     };
   } catch (error) {
-    discard(original);
+    deleteTempFile(original);
     const isDecoderFault =
       info && !(error instanceof UserError) && !isDiskFull(error);
-    throw isDecoderFault ? undecodable(info.type.toUpperCase()) : error;
+    throw isDecoderFault ? undecodableError(info.type.toUpperCase()) : error;
   }
 }
 
 export function discardDraft(draft) {
-  [draft?.original, draft?.working, draft?.thumb].forEach(discard);
+  [draft?.original, draft?.working, draft?.thumb].forEach(deleteTempFile);
 }
 
 /**
@@ -94,7 +94,8 @@ export function placeDraft(draft, projectId) {
   const overlayUri = draft.working
     ? `${folder}/working.${draft.extension}`
     : original;
-  const copy = async (loose, path) => store(await looseCopy(loose), path);
+  const copy = async (tempFile, path) =>
+    moveToStorage(await copyToTempFile(tempFile), path);
   return {
     folder,
     fields: {

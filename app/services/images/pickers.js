@@ -1,4 +1,4 @@
-// Each gives the picker's own copy as a loose file, or null when cancelled.
+// Each gives the picker's own copy as a temp file, or null when cancelled.
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { UserError } from "../../utils/errors";

@@ -1,6 +1,6 @@
 import { captureRef } from "react-native-view-shot";
 import { JPEG_QUALITY } from "../../utils/geometry/framing";
-import { looseFromBytes } from "../storage/files";
+import { writeTempFile } from "../storage/files";
 
 export async function withPictureOf(view, consume) {
   const base64 = await captureRef(view, {
@@ -11,5 +11,5 @@ export async function withPictureOf(view, consume) {
   const bytes = Uint8Array.from(atob(base64), (character) =>
     character.charCodeAt(0),
   );
-  await consume(await looseFromBytes(bytes, "jpg"));
+  await consume(await writeTempFile(bytes, "jpg"));
 }

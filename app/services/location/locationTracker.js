@@ -5,7 +5,7 @@ const WAIT_MS = 5000;
 const STALE_MS = 10000;
 
 /** Follows the position between `start` and `stop`, and tells it to each shot. */
-export function createLocator() {
+export function createLocationTracker() {
   const waiting = new Set();
   let latest = null;
   let hasAsked = false;

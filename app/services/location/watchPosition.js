@@ -1,5 +1,5 @@
 import * as Location from "expo-location";
-import { isGranted } from "../permissions";
+import { ensurePermission } from "../permissions";
 
 // Without these Android waits for 50 m of movement, and may open a dialog.
 const OPTIONS = {
@@ -18,7 +18,7 @@ export function watchPosition({ mayAsk, onPosition, onRefusal }) {
       getForegroundPermissionsAsync: check,
       requestForegroundPermissionsAsync: request,
     } = Location;
-    if (!(await isGranted(check, request, mayAsk))) return "denied";
+    if (!(await ensurePermission(check, request, mayAsk))) return "denied";
     if (!(await Location.hasServicesEnabledAsync())) return "off";
     if (wanted) watch = await Location.watchPositionAsync(OPTIONS, onPosition);
     if (!wanted) watch?.remove();

@@ -1,20 +1,20 @@
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { Platform } from "react-native";
-import { discard, looseCopy } from "../storage/files";
+import { deleteTempFile, copyToTempFile } from "../storage/files";
 
 /** Asks to add only, never to read. Android 11 and later need no grant for that. */
-export async function mayAddToGallery() {
+export async function ensureGalleryPermission() {
   if (Platform.OS === "android" && Platform.Version >= 30) return true;
   return (await requestPermissionsAsync(true, [])).granted;
 }
 
 export async function addToGallery(path, name) {
-  if (!(await mayAddToGallery()))
+  if (!(await ensureGalleryPermission()))
     throw new Error("Access to the gallery is denied.");
-  const named = await looseCopy(path, name);
+  const named = await copyToTempFile(path, name);
   try {
     await Asset.create(named.uri);
   } finally {
-    discard(named);
+    deleteTempFile(named);
   }
 }

@@ -2,6 +2,6 @@
 import { download } from "./download.web";
 import { blobOf } from "../storage/files.web";
 
-export const mayAddToGallery = async () => true;
+export const ensureGalleryPermission = async () => true;
 export const addToGallery = async (path, name) =>
   download(await blobOf(path), name);

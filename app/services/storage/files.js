@@ -1,8 +1,8 @@
-// App storage. A stored file is named by its relative path. A loose file is one
+// App storage. A stored file is named by its relative path. A temp file is one
 // on its way in or out: `{ uri }` here, `{ blob }` in the browser.
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { v4 as uuid } from "uuid";
-import { noSpace } from "../../utils/errors";
+import { noSpaceError } from "../../utils/errors";
 
 const scratch = () => new Directory(Paths.cache, "scratch");
 const fileOf = (source) =>
@@ -16,9 +16,9 @@ function scratchFile(name) {
   return new File(scratch().uri + encodeURIComponent(name));
 }
 
-export function discard(loose) {
+export function deleteTempFile(tempFile) {
   try {
-    if (loose) fileOf(loose).delete();
+    if (tempFile) fileOf(tempFile).delete();
   } catch {
     // It is gone already, or in a cache that the system clears.
   }
@@ -27,37 +27,37 @@ export function discard(loose) {
 /** Fills a scratch file, and keeps it only if all `size` bytes arrived. */
 async function checkedFile(name, size, fill) {
   const file = scratchFile(name);
-  const loose = { uri: file.uri };
+  const tempFile = { uri: file.uri };
   try {
     await fill(file);
-    if (file.size !== size) throw noSpace();
-    return loose;
+    if (file.size !== size) throw noSpaceError();
+    return tempFile;
   } catch (error) {
-    discard(loose);
+    deleteTempFile(tempFile);
     throw error;
   }
 }
 
-export const looseFromBytes = (bytes, extension) =>
+export const writeTempFile = (bytes, extension) =>
   checkedFile(`${uuid()}.${extension}`, bytes.length, (file) =>
     file.write(bytes),
   );
 
-export function looseCopy(source, name = uuid()) {
+export function copyToTempFile(source, name = uuid()) {
   const original = fileOf(source);
   return checkedFile(name, original.size, (file) =>
     original.copy(file, { overwrite: true }),
   );
 }
 
-/** Moves a loose file in, so a stored path holds a whole file or none. */
-export async function store(loose, path) {
+/** Moves a temp file in, so a stored path holds a whole file or none. */
+export async function moveToStorage(tempFile, path) {
   const target = fileOf(path);
   try {
     target.parentDirectory.create({ intermediates: true, idempotent: true });
-    await fileOf(loose).move(target);
+    await fileOf(tempFile).move(target);
   } catch (error) {
-    discard(loose);
+    deleteTempFile(tempFile);
     throw error;
   }
 }
@@ -69,13 +69,13 @@ export async function remove(path) {
     new (isDirectory ? Directory : File)(Paths.document, path).delete();
 }
 
-export const sizeOf = (loose) => fileOf(loose).size;
+export const sizeOf = (tempFile) => fileOf(tempFile).size;
 export const readBytes = (source) => fileOf(source).bytes();
 
 export const freeBytes = () => Paths.availableDiskSpace;
 
-export function lastBytes(loose, count) {
-  const handle = fileOf(loose).open(FileMode.ReadOnly);
+export function lastBytes(tempFile, count) {
+  const handle = fileOf(tempFile).open(FileMode.ReadOnly);
   try {
     handle.offset = Math.max(0, handle.size - count);
     return handle.readBytes(count);
@@ -85,7 +85,7 @@ export function lastBytes(loose, count) {
 }
 
 /** Tells `onUri` where views can load the file, until the returned function is called. */
-export function lendUri(source, onUri) {
+export function retainFileUri(source, onUri) {
   onUri(fileOf(source).uri);
   return () => {};
 }

@@ -2,60 +2,64 @@
 import { createStore, get, promisifyRequest, set } from "idb-keyval";
 import { mimeTypeOf } from "../../utils/library/paths";
 
-const shelf = createStore("rephotography", "files");
+const fileStore = createStore("rephotography", "files");
 
 export async function blobOf(source) {
   const blob =
-    typeof source === "string" ? await get(source, shelf) : source.blob;
+    typeof source === "string" ? await get(source, fileStore) : source.blob;
   if (!blob)
     throw new Error("Its file is missing from this browser's storage.");
   return blob;
 }
 
-export const discard = () => {};
-export const looseFromBytes = async (bytes, extension) => ({
+export const deleteTempFile = () => {};
+export const writeTempFile = async (bytes, extension) => ({
   blob: new Blob([bytes], { type: mimeTypeOf(extension) }),
 });
-export const looseCopy = async (source) => ({ blob: await blobOf(source) });
+export const copyToTempFile = async (source) => ({
+  blob: await blobOf(source),
+});
 
-export async function store(loose, path) {
+export async function moveToStorage(tempFile, path) {
   // A picked File is only a pointer to the user's disk until its bytes are read.
   const body =
-    loose.blob instanceof File ? await loose.blob.arrayBuffer() : loose.blob;
-  await set(path, new Blob([body], { type: mimeTypeOf(path) }), shelf);
+    tempFile.blob instanceof File
+      ? await tempFile.blob.arrayBuffer()
+      : tempFile.blob;
+  await set(path, new Blob([body], { type: mimeTypeOf(path) }), fileStore);
 }
 
 export const remove = (path) =>
-  shelf("readwrite", (files) => {
+  fileStore("readwrite", (files) => {
     files.delete(path);
     files.delete(IDBKeyRange.bound(`${path}/`, `${path}/\uffff`));
     return promisifyRequest(files.transaction);
   });
 
-export const sizeOf = (loose) => loose.blob.size;
+export const sizeOf = (tempFile) => tempFile.blob.size;
 export const readBytes = async (source) =>
   new Uint8Array(await (await blobOf(source)).arrayBuffer());
 // A full browser says so in its errors.
 export const freeBytes = () => Infinity;
 
 // One URL for all who show a file, since the browser decodes each new URL anew.
-const loans = new Map();
+const objectUrls = new Map();
 
-export function lendUri(source, onUri, onError) {
-  if (!loans.has(source))
-    loans.set(source, {
-      borrowers: 0,
+export function retainFileUri(source, onUri, onError) {
+  if (!objectUrls.has(source))
+    objectUrls.set(source, {
+      refCount: 0,
       uri: blobOf(source).then(URL.createObjectURL),
     });
-  const loan = loans.get(source);
+  const objectUrl = objectUrls.get(source);
   let wanted = true;
-  loan.borrowers += 1;
-  loan.uri.then((uri) => wanted && onUri(uri), onError);
+  objectUrl.refCount += 1;
+  objectUrl.uri.then((uri) => wanted && onUri(uri), onError);
   return () => {
     wanted = false;
-    if (--loan.borrowers > 0) return;
-    loans.delete(source);
-    loan.uri.then(URL.revokeObjectURL, () => {});
+    if (--objectUrl.refCount > 0) return;
+    objectUrls.delete(source);
+    objectUrl.uri.then(URL.revokeObjectURL, () => {});
   };
 }
 

@@ -1,2 +1,2 @@
 /** A phone runs one copy of the app, so nothing else writes its records. */
-export function onStoredElsewhere() {}
+export function onChangeInOtherTab() {}

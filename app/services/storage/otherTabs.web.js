@@ -1,4 +1,4 @@
 /** A tab that missed another's shots would write its old list over them. */
-export function onStoredElsewhere(listener) {
+export function onChangeInOtherTab(listener) {
   window.addEventListener("storage", listener);
 }

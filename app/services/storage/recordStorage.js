@@ -28,7 +28,7 @@ export async function readRecord(key, isValid) {
 }
 
 /** Keeps a copy of a record whose key is about to be used again. */
-export async function setAside(key) {
+export async function backUpRecord(key) {
   const text = await AsyncStorage.getItem(PREFIX + key);
   await AsyncStorage.setItem(`${PREFIX}unreadable:${key}:${Date.now()}`, text);
 }

@@ -1,7 +1,11 @@
 // One visit to the Camera: the alignment, its undo history, and how it is shown.
 import { createStore } from "zustand";
 import { shallow } from "zustand/shallow";
-import { clampOpacity, GRIDS, HOME } from "../../utils/geometry/alignment";
+import {
+  clampOpacity,
+  GRIDS,
+  DEFAULT_PLACEMENT,
+} from "../../utils/geometry/alignment";
 
 const UNDO_STEPS = 100;
 
@@ -46,7 +50,7 @@ export function createAlignSession(alignment) {
       edit: (change, isNewStep = true) =>
         place(change(get().alignment), isNewStep, { edits: get().edits + 1 }),
       flip: (axis) => place({ [axis]: !get().alignment[axis] }, true, edited()),
-      reset: () => place(HOME, true, edited()),
+      reset: () => place(DEFAULT_PLACEMENT, true, edited()),
       undo() {
         const { history } = get();
         align(history.at(-1), { history: history.slice(0, -1), ...edited() });

@@ -2,8 +2,8 @@
 import pLimit from "p-limit";
 import { create } from "zustand";
 import { addToGallery } from "../../services/sharing/gallery";
-import { develop } from "../../services/images/encoder";
-import { captureFileName } from "../../utils/text";
+import { encodeShot } from "../../services/images/encoder";
+import { captureFileName } from "../../utils/fileNames";
 import { addPhoto, addPosition, addVideo, captureOf } from "./captures";
 import { showError, showNotice } from "../messages";
 import { recordOf } from "./records";
@@ -19,19 +19,19 @@ const NO_POSITION = {
 /** `waiting` counts captures not yet stored; `stored` is the press of the last that was. */
 export const useCaptureQueue = create(() => ({ waiting: 0, stored: null }));
 
-const inTurn = pLimit(1);
+const serially = pLimit(1);
 const count = (change) =>
   useCaptureQueue.setState(({ waiting }) => ({ waiting: waiting + change }));
 
-export const capturesStored = () => inTurn(() => {});
+export const capturesStored = () => serially(() => {});
 
-async function enqueue(press, failure, work) {
+async function enqueue(pending, failure, work) {
   count(1);
   // The toast of the shot before must not pass for this one.
   useCaptureQueue.setState({ stored: null });
   try {
-    await inTurn(work);
-    useCaptureQueue.setState({ stored: press });
+    await serially(work);
+    useCaptureQueue.setState({ stored: pending });
     return true;
   } catch (error) {
     showError(error, failure);
@@ -48,11 +48,11 @@ async function tellOnce(reason) {
   await saveSettings({}).catch(() => {});
 }
 
-async function addLatePosition(press, location) {
+async function addLatePosition(pending, location) {
   const { fix, reason } = await location.answer;
   if (!fix) return tellOnce(reason);
   if (!useSettings.getState().embedLocation) return;
-  await inTurn(() => addPosition(press, fix)).catch(() =>
+  await serially(() => addPosition(pending, fix)).catch(() =>
     tellOnce("unwritten"),
   );
 }
@@ -62,33 +62,33 @@ async function copyToGallery({ projectId, id }) {
   if (!capture || !useSettings.getState().saveToGallery) return;
   const name = captureFileName(recordOf(projectId).project.name, capture);
   // In turn, since shots of the same second share a name.
-  await inTurn(() => addToGallery(capture.fileUri, name)).catch((error) =>
+  await serially(() => addToGallery(capture.fileUri, name)).catch((error) =>
     showNotice(`Saved here, but not to the gallery. ${error.message}`),
   );
 }
 
-/** `location` is a request of the locator, or null when no position is wanted. */
-export async function queuePhoto(press, shot, location) {
+/** `location` is a request of the location tracker, or null when no position is wanted. */
+export async function queuePhoto(pending, shot, location) {
   let fix = null;
   const isStored = await enqueue(
-    press,
+    pending,
     "The photo could not be saved",
     async () => {
-      const photo = await develop(shot);
+      const photo = await encodeShot(shot);
       fix = location?.fix ?? null;
-      await addPhoto(press, photo, fix);
+      await addPhoto(pending, photo, fix);
     },
   );
   if (!isStored) return;
-  if (location && !fix) await addLatePosition(press, location);
-  await copyToGallery(press);
+  if (location && !fix) await addLatePosition(pending, location);
+  await copyToGallery(pending);
 }
 
-export async function queueVideo(press, video) {
+export async function queueVideo(pending, video) {
   if (
-    await enqueue(press, "The video could not be saved", () =>
-      addVideo(press, video),
+    await enqueue(pending, "The video could not be saved", () =>
+      addVideo(pending, video),
     )
   )
-    await copyToGallery(press);
+    await copyToGallery(pending);
 }

@@ -1,10 +1,10 @@
 // How a photo or a video becomes a file and a row of its project.
 import { v4 as uuid } from "uuid";
 import {
-  discard,
-  looseFromBytes,
+  deleteTempFile,
+  writeTempFile,
   readBytes,
-  store,
+  moveToStorage,
 } from "../../services/storage/files";
 import { inOrientation } from "../../utils/geometry/alignment";
 import { exifFor } from "../../utils/formats/exif";
@@ -15,13 +15,13 @@ import {
   overlayOf,
   withTrash,
 } from "../../utils/library/projectRecord";
-import { allOrNothing, changeRecord, recordOf, touched } from "./records";
+import { withRollback, changeRecord, recordOf, markUpdated } from "./records";
 
 export const captureOf = (projectId, captureId) =>
   captureIn(recordOf(projectId), captureId);
 
 /** What is known of a capture at the moment of the press. */
-export function describePress({ projectId, ...alignment }, orientation) {
+export function createPendingCapture({ projectId, ...alignment }, orientation) {
   return {
     id: uuid(),
     projectId,
@@ -37,31 +37,31 @@ const pathOf = ({ projectId, id }, ending) =>
   `${projectFolder(projectId)}/${id}${ending}`;
 const placeOf = (fix) => ({ lat: fix?.lat ?? null, lon: fix?.lon ?? null });
 const stamped = (bytes, capture, fix) =>
-  looseFromBytes(withExif(bytes, exifFor(capture, fix)), "jpg");
+  writeTempFile(withExif(bytes, exifFor(capture, fix)), "jpg");
 
 async function addCapture(fields, file, thumbnail) {
   const thumbUri = pathOf(fields, ".thumb.jpg");
-  await allOrNothing([fields.fileUri, thumbUri], async () => {
-    await store(file, fields.fileUri);
+  await withRollback([fields.fileUri, thumbUri], async () => {
+    await moveToStorage(file, fields.fileUri);
     const thumb = await thumbnail;
     const hasThumb =
       thumb &&
-      (await store(thumb, thumbUri).then(
+      (await moveToStorage(thumb, thumbUri).then(
         () => true,
         () => false,
       ));
     const capture = { ...fields, thumbUri: hasThumb ? thumbUri : null };
     await changeRecord(fields.projectId, (record) =>
-      touched({ ...record, captures: [capture, ...record.captures] }),
+      markUpdated({ ...record, captures: [capture, ...record.captures] }),
     );
   });
 }
 
-export async function addPhoto(press, { file, thumb, width, height }, fix) {
+export async function addPhoto(pending, { file, thumb, width, height }, fix) {
   const fields = {
-    ...press,
+    ...pending,
     kind: "photo",
-    fileUri: pathOf(press, ".jpg"),
+    fileUri: pathOf(pending, ".jpg"),
     width,
     height,
     durationMs: null,
@@ -69,22 +69,22 @@ export async function addPhoto(press, { file, thumb, width, height }, fix) {
   };
   try {
     // The encoder's file goes first, so that a nearly full disk needs room for one only.
-    const bytes = await readBytes(file).finally(() => discard(file));
+    const bytes = await readBytes(file).finally(() => deleteTempFile(file));
     await addCapture(fields, await stamped(bytes, fields, fix), thumb);
   } finally {
-    discard(await thumb);
+    deleteTempFile(await thumb);
   }
 }
 
 export async function addVideo(
-  press,
+  pending,
   { file, thumb, extension, width, height, durationMs },
 ) {
-  const fileUri = pathOf(press, `.${extension}`);
+  const fileUri = pathOf(pending, `.${extension}`);
   try {
     await addCapture(
       {
-        ...press,
+        ...pending,
         kind: "video",
         fileUri,
         width,
@@ -96,7 +96,7 @@ export async function addVideo(
       thumb,
     );
   } finally {
-    discard(await thumb);
+    deleteTempFile(await thumb);
   }
 }
 
@@ -105,8 +105,8 @@ export async function addPosition({ projectId, id }, fix) {
   const capture = captureOf(projectId, id);
   if (!capture) return;
   const fileUri = pathOf(capture, ".located.jpg");
-  await allOrNothing([fileUri], async () => {
-    await store(
+  await withRollback([fileUri], async () => {
+    await moveToStorage(
       await stamped(await readBytes(capture.fileUri), capture, fix),
       fileUri,
     );

@@ -13,8 +13,8 @@ import { discardDraft } from "../../services/images/overlayImport";
 import { isWholeJpeg } from "../../utils/formats/jpeg";
 import { folderOf, overlayThumbnail } from "../../utils/library/paths";
 import { queueVideo, useCaptureQueue } from "./captureQueue";
-import { describePress } from "./captures";
-import { attempt } from "../messages";
+import { createPendingCapture } from "./captures";
+import { withErrorDialog } from "../messages";
 import { deleteCapture, deleteProject, editProject } from "./projects";
 import { recordOf } from "./records";
 import { saveSettings } from "../settings";
@@ -29,7 +29,7 @@ const JOBS = {
   capture: (id) => addShot(id),
   "capture with a late position": (id) => addShot(id, lateFix()),
   video: (id) =>
-    queueVideo(describePress(recordOf(id).alignment, "portrait"), {
+    queueVideo(createPendingCapture(recordOf(id).alignment, "portrait"), {
       file: { uri: phone.putInCache("mp4", [1, 2, 3]) },
       thumb: null,
       extension: "mp4",
@@ -89,7 +89,7 @@ async function run(job, fault) {
   await addShot(id);
   const before = summary();
   Object.assign(phone, { steps: [], fault });
-  await attempt("It failed", () => JOBS[job](id));
+  await withErrorDialog("It failed", () => JOBS[job](id));
   const outcome = {
     before,
     shown: summary(),
@@ -118,7 +118,7 @@ test.each(Object.keys(JOBS))(
           fault: `${kind} at ${at}, ${steps[at]}`,
           projects: summary(),
           missing: namedFiles().filter((path) => !phone.stored(path)),
-          cutOff: namedFiles().filter(
+          truncatedFileError: namedFiles().filter(
             (path) => path.endsWith(".jpg") && !isWholeJpeg(phone.stored(path)),
           ),
           // A kill can leave a whole file that was never acknowledged, but never one that was deleted.
@@ -133,7 +133,7 @@ test.each(Object.keys(JOBS))(
           fault: found.fault,
           projects: shown,
           missing: [],
-          cutOff: [],
+          truncatedFileError: [],
           unnamed: [],
           told: hasFailed ? [message] : [],
           leaked: 0,

@@ -1,22 +1,25 @@
 import { v4 as uuid } from "uuid";
 import { placeDraft } from "../../services/images/overlayImport";
-import { HOME, newAlignment } from "../../utils/geometry/alignment";
+import {
+  DEFAULT_PLACEMENT,
+  newAlignment,
+} from "../../utils/geometry/alignment";
 import { UserError } from "../../utils/errors";
 import { projectFolder } from "../../utils/library/paths";
 import { withTrash } from "../../utils/library/projectRecord";
 import {
-  detailErrors,
+  validateDetails,
   FREE_PROJECT_LIMIT,
   mayCreateProject,
-  tidyDetails,
+  normalizeDetails,
 } from "../../utils/library/projectRules";
 import { capturesStored } from "./captureQueue";
 import { useEntitlement } from "../entitlement";
 import {
-  allOrNothing,
+  withRollback,
   changeRecord,
   putRecord,
-  touched,
+  markUpdated,
   useRecords,
 } from "./records";
 import { useSettings } from "../settings";
@@ -28,9 +31,9 @@ export const hasFreeSlot = () =>
   );
 
 function checked(details) {
-  const [problem] = Object.values(detailErrors(details));
+  const [problem] = Object.values(validateDetails(details));
   if (problem) throw new UserError("The project was not saved", problem);
-  return tidyDetails(details);
+  return normalizeDetails(details);
 }
 
 export async function createProject(details, draft) {
@@ -45,7 +48,7 @@ export async function createProject(details, draft) {
     createdAt: now,
     updatedAt: now,
   };
-  await allOrNothing([projectFolder(id)], async () => {
+  await withRollback([projectFolder(id)], async () => {
     await overlay.write();
     await putRecord(id, () => {
       if (!hasFreeSlot())
@@ -70,11 +73,11 @@ const shapeOf = ({ overlayWidth, overlayHeight }) =>
 /** With a `draft`, this replaces the overlay too. */
 export async function editProject(id, details, draft) {
   const fields = checked(details);
-  if (!draft) return changeRecord(id, (record) => touched(record, fields));
+  if (!draft) return changeRecord(id, (record) => markUpdated(record, fields));
   const overlay = placeDraft(draft, id);
   // A shot that is still on its way names the old overlay.
   await capturesStored();
-  await allOrNothing([overlay.folder], async () => {
+  await withRollback([overlay.folder], async () => {
     await overlay.write();
     await changeRecord(id, (record) => {
       // A better scan of the same photo keeps the work of lining it up.
@@ -82,10 +85,10 @@ export async function editProject(id, details, draft) {
         Math.abs(shapeOf(overlay.fields) / shapeOf(record.project) - 1) < 0.01;
       const alignment = isSameShape
         ? record.alignment
-        : { ...record.alignment, ...HOME };
+        : { ...record.alignment, ...DEFAULT_PLACEMENT };
       return withTrash(
         record,
-        touched({ ...record, alignment }, { ...fields, ...overlay.fields }),
+        markUpdated({ ...record, alignment }, { ...fields, ...overlay.fields }),
       );
     });
   });
@@ -98,7 +101,9 @@ export async function deleteProject(id) {
 
 /** A null `captureId` makes the overlay the cover. */
 export const setCover = (id, captureId) =>
-  changeRecord(id, (record) => touched(record, { coverCaptureId: captureId }));
+  changeRecord(id, (record) =>
+    markUpdated(record, { coverCaptureId: captureId }),
+  );
 
 export const saveAlignment = (id, alignment) =>
   changeRecord(id, (record) => ({ ...record, alignment }));
@@ -111,7 +116,7 @@ export const deleteCapture = (id, captureId) =>
     const cover = record.project.coverCaptureId;
     return withTrash(
       record,
-      touched(
+      markUpdated(
         { ...record, captures },
         { coverCaptureId: cover === captureId ? null : cover },
       ),

@@ -18,7 +18,7 @@ const GROUP = "project:";
 export const useRecords = create(() => ({ records: {}, unreadable: 0 }));
 export const recordOf = (projectId) => useRecords.getState().records[projectId];
 
-const inTurn = pLimit(1);
+const serially = pLimit(1);
 
 function hold(projectId, record) {
   const records = { ...useRecords.getState().records, [projectId]: record };
@@ -41,7 +41,7 @@ async function emptyTrash(projectId, record) {
 
 /** A record that cannot be read is counted, and left as it is with all its files. */
 export const loadRecords = () =>
-  inTurn(async () => {
+  serially(async () => {
     const keys = await keysUnder(GROUP);
     // One by one, since on Android a single bad row fails a whole multiGet.
     const results = await Promise.all(
@@ -59,7 +59,7 @@ export const loadRecords = () =>
 
 /** Stores what `make` returns. Calls run one at a time, so `make` sees all earlier ones. */
 export const putRecord = (projectId, make) =>
-  inTurn(async () => {
+  serially(async () => {
     const previous = recordOf(projectId);
     const record = make(previous);
     await writeRecord(GROUP + projectId, record, previous);
@@ -78,7 +78,7 @@ export const changeRecord = (projectId, change) =>
   });
 
 /** The record with its project changed, and marked as updated now. */
-export const touched = (record, fields) => ({
+export const markUpdated = (record, fields) => ({
   ...record,
   project: {
     ...record.project,
@@ -88,7 +88,7 @@ export const touched = (record, fields) => ({
 });
 
 /** Runs `work`, which writes `paths` and then their record. If it fails, they are removed. */
-export async function allOrNothing(paths, work) {
+export async function withRollback(paths, work) {
   try {
     await work();
   } catch (error) {

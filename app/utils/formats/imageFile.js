@@ -53,38 +53,38 @@ const never = () => false;
 const HEIF = {
   signature: /^.{4}ftyp(hei|hev|mif1|msf1)/s,
   isWhole: hasWholeHeifData,
-  mayBeClear: never,
+  mayHaveAlpha: never,
 };
 
 const FORMATS = {
-  jpg: { signature: /^\xff\xd8/, isWhole: isWholeJpeg, mayBeClear: never },
+  jpg: { signature: /^\xff\xd8/, isWhole: isWholeJpeg, mayHaveAlpha: never },
   png: {
     signature: /^\x89PNG/,
     isWhole: (bytes) => pngChunks(bytes).has("IEND"),
-    mayBeClear: (bytes) =>
+    mayHaveAlpha: (bytes) =>
       Boolean(bytes[25] & 4) || pngChunks(bytes).has("tRNS"),
   },
   gif: {
     signature: /^GIF8[79]a/,
     isWhole: hasWholeGifFrame,
-    mayBeClear: always,
+    mayHaveAlpha: always,
   },
   webp: {
     signature: /^RIFF.{4}WEBP/s,
     isWhole: (bytes) => viewOf(bytes).getUint32(4, true) + 8 <= bytes.length,
-    mayBeClear: (bytes) => textAt(bytes, 12, 4) !== "VP8 ",
+    mayHaveAlpha: (bytes) => textAt(bytes, 12, 4) !== "VP8 ",
   },
-  avif: { ...HEIF, signature: /^.{4}ftypavi/s, mayBeClear: always },
+  avif: { ...HEIF, signature: /^.{4}ftypavi/s, mayHaveAlpha: always },
   heic: HEIF,
 };
 
-export const cutOff = () =>
+export const truncatedFileError = () =>
   new UserError(
     "The file is cut off",
     "Part of this picture is missing or damaged. Download or copy it again.",
   );
 
-export const undecodable = (kind) =>
+export const undecodableError = (kind) =>
   new UserError(
     "This picture cannot be opened",
     `This device cannot decode this ${kind} file. Save it as JPEG or PNG in a photo app, then choose that copy.`,
@@ -130,17 +130,17 @@ export function inspectImage(bytes) {
     meta = imageMeta(bytes);
   } catch {
     throw FORMATS[type].isWhole(bytes)
-      ? undecodable(type.toUpperCase())
-      : cutOff();
+      ? undecodableError(type.toUpperCase())
+      : truncatedFileError();
   }
   checkPixelCount(meta);
-  if (!FORMATS[type].isWhole(bytes)) throw cutOff();
+  if (!FORMATS[type].isWhole(bytes)) throw truncatedFileError();
   const { width, height, orientation = 1 } = meta;
   return {
     type,
     width,
     height,
     orientation,
-    mayBeClear: FORMATS[type].mayBeClear(bytes),
+    mayHaveAlpha: FORMATS[type].mayHaveAlpha(bytes),
   };
 }

@@ -1,7 +1,11 @@
 // TIFF for systems that have no decoder for it. utif2 names tags "t" + number.
 import UTIF from "utif2";
 import { reducedRow, uprightBitmap } from "./bmp";
-import { checkPixelCount, cutOff, undecodable } from "./imageFile";
+import {
+  checkPixelCount,
+  truncatedFileError,
+  undecodableError,
+} from "./imageFile";
 
 // Larger scans are reduced here, so that the raw bitmap stays near 100 MB.
 const MAX_BITMAP_SIDE = 6000;
@@ -19,14 +23,14 @@ const partTags = (page) => (page.t322 ? ["t324", "t325"] : ["t273", "t279"]);
 
 function mainPage(bytes) {
   const isBigTiff = bytes[2] === 0x2b || bytes[3] === 0x2b;
-  if (isBigTiff) throw undecodable("BigTIFF");
+  if (isBigTiff) throw undecodableError("BigTIFF");
   const pages = UTIF.decode(bufferOf(bytes), { parseMN: false }).filter(
     (page) => page.t256 && page.t257,
   );
   // Bit 0 of NewSubfileType marks a preview.
   const page = pages.find((each) => !(tag(each, 254, 0) & 1)) ?? pages[0];
   // Tags that lie past the end of the file read as zero.
-  if (!page || page.t0 || page.t258?.includes(0)) throw cutOff();
+  if (!page || page.t0 || page.t258?.includes(0)) throw truncatedFileError();
   const [offsets, lengths] = partTags(page).map((name) => page[name]);
   if (
     !offsets?.every(
@@ -34,7 +38,7 @@ function mainPage(bytes) {
         offset > 0 && offset + (lengths?.[part] ?? 1) <= bytes.length,
     )
   )
-    throw cutOff();
+    throw truncatedFileError();
   return page;
 }
 
@@ -46,7 +50,7 @@ export function inspectTiff(bytes) {
     type: "tif",
     ...size,
     orientation: tag(page, 274, 1),
-    mayBeClear: Boolean(page.t338),
+    mayHaveAlpha: Boolean(page.t338),
     page,
   };
 }
@@ -72,7 +76,7 @@ function decodePlanes(buffer, page) {
 }
 
 function decodeSamples(bytes, page) {
-  if (!COMPRESSIONS.includes(tag(page, 259, 1))) throw undecodable("TIFF");
+  if (!COMPRESSIONS.includes(tag(page, 259, 1))) throw undecodableError("TIFF");
   if (tag(page, 284) === 2 && tag(page, 277, 1) > 1)
     return decodePlanes(bufferOf(bytes), page);
   const decoded = { ...page };
@@ -133,7 +137,7 @@ export async function tiffToBitmap(
   { page, width, height, orientation },
   pause,
 ) {
-  if (!isKnownLayout(page)) throw undecodable("TIFF");
+  if (!isKnownLayout(page)) throw undecodableError("TIFF");
   const decoded = decodeSamples(bytes, page);
   const step = Math.min(
     width,

@@ -6,12 +6,12 @@ import { clamp, turnPoint, wrapDegrees } from "../numbers";
 const MIN_SCALE = 0.1;
 const MAX_SCALE = 10;
 // Some of the overlay stays within this circle, which both orientations show.
-const LEASH = 0.45;
+const KEEP_IN_VIEW_RADIUS = 0.45;
 
 export const GRIDS = ["off", "thirds", "fine"];
 
 /** What Reset gives. */
-export const HOME = {
+export const DEFAULT_PLACEMENT = {
   scale: 1,
   rotationDeg: 0,
   offsetX: 0,
@@ -22,7 +22,13 @@ export const HOME = {
 };
 
 export function newAlignment(projectId, grid) {
-  return { projectId, ...HOME, opacity: 50, grid, orientation: "portrait" };
+  return {
+    projectId,
+    ...DEFAULT_PLACEMENT,
+    opacity: 50,
+    grid,
+    orientation: "portrait",
+  };
 }
 
 export function clampOpacity(opacity) {
@@ -95,7 +101,10 @@ function withinReach(centre, scale, rotationDeg, photo) {
     },
     rotationDeg,
   );
-  const excess = Math.max(0, 1 - LEASH / Math.hypot(gap.x, gap.y));
+  const excess = Math.max(
+    0,
+    1 - KEEP_IN_VIEW_RADIUS / Math.hypot(gap.x, gap.y),
+  );
   return { x: centre.x - gap.x * excess, y: centre.y - gap.y * excess };
 }
 
@@ -103,7 +112,7 @@ function withinReach(centre, scale, rotationDeg, photo) {
  * Carries the overlay's point under `from` to `to` (both in the frame's pixels),
  * scaling by `factor` and turning by `turnDeg` about it.
  */
-export function moved(alignment, motion, frame, photo) {
+export function moveOverlay(alignment, motion, frame, photo) {
   "worklet";
   const { from, to, factor = 1, turnDeg = 0 } = motion;
   if (!Number.isFinite(from.x + from.y + to.x + to.y + factor + turnDeg))
@@ -132,7 +141,7 @@ export function moved(alignment, motion, frame, photo) {
 }
 
 /** A fine step: pixels, degrees and scale, about the overlay's own centre. */
-export function nudged(
+export function nudgeOverlay(
   alignment,
   { dx = 0, dy = 0, turnDeg = 0, dScale = 0 },
   frame,
@@ -145,7 +154,7 @@ export function nudged(
   };
   const to = { x: from.x + dx, y: from.y + dy };
   const factor = 1 + dScale / alignment.scale;
-  return moved(alignment, { from, to, factor, turnDeg }, frame, photo);
+  return moveOverlay(alignment, { from, to, factor, turnDeg }, frame, photo);
 }
 
 /**

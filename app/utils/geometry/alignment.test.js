@@ -3,11 +3,11 @@ import {
   clampOpacity,
   coveredRegion,
   frameOf,
-  HOME,
+  DEFAULT_PLACEMENT,
   inOrientation,
-  moved,
+  moveOverlay,
   newAlignment,
-  nudged,
+  nudgeOverlay,
   overlayTransform,
   suitsOtherOrientation,
 } from "./alignment";
@@ -90,9 +90,9 @@ test("the points under two fingers stay under them", () => {
           takeGrip(null, fingersOn(start), start),
           fingersOn(goal).reverse(),
         );
-        expect(fingersOn(moved(start, motion, frame, photo))).toMatchObject(
-          fingersOn(goal).map(near),
-        );
+        expect(
+          fingersOn(moveOverlay(start, motion, frame, photo)),
+        ).toMatchObject(fingersOn(goal).map(near));
       },
     ),
   );
@@ -113,7 +113,7 @@ test("whatever the fingers do, values stay in range and the overlay stays in sig
       anyOrientation,
       (motions, frame, photo, orientation) => {
         const end = motions.reduce(
-          (alignment, motion) => moved(alignment, motion, frame, photo),
+          (alignment, motion) => moveOverlay(alignment, motion, frame, photo),
           newAlignment("p", "off"),
         );
         expect(
@@ -126,7 +126,7 @@ test("whatever the fingers do, values stay in range and the overlay stays in sig
         // At a limit, a new touch must not make it jump.
         const centre = { x: 0, y: 0 };
         expect(
-          drawnAt(centre, nudged(end, {}, frame, photo), frame, photo),
+          drawnAt(centre, nudgeOverlay(end, {}, frame, photo), frame, photo),
         ).toEqual(near(drawnAt(centre, end, frame, photo)));
       },
     ),
@@ -161,7 +161,7 @@ test("turning the phone keeps every point on the scene, in short sides from the 
 
 const PHOTO = { width: 1500, height: 1000 };
 const FRAME = { width: 400, height: 300 };
-const START = { ...HOME, orientation: "landscape" };
+const START = { ...DEFAULT_PLACEMENT, orientation: "landscape" };
 const TOP_LEFT = { x: -0.5, y: -0.5 };
 
 test.each([
@@ -191,7 +191,7 @@ test("fine steps are 1 px, 0.1° and 0.1%, and each changes nothing else", () =>
         typeof value === "number" ? expect.closeTo(value, 9) : value,
       ],
     );
-    expect(nudged(start, step, FRAME, PHOTO)).toEqual(
+    expect(nudgeOverlay(start, step, FRAME, PHOTO)).toEqual(
       Object.fromEntries(close),
     );
   };

@@ -17,7 +17,7 @@ export function magnificationAt(zoom, curve) {
 }
 
 /** The alignment with the scene magnified `factor` times more. */
-export function zoomed(alignment, factor, curve) {
+export function zoomCamera(alignment, factor, curve) {
   "worklet";
   if (factor === 1 || !Number.isFinite(factor)) return alignment;
   const wanted = clamp(

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { turnToScreen, viewfinderCrop } from "./framing";
-import { magnificationAt, ZOOM_CURVES, zoomed } from "./cameraZoom";
+import { magnificationAt, ZOOM_CURVES, zoomCamera } from "./cameraZoom";
 
 test("the crop is the largest centred one of exactly 4:3, inside the picture", () => {
   const side = fc.integer({ min: 200, max: 9000 });
@@ -75,7 +75,7 @@ test.each(Object.entries(ZOOM_CURVES))(
                 magnificationAt(alignment.cameraZoom, curve) * factor,
               ),
             );
-            alignment = zoomed(alignment, factor, curve);
+            alignment = zoomCamera(alignment, factor, curve);
             expect(magnificationAt(alignment.cameraZoom, curve)).toBeCloseTo(
               wanted,
             );

@@ -9,7 +9,7 @@ export function mayCreateProject(isPro, projectCount) {
   return isPro || projectCount < FREE_PROJECT_LIMIT;
 }
 
-export function tidyDetails({ name, note }) {
+export function normalizeDetails({ name, note }) {
   return {
     name: name.trim().normalize(),
     note: note.trim().normalize() || null,
@@ -17,8 +17,8 @@ export function tidyDetails({ name, note }) {
 }
 
 /** A message for each field that breaks a rule. */
-export function detailErrors(details) {
-  const { name, note } = tidyDetails(details);
+export function validateDetails(details) {
+  const { name, note } = normalizeDetails(details);
   const errors = {};
   const check = (field, text, limit) => {
     if (lengthOf(text) > limit)

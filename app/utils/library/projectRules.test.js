@@ -1,5 +1,6 @@
-import { detailErrors } from "./projectRules";
-import { sharedFileName, tenthsText } from "../text";
+import { validateDetails } from "./projectRules";
+import { sharedFileName } from "../fileNames";
+import { formatTenths } from "../text";
 
 test.each([
   [" ", "", ["name"]],
@@ -9,7 +10,7 @@ test.each([
   ["e\u0301".repeat(60), "", []],
   ["القاهرة ١٩٢٠", "", []],
 ])("name and note rules, case %#", (name, note, fields) => {
-  expect(Object.keys(detailErrors({ name, note }))).toEqual(fields);
+  expect(Object.keys(validateDetails({ name, note }))).toEqual(fields);
 });
 
 test.each([
@@ -28,5 +29,5 @@ test.each([
 });
 
 test("a readout never says -0.0", () => {
-  expect([-0.01, -0.06, 12].map(tenthsText)).toEqual(["0.0", "-0.1", "12.0"]);
+  expect([-0.01, -0.06, 12].map(formatTenths)).toEqual(["0.0", "-0.1", "12.0"]);
 });
