@@ -69,6 +69,7 @@ export async function remove(path) {
     new (isDirectory ? Directory : File)(Paths.document, path).delete();
 }
 
+export const fileExists = async (path) => fileOf(path).exists;
 export const sizeOf = (tempFile) => fileOf(tempFile).size;
 export const readBytes = (source) => fileOf(source).bytes();
 

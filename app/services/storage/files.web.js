@@ -36,6 +36,7 @@ export const remove = (path) =>
     return promisifyRequest(files.transaction);
   });
 
+export const fileExists = async (path) => Boolean(await get(path, fileStore));
 export const sizeOf = (tempFile) => tempFile.blob.size;
 export const readBytes = async (source) =>
   new Uint8Array(await (await blobOf(source)).arrayBuffer());

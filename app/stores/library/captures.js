@@ -15,7 +15,13 @@ import {
   overlayOf,
   withTrash,
 } from "../../utils/library/projectRecord";
-import { withRollback, changeRecord, recordOf, markUpdated } from "./records";
+import {
+  withRollback,
+  changeRecord,
+  putRecord,
+  recordOf,
+  markUpdated,
+} from "./records";
 
 export const captureOf = (projectId, captureId) =>
   captureIn(recordOf(projectId), captureId);
@@ -50,7 +56,11 @@ async function addCapture(fields, file, thumbnail) {
         () => true,
         () => false,
       ));
-    const capture = { ...fields, thumbUri: hasThumb ? thumbUri : null };
+    const capture = {
+      ...fields,
+      thumbUri: hasThumb ? thumbUri : null,
+      registration: null,
+    };
     await changeRecord(fields.projectId, (record) =>
       markUpdated({ ...record, captures: [capture, ...record.captures] }),
     );
@@ -119,3 +129,16 @@ export async function addPosition({ projectId, id }, fix) {
     });
   });
 }
+
+/** `change` gets the current registration in the write's turn, and gives the next. */
+export const saveRegistration = (projectId, captureId, change) =>
+  putRecord(projectId, (record) => {
+    const capture = captureIn(record, captureId);
+    if (!capture) return record;
+    const registration = change(capture.registration);
+    if (registration === capture.registration) return record;
+    const captures = record.captures.map((each) =>
+      each === capture ? { ...capture, registration } : each,
+    );
+    return { ...record, captures };
+  });

@@ -10,7 +10,10 @@ import {
   writeRecord,
 } from "../../services/storage/recordStorage";
 import { UserError } from "../../utils/errors";
-import { isProjectRecord } from "../../utils/library/projectRecord";
+import {
+  isProjectRecord,
+  withDefaults,
+} from "../../utils/library/projectRecord";
 
 const GROUP = "project:";
 
@@ -48,7 +51,7 @@ export const loadRecords = () =>
       keys.map((key) => readRecord(key, isProjectRecord)),
     );
     const read = results.flatMap(({ record }, at) =>
-      record ? [[keys[at].slice(GROUP.length), record]] : [],
+      record ? [[keys[at].slice(GROUP.length), withDefaults(record)]] : [],
     );
     useRecords.setState({
       records: Object.fromEntries(read.filter(([, record]) => record.project)),
@@ -62,6 +65,7 @@ export const putRecord = (projectId, make) =>
   serially(async () => {
     const previous = recordOf(projectId);
     const record = make(previous);
+    if (record === previous) return;
     await writeRecord(GROUP + projectId, record, previous);
     hold(projectId, record);
     await emptyTrash(projectId, record);
@@ -96,3 +100,12 @@ export async function withRollback(paths, work) {
     throw error;
   }
 }
+
+/** Runs `work` between two changes of the records, unless no project shows this overlay any more. */
+export const whileOverlayExists = (overlayUri, work) =>
+  serially(
+    () =>
+      Object.values(useRecords.getState().records).some(
+        ({ project }) => project.overlayUri === overlayUri,
+      ) && work(),
+  );

@@ -9,6 +9,9 @@ export const folderOf = (path) => path.slice(0, path.lastIndexOf("/"));
 export const overlayThumbnail = (overlayUri) =>
   `${folderOf(overlayUri)}/thumb.${extensionOf(overlayUri)}`;
 
+export const overlayOutline = (overlayUri) =>
+  `${folderOf(overlayUri)}/outline.png`;
+
 const MIME_TYPES = {
   jpg: "image/jpeg",
   png: "image/png",

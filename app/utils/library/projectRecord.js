@@ -44,6 +44,16 @@ export function isProjectRecord({ project, alignment, captures, trash }) {
   );
 }
 
+/** Fills in the fields that older records lack. */
+export function withDefaults(record) {
+  if (!record.project) return record;
+  return {
+    ...record,
+    alignment: { outline: false, ...record.alignment },
+    captures: record.captures.map((each) => ({ registration: null, ...each })),
+  };
+}
+
 export function overlayOf(project) {
   return {
     uri: project.overlayUri,
