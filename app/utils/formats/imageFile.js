@@ -1,27 +1,12 @@
 // What can be told of a picked file before any pixel is decoded.
 import { imageMeta } from "image-meta";
 import { UserError } from "../errors";
+import { textAt, viewOf } from "./bytes";
 import { isWholeJpeg } from "./jpeg";
+import { pngChunks } from "./png";
 
 const MAX_BYTES = 50 * 1024 * 1024;
 const MAX_MEGAPIXELS = 200;
-
-const viewOf = (bytes) =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-const textAt = (bytes, start, length) =>
-  String.fromCharCode(...bytes.subarray(start, start + length));
-
-function pngChunks(bytes) {
-  const view = viewOf(bytes);
-  const names = new Set();
-  for (
-    let at = 8;
-    at + 12 <= bytes.length && !names.has("IEND");
-    at += 12 + view.getUint32(at)
-  )
-    names.add(textAt(bytes, at + 4, 4));
-  return names;
-}
 
 // Only the first frame is used, so only that has to be there.
 function hasWholeGifFrame(bytes) {

@@ -1,7 +1,17 @@
+import { concatBytes, textAt, textBytes, uint16 } from "./bytes";
+
+const JPEG_START = [0xff, 0xd8];
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const APP0 = 0xe0;
 const APP1 = 0xe1;
+const APP2 = 0xe2;
+const PROFILE_LABEL = "ICC_PROFILE\0";
+// After the marker, the length, the label, the part's number and the count of parts.
+const PROFILE_PART_AT = 18;
+const MAX_PROFILE_PART = 65519;
+
+export const isJpeg = (bytes) => textAt(bytes, 0, 2) === "\xff\xd8";
 
 /** The marker segments up to and including the first scan's header. */
 function headerSegments(bytes) {
@@ -30,26 +40,65 @@ export function isWholeJpeg(bytes) {
   return at > scan.end;
 }
 
+const segment = (marker, body) =>
+  concatBytes([[0xff, marker, ...uint16(body.length + 2)], body]);
+
+/** A segment's bytes. The scan's run to the end of the file. */
+const bytesOf = (bytes, { marker, start, end }) =>
+  bytes.subarray(start, marker === START_OF_SCAN ? bytes.length : end);
+
+const isMetadata = ({ marker }) => marker === APP0 || marker === APP1;
+
+const isProfilePart = (bytes, { marker, start }) =>
+  marker === APP2 &&
+  textAt(bytes, start + 4, PROFILE_LABEL.length) === PROFILE_LABEL;
+
 /** The same picture with `exif` in place of its metadata; its colour profile stays. */
 export function withExif(bytes, exif) {
-  const length = exif.length + 2;
-  const parts = [
-    Uint8Array.of(0xff, 0xd8, 0xff, APP1, length >> 8, length & 0xff),
-    exif,
-  ];
-  for (const { marker, start, end } of headerSegments(bytes)) {
-    if (marker === APP0 || marker === APP1) continue;
-    parts.push(
-      bytes.subarray(start, marker === START_OF_SCAN ? bytes.length : end),
-    );
-  }
-  const joined = new Uint8Array(
-    parts.reduce((sum, part) => sum + part.length, 0),
+  const kept = headerSegments(bytes)
+    .filter((each) => !isMetadata(each))
+    .map((each) => bytesOf(bytes, each));
+  return concatBytes([JPEG_START, segment(APP1, exif), ...kept]);
+}
+
+/** The ICC profile; empty where there is none. */
+export const jpegProfile = (bytes) =>
+  concatBytes(
+    headerSegments(bytes)
+      .filter((each) => isProfilePart(bytes, each))
+      .map(({ start, end }) => bytes.subarray(start + PROFILE_PART_AT, end)),
   );
-  let offset = 0;
-  for (const part of parts) {
-    joined.set(part, offset);
-    offset += part.length;
-  }
-  return joined;
+
+function profileSegments(profile) {
+  const count = Math.ceil(profile.length / MAX_PROFILE_PART);
+  return Array.from({ length: count }, (_, part) =>
+    segment(
+      APP2,
+      concatBytes([
+        textBytes(PROFILE_LABEL),
+        [part + 1, count],
+        profile.subarray(
+          part * MAX_PROFILE_PART,
+          (part + 1) * MAX_PROFILE_PART,
+        ),
+      ]),
+    ),
+  );
+}
+
+/** The same picture with the ICC `profile` in place of its own. */
+export function withProfile(bytes, profile) {
+  const segmentsWhere = (isWanted) =>
+    headerSegments(bytes)
+      .filter(isWanted)
+      .map((each) => bytesOf(bytes, each));
+  return concatBytes([
+    JPEG_START,
+    // JFIF and EXIF have to stay first.
+    ...segmentsWhere(isMetadata),
+    ...profileSegments(profile),
+    ...segmentsWhere(
+      (each) => !isMetadata(each) && !isProfilePart(bytes, each),
+    ),
+  ]);
 }
