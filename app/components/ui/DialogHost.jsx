@@ -2,6 +2,7 @@ import { Modal, ScrollView, Text, View } from "react-native";
 import { closeDialog, useMessages } from "../../stores/messages";
 import Button from "./Button";
 import styles from "./DialogHost.styles";
+import DoubleTapGuard from "./DoubleTapGuard";
 
 const ORIENTATIONS = ["portrait", "landscape"];
 
@@ -38,6 +39,7 @@ export default function DialogHost() {
           <Button label={dialog.dismiss} onPress={closeDialog} />
         </View>
       </ScrollView>
+      <DoubleTapGuard inDialog />
     </Modal>
   );
 }
