@@ -6,6 +6,7 @@ import phone from "./fakes/phone";
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("./fakes/asyncStorage"),
 );
+jest.mock("@shopify/react-native-skia", () => require("./fakes/skia"));
 jest.mock("expo-camera", () => require("./fakes/camera"));
 jest.mock(
   "expo-document-picker",
@@ -38,6 +39,10 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-view-shot", () => require("./fakes/images").viewShot);
+jest.mock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  ...require("./fakes/worklets").backgroundRuntimes,
+}));
 
 setUpTests();
 fc.configureGlobal({ seed: 1924, numRuns: 300 });

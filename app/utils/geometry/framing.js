@@ -55,6 +55,7 @@ export function turnToScreen(picture, { tiltDeg, screenDeg, orientation }) {
 
 /** `size` shrunk, if need be, until its long side is at most `limit`. */
 export function shrunkTo(size, limit) {
+  "worklet";
   const factor = Math.min(1, limit / Math.max(size.width, size.height));
   return {
     width: Math.max(1, Math.round(size.width * factor)),

@@ -1,0 +1,25 @@
+import { wrap } from "comlink";
+
+/** `call(name, ...args)` runs what the worker exposes, and rejects if the worker could not load. */
+export function connectWorker(worker) {
+  const exposed = wrap(worker);
+  const waiting = new Set();
+  let fault;
+  worker.onerror = () => {
+    fault = new Error(
+      "A part of the app did not load. Check the connection, or reload the page.",
+    );
+    waiting.forEach((reject) => reject(fault));
+  };
+  return {
+    call: (name, ...args) =>
+      new Promise((resolve, reject) => {
+        if (fault) throw fault;
+        waiting.add(reject);
+        exposed[name](...args)
+          .then(resolve, reject)
+          .finally(() => waiting.delete(reject));
+      }),
+    terminate: () => worker.terminate(),
+  };
+}

@@ -1,0 +1,5 @@
+// What `runInBackground` can run. A job takes plain data and `isCancelled`, and
+// gives plain data. For a phone, it and all that it calls must be worklets.
+import * as pixelJobs from "../images/pixelJobs";
+
+export default { ...pixelJobs };

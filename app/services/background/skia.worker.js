@@ -1,0 +1,13 @@
+// A worker of its own, so that only an export loads CanvasKit's 8 MB.
+import * as headless from "@shopify/react-native-skia/lib/module/headless";
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb";
+import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
+import { expose } from "comlink";
+import { warpWithSkia } from "../images/skiaDrawing";
+
+expose({
+  async warp(input) {
+    await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+    return warpWithSkia({ ...headless, ...headless.getSkiaExports() }, input);
+  },
+});

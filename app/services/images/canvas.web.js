@@ -1,0 +1,23 @@
+import { shrunkTo } from "../../utils/geometry/framing";
+
+/** A 2D context with the picture drawn upright on it, at most `maxSide` on its long side. */
+export function drawWithin(picture, maxSide, background) {
+  const { width, height } = shrunkTo(picture, maxSide);
+  const context = new OffscreenCanvas(width, height).getContext("2d", {
+    willReadFrequently: true,
+  });
+  if (background) {
+    context.fillStyle = background;
+    context.fillRect(0, 0, width, height);
+  }
+  context.imageSmoothingQuality = "high";
+  context.drawImage(picture, 0, 0, width, height);
+  return context;
+}
+
+export async function decodeWithin(blob, maxSide, background) {
+  const whole = await createImageBitmap(blob);
+  const context = drawWithin(whole, maxSide, background);
+  whole.close();
+  return context;
+}

@@ -1,0 +1,50 @@
+// The background half of pixels.js, which says what each job does.
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+} from "@shopify/react-native-skia";
+import { shrunkTo } from "../../utils/geometry/framing";
+import { scaling } from "../../utils/geometry/matrix";
+import { greyFromRgba, MID_GREY } from "../../utils/grey";
+import { decode, encode, resample, warpWithSkia } from "./skiaDrawing";
+
+const skia = { Skia, FilterMode, ImageFormat, MipmapMode };
+const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+
+export function decodeGrey({ bytes, maxSide }) {
+  "worklet";
+  const image = decode(skia, bytes);
+  const [width, height] = [image.width(), image.height()];
+  const size = shrunkTo({ width, height }, maxSide);
+  const matrix = scaling(size.width / width, size.height / height);
+  // Read from the canvas: an image's readPixels would start the GPU on this thread.
+  const data = resample(
+    skia,
+    image,
+    { matrix, size, background: MID_GREY },
+    (surface) => surface.getCanvas().readPixels(0, 0, { ...size, ...RGBA }),
+  );
+  return greyFromRgba({ data, ...size });
+}
+
+export function encodePng({ data, width, height }) {
+  "worklet";
+  const pixels = Skia.Data.fromBytes(data);
+  const image = Skia.Image.MakeImage(
+    { width, height, ...RGBA },
+    pixels,
+    width * 4,
+  );
+  const bytes = encode(image, ImageFormat.PNG);
+  pixels.dispose();
+  return bytes;
+}
+
+export function warp(input) {
+  "worklet";
+  return warpWithSkia(skia, input);
+}

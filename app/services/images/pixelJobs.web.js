@@ -1,0 +1,17 @@
+// The browser's own canvas does these two. `warp` is in background/skia.worker.js.
+import { greyFromRgba, MID_GREY } from "../../utils/grey";
+import { decodeWithin } from "./canvas.web";
+
+export async function decodeGrey({ bytes, maxSide }) {
+  const context = await decodeWithin(new Blob([bytes]), maxSide, MID_GREY);
+  const { width, height } = context.canvas;
+  return greyFromRgba(context.getImageData(0, 0, width, height));
+}
+
+export async function encodePng({ data, width, height }) {
+  const canvas = new OffscreenCanvas(width, height);
+  canvas
+    .getContext("2d")
+    .putImageData(new ImageData(new Uint8ClampedArray(data), width), 0, 0);
+  return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
+}

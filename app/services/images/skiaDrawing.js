@@ -1,0 +1,83 @@
+// Skia's calls, the same on a phone and in CanvasKit. `skia` holds the library's
+// exports, since a browser has them only after a download.
+import { JPEG_QUALITY } from "../../utils/geometry/framing";
+import {
+  compose,
+  depthAt,
+  determinant,
+  scaling,
+} from "../../utils/geometry/matrix";
+
+// Below this scale a cubic filter skips pixels, and fine patterns shimmer.
+const CUBIC_DOWN_TO = 0.6;
+
+export function decode({ Skia }, bytes) {
+  "worklet";
+  const data = Skia.Data.fromBytes(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) throw new Error("The picture could not be decoded.");
+  return image;
+}
+
+/**
+ * Draws `image` through `matrix` (pixels to pixels), frees it, and gives what `read`
+ * takes from the surface. The surface is in plain memory, which has no texture limit.
+ */
+export function resample(skia, image, { matrix, size, background }, read) {
+  "worklet";
+  const { Skia, FilterMode, MipmapMode } = skia;
+  const centre = { x: image.width() / 2, y: image.height() / 2 };
+  const scale = Math.sqrt(
+    Math.abs(determinant(matrix) / depthAt(matrix, centre) ** 3),
+  );
+  const surface = Skia.Surface.Make(size.width, size.height);
+  try {
+    try {
+      if (!surface) throw new Error("There is not enough free memory.");
+      const canvas = surface.getCanvas();
+      canvas.clear(Skia.Color(background));
+      canvas.concat(matrix);
+      if (scale < CUBIC_DOWN_TO)
+        canvas.drawImageOptions(
+          image,
+          0,
+          0,
+          FilterMode.Linear,
+          MipmapMode.Linear,
+        );
+      // Catmull-Rom, which keeps edges sharp.
+      else canvas.drawImageCubic(image, 0, 0, 0, 0.5);
+    } finally {
+      image.dispose();
+    }
+    return read(surface);
+  } finally {
+    surface?.dispose();
+  }
+}
+
+/** Frees `image`. */
+export function encode(image, format) {
+  "worklet";
+  const bytes = image.encodeToBytes(format, JPEG_QUALITY * 100);
+  image.dispose();
+  if (!bytes) throw new Error("The picture could not be encoded.");
+  return bytes;
+}
+
+export function warpWithSkia(skia, { bytes, matrix, size, background }) {
+  "worklet";
+  const image = decode(skia, bytes);
+  const inPixels = compose(
+    scaling(1 / image.width(), 1 / image.height()),
+    matrix,
+    scaling(size.width, size.height),
+  );
+  return resample(
+    skia,
+    image,
+    { matrix: inPixels, size, background },
+    (surface) => encode(surface.makeImageSnapshot(), skia.ImageFormat.JPEG),
+  );
+}
