@@ -20,7 +20,7 @@ import {
   sizeOf,
   moveToStorage,
 } from "../storage/files";
-import { SYSTEM_READS_TIFF, uprightCopies } from "./encoder";
+import { SYSTEM_READS_TIFF, uprightCopies } from "./uprightCopies";
 
 async function drawableCopies(original, bytes, info) {
   // An upright JPEG that is small enough is its own working copy, unspoilt.
