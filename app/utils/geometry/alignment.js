@@ -1,7 +1,15 @@
 // The overlay's geometry. Lengths are in short sides of the frame and measured
 // from its centre, since neither changes against the scene when the phone turns.
 // Worklets are not hoisted: each stands above its callers.
-import { clamp, turnPoint, wrapDegrees } from "../numbers";
+import { clamp, wrapDegrees } from "../numbers";
+import {
+  compose,
+  rotation,
+  scaling,
+  similarity,
+  transformPoint,
+  translation,
+} from "./matrix";
 
 const MIN_SCALE = 0.1;
 const MAX_SCALE = 10;
@@ -27,6 +35,7 @@ export function newAlignment(projectId, grid) {
     ...DEFAULT_PLACEMENT,
     opacity: 50,
     grid,
+    outline: false,
     orientation: "portrait",
   };
 }
@@ -88,19 +97,61 @@ export function inOrientation(alignment, orientation) {
     : centredAt(alignment, centreOf(alignment), orientation);
 }
 
+/** The overlay's centre and sides in a frame's pixels. A flipped side is negative. */
+function boundsIn(frame, alignment, photo) {
+  "worklet";
+  const short = shortSide(frame);
+  const centre = centreOf(alignment);
+  const size = fittedSize(photo);
+  const pixels = short * alignment.scale;
+  return {
+    x: frame.width / 2 + centre.x * short,
+    y: frame.height / 2 + centre.y * short,
+    width: (alignment.flipH ? -pixels : pixels) * size.width,
+    height: (alignment.flipV ? -pixels : pixels) * size.height,
+  };
+}
+
+/** Carries fractions of the old photo to fractions of the frame. */
+export function overlayMatrix(alignment, photo, orientation) {
+  const frame = frameOf(orientation, 1);
+  const { x, y, width, height } = boundsIn(frame, alignment, photo);
+  return compose(
+    translation(-0.5, -0.5),
+    scaling(width, height),
+    rotation(alignment.rotationDeg),
+    translation(x, y),
+    scaling(1 / frame.width, 1 / frame.height),
+  );
+}
+
+/**
+ * The same for a view of size `box`, laid out at the frame's top left. Layout snaps
+ * to whole pixels and transforms do not, so the transform makes up the difference.
+ */
+export function overlayTransform(alignment, frame, photo, box) {
+  "worklet";
+  const { x, y, width, height } = boundsIn(frame, alignment, photo);
+  return [
+    { translateX: x - box.width / 2 },
+    { translateY: y - box.height / 2 },
+    { rotate: `${alignment.rotationDeg.toFixed(6)}deg` },
+    { scaleX: width / box.width },
+    { scaleY: height / box.height },
+  ];
+}
+
 function withinReach(centre, scale, rotationDeg, photo) {
   "worklet";
+  if (Math.hypot(centre.x, centre.y) <= KEEP_IN_VIEW_RADIUS) return centre;
   const size = fittedSize(photo);
   const reachX = (size.width * scale) / 2;
   const reachY = (size.height * scale) / 2;
-  const own = turnPoint(centre, -rotationDeg);
-  const gap = turnPoint(
-    {
-      x: own.x - clamp(own.x, -reachX, reachX),
-      y: own.y - clamp(own.y, -reachY, reachY),
-    },
-    rotationDeg,
-  );
+  const own = transformPoint(rotation(-rotationDeg), centre);
+  const gap = transformPoint(rotation(rotationDeg), {
+    x: own.x - clamp(own.x, -reachX, reachX),
+    y: own.y - clamp(own.y, -reachY, reachY),
+  });
   const excess = Math.max(
     0,
     1 - KEEP_IN_VIEW_RADIUS / Math.hypot(gap.x, gap.y),
@@ -117,21 +168,15 @@ export function moveOverlay(alignment, motion, frame, photo) {
   const { from, to, factor = 1, turnDeg = 0 } = motion;
   if (!Number.isFinite(from.x + from.y + to.x + to.y + factor + turnDeg))
     return alignment;
-  const short = shortSide(frame);
   const scale = clamp(alignment.scale * factor, MIN_SCALE, MAX_SCALE);
   const rotationDeg = wrapDegrees(alignment.rotationDeg + turnDeg);
-  const growth = scale / alignment.scale;
-  const before = centreOf(alignment);
-  const arm = turnPoint(
-    {
-      x: before.x - (from.x - frame.width / 2) / short,
-      y: before.y - (from.y - frame.height / 2) / short,
-    },
-    turnDeg,
+  const { x, y } = transformPoint(
+    similarity({ from, to, factor: scale / alignment.scale, turnDeg }),
+    boundsIn(frame, alignment, photo),
   );
   const centre = {
-    x: (to.x - frame.width / 2) / short + arm.x * growth,
-    y: (to.y - frame.height / 2) / short + arm.y * growth,
+    x: (x - frame.width / 2) / shortSide(frame),
+    y: (y - frame.height / 2) / shortSide(frame),
   };
   return centredAt(
     { ...alignment, scale, rotationDeg },
@@ -147,54 +192,22 @@ export function nudgeOverlay(
   frame,
   photo,
 ) {
-  const centre = centreOf(alignment);
-  const from = {
-    x: frame.width / 2 + centre.x * shortSide(frame),
-    y: frame.height / 2 + centre.y * shortSide(frame),
-  };
+  const from = boundsIn(frame, alignment, photo);
   const to = { x: from.x + dx, y: from.y + dy };
   const factor = 1 + dScale / alignment.scale;
   return moveOverlay(alignment, { from, to, factor, turnDeg }, frame, photo);
 }
 
-/**
- * Places a view of size `box`, laid out at the frame's top left. Layout snaps to
- * whole pixels and transforms do not, so the transform makes up the difference.
- */
-export function overlayTransform(alignment, frame, photo, box) {
-  "worklet";
-  const short = shortSide(frame);
-  const centre = centreOf(alignment);
-  const size = fittedSize(photo);
-  const pixels = short * alignment.scale;
-  return [
-    { translateX: (frame.width - box.width) / 2 + centre.x * short },
-    { translateY: (frame.height - box.height) / 2 + centre.y * short },
-    { rotate: `${alignment.rotationDeg.toFixed(6)}deg` },
-    { scaleX: ((alignment.flipH ? -pixels : pixels) * size.width) / box.width },
-    {
-      scaleY: ((alignment.flipV ? -pixels : pixels) * size.height) / box.height,
-    },
-  ];
-}
-
 /** The upright box of the frame that the overlay covers. */
 export function coveredRegion(alignment, photo, orientation) {
   const frame = frameOf(orientation, 1);
-  const centre = centreOf(alignment);
-  const size = fittedSize(photo);
-  const corners = [1, -1].map((side) =>
-    turnPoint(
-      { x: size.width / 2, y: (side * size.height) / 2 },
-      alignment.rotationDeg,
-    ),
+  const matrix = overlayMatrix(alignment, photo, orientation);
+  const corners = [0, 1].flatMap((x) =>
+    [0, 1].map((y) => transformPoint(matrix, { x, y })),
   );
   const span = (axis, length) => {
-    const reach =
-      alignment.scale *
-      Math.max(...corners.map((corner) => Math.abs(corner[axis])));
-    const start = clamp(length / 2 + centre[axis] - reach, 0, length);
-    return [start, clamp(length / 2 + centre[axis] + reach, 0, length) - start];
+    const ends = corners.map((corner) => clamp(corner[axis], 0, 1) * length);
+    return [Math.min(...ends), Math.max(...ends) - Math.min(...ends)];
   };
   const [left, width] = span("x", frame.width);
   const [top, height] = span("y", frame.height);

@@ -8,10 +8,13 @@ import {
   moveOverlay,
   newAlignment,
   nudgeOverlay,
+  orientationOf,
+  overlayMatrix,
   overlayTransform,
   suitsOtherOrientation,
 } from "./alignment";
 import { motionSince, takeGrip } from "./grip";
+import { transformPoint } from "./matrix";
 
 const between = (min, max) =>
   fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
@@ -65,6 +68,26 @@ function drawnAt(point, alignment, frame, photo) {
 const near = ({ x, y }) => ({
   x: expect.closeTo(x, 3),
   y: expect.closeTo(y, 3),
+});
+
+test("the overlay's matrix puts each point where its view draws it", () => {
+  fc.assert(
+    fc.property(
+      anyAlignment,
+      anyFrame,
+      anyPhoto,
+      anyPoint(0.5),
+      (alignment, frame, photo, point) => {
+        const { x, y } = transformPoint(
+          overlayMatrix(alignment, photo, orientationOf(frame)),
+          { x: point.x + 0.5, y: point.y + 0.5 },
+        );
+        expect({ x: x * frame.width, y: y * frame.height }).toEqual(
+          near(drawnAt(point, alignment, frame, photo)),
+        );
+      },
+    ),
+  );
 });
 
 test("the points under two fingers stay under them", () => {
