@@ -1,22 +1,6 @@
 import { useEffect } from "react";
-import {
-  ReduceMotion,
-  useSharedValue,
-  withRepeat,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
-
-// Under one cycle a second, far below the rate that can trigger seizures. The
-// user asked for this movement, so Reduce Motion does not stop it.
-const FADE = { duration: 600, reduceMotion: ReduceMotion.Never };
-
-const blink = () =>
-  withSequence(
-    ReduceMotion.Never,
-    withTiming(0, FADE),
-    withRepeat(withTiming(1, FADE), -1, true, undefined, ReduceMotion.Never),
-  );
+import { useSharedValue } from "react-native-reanimated";
+import { withBlink } from "../ui/useBlink";
 
 function levelOf({ alignment, hidden, held, blinking }) {
   if (hidden || held) return 0;
@@ -31,7 +15,7 @@ export default function useOverlayOpacity(session) {
       session.subscribe((now, before) => {
         const level = levelOf(now);
         if (level !== levelOf(before))
-          opacity.set(level === "blink" ? blink() : level);
+          opacity.set(level === "blink" ? withBlink() : level);
       }),
     [session, opacity],
   );
