@@ -10,6 +10,7 @@ export default function ShutterButton({ camera }) {
       testID="shutter"
       label={camera.video ? videoLabel : "Take photo"}
       disabled={!camera.canPress}
+      repeatable={!camera.video}
       style={styles.shutter}
       onPress={camera.press}
     >

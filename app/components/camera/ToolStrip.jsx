@@ -26,6 +26,7 @@ export default function ToolStrip({ session, upright }) {
         icon={grid === "fine" ? "apps-outline" : "grid-outline"}
         color={grid === "off" ? colors.text : colors.accent}
         label={`Grid: ${grid}`}
+        repeatable
         onPress={withHaptic(nextGrid)}
       />
       <IconButton
@@ -50,6 +51,7 @@ export default function ToolStrip({ session, upright }) {
         icon="arrow-undo-outline"
         label="Undo"
         disabled={!canUndo}
+        repeatable
         onPress={withHaptic(undo)}
       />
       <IconButton

@@ -20,9 +20,10 @@ export default function VideoSwitch({ camera }) {
       label={isLocked ? "Video, needs Pro" : "Video"}
       aria-checked={camera.video}
       disabled={camera.isBusy}
+      repeatable={!isLocked}
       style={styles.switch}
       onPress={withHaptic(() => {
-        if (isLocked) navigation.navigate("Upgrade");
+        if (isLocked) navigation.navigate("Upgrade", { reason: "video" });
         else camera.toggleVideo();
       })}
     >
