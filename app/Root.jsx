@@ -10,6 +10,7 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import DialogHost from "./components/ui/DialogHost";
+import DoubleTapGuard from "./components/ui/DoubleTapGuard";
 import styles from "./Root.styles";
 import CameraScreen from "./screens/CameraScreen";
 import CompareScreen from "./screens/CompareScreen";
@@ -83,6 +84,7 @@ export default function Root() {
               />
             </Stack.Navigator>
           </NavigationContainer>
+          <DoubleTapGuard />
           <DialogHost />
         </SafeAreaProvider>
       )}
