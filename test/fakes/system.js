@@ -38,6 +38,9 @@ export const mediaLibrary = {
   Asset: {
     async create(uri) {
       phone.step("gallery");
+      // MimeType.kt asks MimeTypeMap, which finds no extension in a name with other characters.
+      if (!isIOS && !/\/[\w.\-()%]+$/.test(uri))
+        throw new Error("Primary directory DCIM not allowed for a plain file");
       phone.gallery.push(handedOver(uri));
     },
   },
