@@ -103,11 +103,12 @@ export class CameraView extends Component {
     return imageRef(await turned(seen, this.heldDeg - phone.screenDeg));
   }
 
-  async takePictureAsync({ pictureRef, exif }) {
+  async takePictureAsync({ pictureRef, exif, shutterSound = true }) {
     if (!pictureRef || exif)
       throw new Error("Only an upright picture by reference is modelled");
     if (isIOS && this.pending.size > 0)
       throw new Error("Camera is not ready yet");
+    (phone.camera.exposures ??= []).push(shutterSound ? "click" : "silent");
     return this.whileMounted(
       phone.camera.silent || !this.isBound ? NEVER : this.expose(),
     );

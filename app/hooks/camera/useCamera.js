@@ -8,8 +8,9 @@ import { ensureMicrophonePermission } from "../../services/permissions";
 import { useCaptureQueue } from "../../stores/library/captureQueue";
 import { useIsPro } from "../../stores/entitlement";
 import { showNotice } from "../../stores/messages";
+import { digitalZoomInfo } from "../../utils/geometry/framing";
 import useCameraStatus from "./useCameraStatus";
-import useCameraWork from "./useCameraWork";
+import useExclusiveTask from "../useExclusiveTask";
 import useIsForeground from "../useIsForeground";
 import useLocationTracker from "./useLocationTracker";
 import usePhotoShutter from "./usePhotoShutter";
@@ -25,13 +26,16 @@ export default function useCamera(session, orientation) {
     (queue) => queue.waiting < MAX_SHOTS_IN_MEMORY,
   );
   const [videoChoice, setVideoChoice] = useState(null);
-  const { isBusy, run } = useCameraWork();
+  const [sensor, setSensor] = useState(null);
+  // Unmounting the camera would drop its picture or its recording.
+  const [task, startTask] = useExclusiveTask({ delaysLeaving: true });
+  const isBusy = task !== null;
   const recording = useVideoRecording({
     feedRef,
     session,
     orientation,
     isInFront,
-    run,
+    startTask,
   });
 
   const isRecording = recording.startedAt !== null;
@@ -43,12 +47,12 @@ export default function useCamera(session, orientation) {
   const isReady = feed.status === "ready";
   // Only once the camera runs, so that the two prompts come one after the other.
   const locationTracker = useLocationTracker(isReady && !video);
-  const { shoot, flash } = usePhotoShutter({
+  const { shoot, flash, grabPreview } = usePhotoShutter({
     feedRef,
     session,
     orientation,
     locationTracker,
-    run,
+    startTask,
     restart: feed.retry,
   });
 
@@ -59,12 +63,25 @@ export default function useCamera(session, orientation) {
     setVideoChoice({ hasSound });
   }
 
+  const muted = !(video && videoChoice.hasSound);
   return {
     feed,
     feedRef,
+    feedProps: {
+      ref: feedRef,
+      video,
+      muted,
+      onReady: feed.onReady,
+      onFail: feed.onFail,
+      onSensorSize: setSensor,
+    },
     flash,
     video,
-    muted: !(video && videoChoice.hasSound),
+    muted,
+    // Only a browser tells its sensor's size, and only there is zoom a crop.
+    zoomInfo: (zoom) => sensor && digitalZoomInfo(sensor, orientation, zoom),
+    canGrabPreview: isReady && !video,
+    grabPreview,
     isBusy,
     recordingSince: recording.startedAt,
     canPress: isRecording || (isReady && hasRoom && !isBusy),

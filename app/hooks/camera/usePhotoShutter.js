@@ -3,55 +3,69 @@ import {
   withSequence,
   withTiming,
 } from "react-native-reanimated";
+import { takePreview } from "../../services/camera/preview";
 import { lightTap } from "../../services/haptics";
 import { queuePhoto } from "../../stores/library/captureQueue";
 import { createPendingCapture } from "../../stores/library/captures";
+import { withErrorDialog } from "../../stores/messages";
 import { UserError } from "../../utils/errors";
 import { withTimeout } from "../../utils/timeout";
 
 const GRAB_TIMEOUT_MS = 10000;
 
-/** `shoot` grabs a picture and hands it to the queue; `flash` darkens the viewfinder for a moment. */
+/** iOS refuses every later picture while one is unanswered, so such a camera is restarted. */
+function answerOf(grabbing, restart) {
+  const timeoutError = new UserError(
+    "The camera did not answer",
+    "No photo was taken. The camera has been restarted.",
+  );
+  return withTimeout(GRAB_TIMEOUT_MS, grabbing, timeoutError).catch((error) => {
+    if (error === timeoutError) restart();
+    throw error;
+  });
+}
+
+/**
+ * `shoot` grabs a picture and hands it to the queue, while `flash` darkens the viewfinder.
+ * `grabPreview` is no task, so the shutter stays free; its caller deletes the file.
+ */
 export default function usePhotoShutter({
   feedRef,
   session,
   orientation,
   locationTracker,
-  run,
+  startTask,
   restart,
 }) {
   const flash = useSharedValue(0);
 
-  const shoot = () =>
-    run("No photo was taken", async () => {
-      const pending = createPendingCapture(
-        session.getState().alignment,
-        orientation,
-      );
-      const timeoutError = new UserError(
-        "The camera did not answer",
-        "No photo was taken. The camera has been restarted.",
-      );
-      const grabbing = withTimeout(
-        GRAB_TIMEOUT_MS,
-        feedRef.current.grab(),
-        timeoutError,
-      );
-      const location = locationTracker?.locate() ?? null;
-      lightTap();
-      flash.set(
-        withSequence(
-          withTiming(0.8, { duration: 30 }),
-          withTiming(0, { duration: 130 }),
-        ),
-      );
-      const shot = await grabbing.catch((error) => {
-        // iOS refuses every later shot while one is unanswered.
-        if (error === timeoutError) restart();
-        throw error;
-      });
-      queuePhoto(pending, shot, location);
-    });
+  async function takePhoto() {
+    const pending = createPendingCapture(
+      session.getState().alignment,
+      orientation,
+    );
+    const grabbing = answerOf(feedRef.current.grab(), restart);
+    const location = locationTracker?.locate() ?? null;
+    lightTap();
+    flash.set(
+      withSequence(
+        withTiming(0.8, { duration: 30 }),
+        withTiming(0, { duration: 130 }),
+      ),
+    );
+    queuePhoto(pending, await grabbing, location);
+  }
 
-  return { shoot, flash };
+  // By then a shot or a recording may be running on a new feed.
+  const restartIfIdle = () => startTask("restart", async () => restart());
+
+  return {
+    flash,
+    shoot: () =>
+      startTask("photo", () =>
+        withErrorDialog("No photo was taken", takePhoto),
+      ),
+    grabPreview: (maxSide, { signal } = {}) =>
+      answerOf(takePreview(feedRef.current, maxSide, signal), restartIfIdle),
+  };
 }

@@ -4,7 +4,7 @@ import { lightTap } from "../../services/haptics";
 import { startRecording } from "../../services/camera/recordingSession";
 import { queueVideo } from "../../stores/library/captureQueue";
 import { createPendingCapture } from "../../stores/library/captures";
-import { showNotice } from "../../stores/messages";
+import { showNotice, withErrorDialog } from "../../stores/messages";
 
 /** `startedAt` is null unless a recording runs. It stops, and is kept, when the screen leaves the front. */
 export default function useVideoRecording({
@@ -12,7 +12,7 @@ export default function useVideoRecording({
   session,
   orientation,
   isInFront,
-  run,
+  startTask,
 }) {
   const running = useRef(null);
   const [startedAt, setStartedAt] = useState(null);
@@ -46,7 +46,12 @@ export default function useVideoRecording({
     const stop = () => running.current?.stop();
     lightTap();
     if (running.current) stop();
-    else run("The video could not be recorded", record, stop);
+    else
+      startTask(
+        "video",
+        () => withErrorDialog("The video could not be recorded", record),
+        stop,
+      );
   }
 
   return { startedAt, toggle };

@@ -1,8 +1,11 @@
 import { CameraView } from "expo-camera";
-import { useEffect, useImperativeHandle, useRef } from "react";
+import pLimit from "p-limit";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { throwIfAborted } from "../../utils/abort";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { turnToScreen } from "../../utils/geometry/framing";
 import { clamp } from "../../utils/numbers";
+import { MAX_PICTURES_AT_ONCE } from "./capabilities";
 import { recordVideo } from "./recorder";
 import { screenDegrees } from "./screenOrientation";
 import { IOS_TILTS, watchAndroidTilt } from "./tilt";
@@ -19,6 +22,7 @@ export default function CameraFeed({
 }) {
   const camera = useRef(null);
   const tilt = useRef(0);
+  const [inTurn] = useState(() => pLimit(MAX_PICTURES_AT_ONCE));
   const orientation = orientationOf(frame);
 
   useEffect(
@@ -29,24 +33,30 @@ export default function CameraFeed({
     [],
   );
 
+  async function takePicture({ silent, signal }) {
+    throwIfAborted(signal);
+    const tiltDeg = tilt.current;
+    const [picture, screenDeg] = await Promise.all([
+      camera.current?.takePictureAsync({
+        pictureRef: true,
+        exif: false,
+        quality: 1,
+        shutterSound: !silent,
+      }),
+      screenDegrees(),
+    ]);
+    if (!picture) throw new Error("The camera gave no picture.");
+    if (signal?.aborted) picture.release();
+    throwIfAborted(signal);
+    return {
+      picture,
+      orientation,
+      turnDeg: turnToScreen(picture, { tiltDeg, screenDeg, orientation }),
+    };
+  }
+
   useImperativeHandle(ref, () => ({
-    async grab() {
-      const tiltDeg = tilt.current;
-      const [picture, screenDeg] = await Promise.all([
-        camera.current.takePictureAsync({
-          pictureRef: true,
-          exif: false,
-          quality: 1,
-        }),
-        screenDegrees(),
-      ]);
-      if (!picture) throw new Error("The camera gave no picture.");
-      return {
-        picture,
-        orientation,
-        turnDeg: turnToScreen(picture, { tiltDeg, screenDeg, orientation }),
-      };
-    },
+    grab: (options = {}) => inTurn(takePicture, options),
     record: () => recordVideo(camera.current, orientation),
     stop: () => camera.current?.stopRecording(),
   }));

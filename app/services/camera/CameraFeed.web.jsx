@@ -7,8 +7,7 @@ import {
   useState,
 } from "react";
 import { orientationOf } from "../../utils/geometry/alignment";
-import { viewfinderCrop } from "../../utils/geometry/framing";
-import { magnificationAt, ZOOM_CURVES } from "../../utils/geometry/cameraZoom";
+import { digitalZoomInfo } from "../../utils/geometry/framing";
 import { recordVideo } from "./recorder.web";
 
 // Ideals above any sensor's size give its largest picture.
@@ -40,7 +39,7 @@ const pictureSize = (element) => ({
   height: element.videoHeight,
 });
 const cropOf = (picture, orientation, zoom) =>
-  viewfinderCrop(picture, orientation, magnificationAt(zoom, ZOOM_CURVES.web));
+  digitalZoomInfo(picture, orientation, zoom).photo;
 
 /** Shows exactly the crop that a shot will keep. */
 function previewStyle(picture, frame, zoom) {
@@ -53,7 +52,14 @@ function previewStyle(picture, frame, zoom) {
   };
 }
 
-export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
+export default function CameraFeed({
+  ref,
+  frame,
+  zoom,
+  onReady,
+  onFail,
+  onSensorSize,
+}) {
   const element = useRef(null);
   const recording = useRef(null);
   const latestZoom = useRef(zoom);
@@ -122,7 +128,10 @@ export default function CameraFeed({ ref, frame, zoom, onReady, onFail }) {
       muted
       playsInline
       style={picture ? previewStyle(picture, frame, zoom) : frame}
-      onResize={({ currentTarget }) => setPicture(pictureSize(currentTarget))}
+      onResize={({ currentTarget }) => {
+        setPicture(pictureSize(currentTarget));
+        onSensorSize?.(pictureSize(currentTarget));
+      }}
       onPlaying={onReady}
     />
   );

@@ -1,5 +1,6 @@
 // From the camera's picture to what the viewfinder showed.
 import { frameOf, orientationOf } from "./alignment";
+import { magnificationAt, ZOOM_CURVES } from "./cameraZoom";
 import { wrapDegrees } from "../numbers";
 
 export const JPEG_QUALITY = 0.92;
@@ -22,6 +23,16 @@ export function viewfinderCrop(picture, orientation, magnification = 1) {
     width,
     height,
   };
+}
+
+const SMALL_PHOTO_SIDE = 1000;
+
+/** What a browser's zoom leaves of the sensor: `photo` is the crop. */
+export function digitalZoomInfo(sensor, orientation, zoom) {
+  const factor = magnificationAt(zoom, ZOOM_CURVES.web);
+  const photo = viewfinderCrop(sensor, orientation, factor);
+  const isSmall = Math.max(photo.width, photo.height) < SMALL_PHOTO_SIDE;
+  return { factor, photo, isSmall };
 }
 
 /** How far the phone is turned clockwise, by Android's own rule; null when it lies flat. */
