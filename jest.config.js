@@ -11,6 +11,8 @@ const ES_MODULES = [
   "p-limit",
   "yocto-queue",
   "image-meta",
+  "tiff",
+  "iobuffer",
 ];
 
 const phone = (platform) => ({
