@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import * as exifr from "exifr";
-import phone from "../../test/fakes/phone";
+import { Platform } from "react-native";
+import phone, { isIOS } from "../../test/fakes/phone";
 import { cornersOf, storedPixels, UPRIGHT } from "../../test/pictures";
 import {
   cameraReady,
@@ -17,7 +18,7 @@ import {
   until,
 } from "../../test/screens";
 import { recordOf } from "../stores/library/records";
-import { saveSettings } from "../stores/settings";
+import { saveSettings, useSettings } from "../stores/settings";
 
 const gpsOf = (bytes) => exifr.gps(Buffer.from(bytes));
 const NOTICE = /Saved without location/;
@@ -51,11 +52,9 @@ describe("the shot is what the viewfinder showed", () => {
     [180, null],
   ];
 
-  test.each(
-    [0, 90, 270].flatMap((screenDeg) =>
-      HOLDS.map((holds) => [screenDeg, holds]),
-    ),
-  )("screen at %i°, phone held %j", async (screenDeg, [first, ...later]) => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function expectUprightShot(screenDeg, [first, ...later]) {
     Object.assign(phone, { screenDeg, gravityDeg: first });
     const id = await openCamera();
     later.forEach(phone.tilt);
@@ -67,7 +66,26 @@ describe("the shot is what the viewfinder showed", () => {
     expect(cornersOf(pixels)).toEqual(UPRIGHT);
     expect(pixels).toMatchObject(size);
     expect(capture).toMatchObject(size);
-  });
+  }
+
+  test.each(
+    [0, 90, 270].flatMap((screenDeg) =>
+      HOLDS.map((holds) => [screenDeg, holds]),
+    ),
+  )("screen at %i°, phone held %j", expectUprightShot);
+
+  if (isIOS)
+    test.each([
+      [90, [90]],
+      [90, [null]],
+      [90, [270]],
+      [90, [270, null]],
+      [0, [90]],
+      [0, [180, null]],
+    ])("iOS 16, screen at %i°, phone held %j", async (screenDeg, holds) => {
+      jest.spyOn(Platform, "Version", "get").mockReturnValue("16.7");
+      await expectUprightShot(screenDeg, holds);
+    });
 
   test("a flip from one landscape to the other with the camera open", async () => {
     Object.assign(phone, { screenDeg: 90, gravityDeg: 90 });
@@ -215,6 +233,42 @@ describe("location", () => {
       phone.stored(capture.fileUri),
       phone.stored(first.fileUri),
     ]).toEqual([phone.gallery[0].bytes, undefined]);
+  });
+
+  test.each(["back", "capture-toast"])(
+    "a fix that comes after a tap on %s still goes into the photo, and then the watch ends",
+    async (exit) => {
+      const id = await openCamera();
+      await shoot(id);
+      await tapId(exit);
+      await pass(2000);
+      emitFix(47.5, 19);
+      await until(() => expect(recordOf(id).captures[0].lat).toBe(47.5));
+      expect(phone.listening("position")).toBe(0);
+      await pass(5000);
+      expect(
+        await gpsOf(phone.stored(recordOf(id).captures[0].fileUri)),
+      ).toEqual({ latitude: 47.5, longitude: 19 });
+      expect(useSettings.getState().locationNoticeShown).toBe(false);
+    },
+  );
+
+  test("with no fix, the watch ends 5 s after the shot, and the notice follows the user", async () => {
+    await shoot(await openCamera());
+    await tapId("back");
+    await pass(5000);
+    expect(screen.getByText(NOTICE)).toHaveTextContent(/no fix came/);
+    expect(phone.listening("position")).toBe(0);
+  });
+
+  test("a fix that wakes a suspended app long after the shot is not taken for its place", async () => {
+    const id = await openCamera();
+    await shoot(id);
+    jest.setSystemTime(Date.now() + 600000);
+    emitFix(47.5, 19);
+    await pass(5000);
+    await seeText(NOTICE);
+    expect(recordOf(id).captures[0].lat).toBeNull();
   });
 
   test.each([

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import phone, { isIOS } from "../../test/fakes/phone";
 import {
   cameraReady,
@@ -12,14 +13,16 @@ import {
   until,
 } from "../../test/screens";
 import { saveEntitlement } from "../stores/entitlement";
+import { saveAlignment } from "../stores/library/projects";
 import { recordOf } from "../stores/library/records";
 
 const nativeCamera = () => screen.getByTestId("native-camera");
 
-async function openVideo() {
-  const id = await openCamera(() =>
-    saveEntitlement({ isPro: true, state: "active" }),
-  );
+async function openVideo(prepare) {
+  const id = await openCamera(async (projectId) => {
+    await saveEntitlement({ isPro: true, state: "active" });
+    await prepare?.(projectId);
+  });
   expect(phone.prompts).toEqual([]);
   await tapId("mode-video");
   await until(() => expect(nativeCamera().props.mode).toBe("video"));
@@ -89,12 +92,9 @@ test("a stop straight after the start still ends the recording", async () => {
 });
 
 test("a filling disk stops the recording in time, keeps it and says why; a full one refuses to start", async () => {
-  phone.freeBytes = 100e6;
+  phone.freeBytes = 500e6;
   const id = await startRecording();
-  await act(async () => {
-    phone.freeBytes -= phone.camera.recording.maxFileSize;
-    phone.camera.recording.end();
-  });
+  await act(async () => phone.camera.recording.runToLimit());
   await storedCaptures(id, 1);
   await seeText("Recording stopped: not enough space.");
   await tapLabel("Start recording");
@@ -117,10 +117,43 @@ test("a video whose first frame cannot be read is kept all the same", async () =
   expect((await storedCaptures(id, 1))[0].thumbUri).toBeNull();
 });
 
-test("only Android binds its camera anew when the phone turns in video mode", async () => {
+test.each([
+  [0, 90],
+  [90, 270],
+])("a video is upright after a turn from %i° to %i°", async (from, to) => {
+  Object.assign(phone, { screenDeg: from, gravityDeg: from });
   await openVideo();
-  const before = nativeCamera();
-  turnScreen(90);
+  phone.tilt(to);
+  turnScreen(to);
   await cameraReady();
-  expect(nativeCamera() === before).toBe(isIOS);
+  await tapLabel("Start recording");
+  await pass(100);
+  expect(phone.camera.recording.turnDeg).toBe(0);
+});
+
+test.each([0, 90])(
+  "Video mode keeps the scene's size and zoom, with the screen at %i°",
+  async (screenDeg) => {
+    phone.screenDeg = screenDeg;
+    await openVideo((id) =>
+      saveAlignment(id, { ...recordOf(id).alignment, cameraZoom: 0.25 }),
+    );
+    const { width, height } = StyleSheet.flatten(
+      screen.getByTestId("viewfinder").props.style,
+    );
+    expect(phone.camera).toMatchObject({
+      sceneLength: expect.closeTo(Math.max(width, height)),
+      zoom: 0.25,
+    });
+  },
+);
+
+test("the timer stops when the camera drops", async () => {
+  await startRecording();
+  await act(async () =>
+    nativeCamera().props.onMountError({ message: "Camera session was reset" }),
+  );
+  expect(
+    screen.queryByRole("timer", { includeHiddenElements: true }),
+  ).toBeNull();
 });

@@ -1,12 +1,14 @@
-// After CameraPhotoCapture.swift, CameraVideoRecording.swift and ExpoCameraView.kt.
+// After the Swift in expo-camera/ios/Current, and ExpoCameraView.kt.
 // `phone.camera` sets faults: mountError, neverReady, silent, and `gate`, a promise that holds each shot.
 import { Component } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { edit, quarters, rawOf, turned } from "../pictures";
 import { imageRef } from "./images";
 import phone, { isIOS } from "./phone";
 
 const NEVER = new Promise(() => {});
+// CameraX's Recorder fails a recording with less than this free.
+const ANDROID_SPACE_FLOOR = 50 * 2 ** 20;
 const IOS_WORDS = {
   0: "portrait",
   90: "landscapeRight",
@@ -62,9 +64,16 @@ export class CameraView extends Component {
       const { mountError, neverReady } = phone.camera;
       this.feel();
       if (mountError) this.props.onMountError({ message: mountError });
+      // Android fixes a video's turn here. iOS changes its format, and does not zoom the new one.
+      this.boundDeg = phone.screenDeg;
+      phone.camera.zoom = isIOS && this.isVideo() ? 0 : this.props.zoom;
       this.isBound = phone.grants.camera && !mountError && !neverReady;
       if (this.isBound || (isIOS && !neverReady)) this.props.onCameraReady();
     }, 0);
+  }
+
+  componentDidUpdate(before) {
+    if (before.zoom !== this.props.zoom) phone.camera.zoom = this.props.zoom;
   }
 
   componentWillUnmount() {
@@ -73,8 +82,30 @@ export class CameraView extends Component {
     this.pending.forEach((reject) => reject(new Error("Camera unmounted")));
   }
 
-  /** Lying flat, both keep the last value. */
+  isVideo = () => this.props.mode === "video";
+
+  async resumePreview() {
+    if (isIOS) return;
+    this.starting = setTimeout(() => {
+      this.boundDeg = phone.screenDeg;
+      this.props.onCameraReady();
+    }, 0);
+  }
+
+  /** How many points of the view the sensor's long side spans. iOS fills the view; Android fits. */
+  sceneLength() {
+    const { style, ratio } = this.props;
+    const isWide = isIOS ? this.isVideo() : ratio === "16:9";
+    return (isIOS ? Math.max : Math.min)(
+      Math.max(style.width, style.height),
+      Math.min(style.width, style.height) * (isWide ? 16 / 9 : 4 / 3),
+    );
+  }
+
+  /** Lying flat, both keep the last value. iOS 16 first takes the screen's, and tells nobody. */
   feel() {
+    if (isIOS && parseInt(Platform.Version) < 17)
+      this.heldDeg = phone.screenDeg;
     if (phone.gravityDeg === null) return;
     const quarter = (Math.round(phone.gravityDeg / 90) * 90) % 360;
     const isSure =
@@ -115,7 +146,7 @@ export class CameraView extends Component {
   }
 
   async recordAsync({ maxFileSize }) {
-    if (this.props.mode !== "video" || !this.isBound)
+    if (!this.isVideo() || !this.isBound)
       throw new Error("Camera is not ready yet");
     if (!this.props.mute && !phone.grants.microphone)
       throw new Error("Missing permissions: RECORD_AUDIO");
@@ -125,8 +156,15 @@ export class CameraView extends Component {
       new Promise((resolve, reject) => {
         const end = () =>
           resolve({ uri: phone.putInCache(isIOS ? "mov" : "mp4", [1, 2, 3]) });
+        function runToLimit() {
+          phone.freeBytes -= maxFileSize;
+          if (isIOS || phone.freeBytes >= ANDROID_SPACE_FLOOR) end();
+          else reject(new Error("Insufficient storage space"));
+        }
+        const turnDeg =
+          (isIOS ? this.heldDeg : this.boundDeg) - phone.screenDeg;
         const begin = () =>
-          (phone.camera.recording = { maxFileSize, end, fail: reject });
+          (phone.camera.recording = { turnDeg, runToLimit, end, fail: reject });
         // iOS starts on another queue, and a stop before that does nothing.
         if (isIOS) setTimeout(begin, 20);
         else begin();
@@ -141,6 +179,7 @@ export class CameraView extends Component {
 
   render() {
     phone.camera.renders = (phone.camera.renders ?? 0) + 1;
+    phone.camera.sceneLength = this.sceneLength();
     return <View testID="native-camera" {...this.props} />;
   }
 }

@@ -1,9 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useRef, useState } from "react";
-import {
-  MAX_SHOTS_IN_MEMORY,
-  REBINDS_VIDEO_ON_TURN,
-} from "../../services/camera/capabilities";
+import { useEffect, useRef, useState } from "react";
+import { MAX_SHOTS_IN_MEMORY } from "../../services/camera/capabilities";
 import { ensureMicrophonePermission } from "../../services/permissions";
 import { useCaptureQueue } from "../../stores/library/captureQueue";
 import { useIsPro } from "../../stores/entitlement";
@@ -34,17 +31,19 @@ export default function useCamera(session, orientation) {
     feedRef,
     session,
     orientation,
-    isInFront,
     startTask,
   });
 
   const isRecording = recording.startedAt !== null;
   const video = videoChoice !== null && (isPro || isRecording);
-  const setup = video
-    ? `video-${REBINDS_VIDEO_ON_TURN ? orientation : ""}`
-    : "photo";
-  const feed = useCameraStatus(isInFront || isBusy, setup);
+  const feed = useCameraStatus(isInFront || isBusy, video ? "video" : "photo");
   const isReady = feed.status === "ready";
+  const canRecord = isReady && isInFront;
+  const stopRecording = recording.stop;
+  useEffect(() => {
+    if (!canRecord) stopRecording();
+  }, [canRecord, stopRecording]);
+
   // Only once the camera runs, so that the two prompts come one after the other.
   const locationTracker = useLocationTracker(isReady && !video);
   const { shoot, flash, grabPreview } = usePhotoShutter({
@@ -83,8 +82,8 @@ export default function useCamera(session, orientation) {
     canGrabPreview: isReady && !video,
     grabPreview,
     isBusy,
-    recordingSince: recording.startedAt,
-    canPress: isRecording || (isReady && hasRoom && !isBusy),
+    recordingSince: isReady ? recording.startedAt : null,
+    canPress: isReady && (isRecording || (hasRoom && !isBusy)),
     press: video ? recording.toggle : shoot,
     toggleVideo,
   };

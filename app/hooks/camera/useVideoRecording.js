@@ -1,25 +1,22 @@
-import { useEffect, useRef, useState } from "react";
-import { isLowOnSpace } from "../../services/storage/diskSpace";
+import { useCallback, useRef, useState } from "react";
 import { lightTap } from "../../services/haptics";
 import { startRecording } from "../../services/camera/recordingSession";
+import { hasRoomForVideo } from "../../services/camera/recordingSpace";
 import { queueVideo } from "../../stores/library/captureQueue";
 import { createPendingCapture } from "../../stores/library/captures";
 import { showNotice, withErrorDialog } from "../../stores/messages";
 
-/** `startedAt` is null unless a recording runs. It stops, and is kept, when the screen leaves the front. */
+/** `startedAt` is null unless a recording runs. However it ends, what it has is kept. */
 export default function useVideoRecording({
   feedRef,
   session,
   orientation,
-  isInFront,
   startTask,
 }) {
   const running = useRef(null);
   const [startedAt, setStartedAt] = useState(null);
 
-  useEffect(() => {
-    if (!isInFront) running.current?.stop();
-  }, [isInFront]);
+  const stop = useCallback(() => running.current?.stop(), []);
 
   async function record() {
     const pending = createPendingCapture(
@@ -36,14 +33,13 @@ export default function useVideoRecording({
     queueVideo(pending, video);
     if (!recording.wasStopped)
       showNotice(
-        isLowOnSpace()
-          ? "Recording stopped: not enough space."
-          : "The camera ended the recording.",
+        hasRoomForVideo()
+          ? "The camera ended the recording."
+          : "Recording stopped: not enough space.",
       );
   }
 
   function toggle() {
-    const stop = () => running.current?.stop();
     lightTap();
     if (running.current) stop();
     else
@@ -54,5 +50,5 @@ export default function useVideoRecording({
       );
   }
 
-  return { startedAt, toggle };
+  return { startedAt, toggle, stop };
 }

@@ -3,14 +3,17 @@ import pLimit from "p-limit";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { throwIfAborted } from "../../utils/abort";
 import { orientationOf } from "../../utils/geometry/alignment";
-import { turnToScreen } from "../../utils/geometry/framing";
+import { turnToScreen, videoWindow } from "../../utils/geometry/framing";
 import { clamp } from "../../utils/numbers";
-import { MAX_PICTURES_AT_ONCE } from "./capabilities";
+import { MAX_PICTURES_AT_ONCE, REBINDS_VIDEO_ON_TURN } from "./capabilities";
 import { recordVideo } from "./recorder";
 import { screenDegrees } from "./screenOrientation";
-import { IOS_TILTS, watchAndroidTilt } from "./tilt";
+import { createTiltTracker } from "./tilt";
 
-/** The live picture. Its ref has `grab`, `record` and `stop`. Mount it anew to change `video`. */
+/**
+ * The live picture. Its ref has `grab({ silent, signal })`, `record(onChunk)` and `stop`;
+ * only a browser gives chunks, or calls `onSensorSize`. Mount it anew to change `video`.
+ */
 export default function CameraFeed({
   ref,
   frame,
@@ -21,21 +24,17 @@ export default function CameraFeed({
   onFail,
 }) {
   const camera = useRef(null);
-  const tilt = useRef(0);
+  const binding = useRef({});
+  const [isRunning, setRunning] = useState(false);
+  const [tilt] = useState(createTiltTracker);
   const [inTurn] = useState(() => pLimit(MAX_PICTURES_AT_ONCE));
   const orientation = orientationOf(frame);
 
-  useEffect(
-    () =>
-      watchAndroidTilt((degrees) => {
-        tilt.current = degrees;
-      }),
-    [],
-  );
+  useEffect(() => tilt.watch(), [tilt]);
 
   async function takePicture({ silent, signal }) {
     throwIfAborted(signal);
-    const tiltDeg = tilt.current;
+    const held = tilt.read();
     const [picture, screenDeg] = await Promise.all([
       camera.current?.takePictureAsync({
         pictureRef: true,
@@ -51,32 +50,50 @@ export default function CameraFeed({
     return {
       picture,
       orientation,
-      turnDeg: turnToScreen(picture, { tiltDeg, screenDeg, orientation }),
+      turnDeg: turnToScreen(picture, { ...held, screenDeg, orientation }),
     };
+  }
+
+  function onBound() {
+    binding.current.onReplaced?.();
+    binding.current = { screenDeg: screenDegrees() };
+    setRunning(true);
+    onReady();
+  }
+
+  /** Asked at the press, since a half turn changes no size and fires no event. */
+  async function rebindIfTurned() {
+    if ((await screenDegrees()) === (await binding.current.screenDeg)) return;
+    await new Promise((resolve, reject) => {
+      binding.current.onReplaced = resolve;
+      camera.current.resumePreview().catch(reject);
+    });
   }
 
   useImperativeHandle(ref, () => ({
     grab: (options = {}) => inTurn(takePicture, options),
-    record: () => recordVideo(camera.current, orientation),
+    async record() {
+      if (REBINDS_VIDEO_ON_TURN) await rebindIfTurned();
+      return recordVideo(camera.current, orientation);
+    },
     stop: () => camera.current?.stopRecording(),
   }));
 
   return (
     <CameraView
       ref={camera}
-      style={frame}
+      style={video ? videoWindow(frame) : frame}
       facing="back"
-      ratio="4:3"
-      zoom={clamp(zoom, 0, 1)}
+      ratio={video ? "16:9" : "4:3"}
+      // iOS does not zoom again after it has changed to its video format.
+      zoom={video && !isRunning ? 0 : clamp(zoom, 0, 1)}
       mode={video ? "video" : "picture"}
       mute={muted}
       videoStabilizationMode="off"
       animateShutter={false}
       responsiveOrientationWhenOrientationLocked
-      onResponsiveOrientationChanged={(event) => {
-        tilt.current = IOS_TILTS[event.orientation] ?? 0;
-      }}
-      onCameraReady={onReady}
+      onResponsiveOrientationChanged={tilt.onCameraTurned}
+      onCameraReady={onBound}
       onMountError={({ message }) => onFail({ message })}
     />
   );

@@ -3,9 +3,8 @@ import { frameOf } from "../../utils/geometry/alignment";
 import { noSpaceError } from "../../utils/errors";
 import { extensionOf } from "../../utils/library/paths";
 import { sleep } from "../../utils/timeout";
-import { LOW_SPACE_BYTES } from "../storage/diskSpace";
-import { freeBytes } from "../storage/files";
 import { thumbnailFrom } from "../images/encoder";
+import { hasRoomForVideo, videoRoomBytes } from "./recordingSpace";
 
 // Android takes the limit as a 32-bit integer.
 const MAX_VIDEO_BYTES = 2 ** 31 - 1;
@@ -37,11 +36,10 @@ async function firstFrame(uri) {
 
 /** Records until the camera is stopped, or just before the disk is full, which would lose it all. */
 export async function recordVideo(camera, orientation) {
-  const room = Math.floor(freeBytes() - LOW_SPACE_BYTES / 2);
-  if (room < LOW_SPACE_BYTES / 2) throw noSpaceError();
+  if (!hasRoomForVideo()) throw noSpaceError();
   const startedAt = Date.now();
   const result = await camera.recordAsync({
-    maxFileSize: Math.min(room, MAX_VIDEO_BYTES),
+    maxFileSize: Math.min(videoRoomBytes(), MAX_VIDEO_BYTES),
   });
   const durationMs = Date.now() - startedAt;
   if (!result?.uri) throw new Error("The camera gave no video.");

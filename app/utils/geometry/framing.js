@@ -35,6 +35,21 @@ export function digitalZoomInfo(sensor, orientation, zoom) {
   return { factor, photo, isSmall };
 }
 
+/** The 16:9 band of the frame that a phone's video sees: it has the sensor's whole long side. */
+export function videoWindow(frame) {
+  const shortSide = (Math.max(frame.width, frame.height) * 9) / 16;
+  const { width, height } =
+    orientationOf(frame) === "landscape"
+      ? { ...frame, height: shortSide }
+      : { ...frame, width: shortSide };
+  return {
+    width,
+    height,
+    left: (frame.width - width) / 2,
+    top: (frame.height - height) / 2,
+  };
+}
+
 /** How far the phone is turned clockwise, by Android's own rule; null when it lies flat. */
 export function tiltFromGravity({ x, y, z }) {
   return (x * x + y * y) * 4 < z * z
@@ -51,14 +66,18 @@ const turnOf = (orientation) => (orientation === "landscape" ? 90 : 0);
 /**
  * The clockwise turn from a picture that is upright by gravity to one that is
  * upright on the screen. The picture's shape leaves two candidates, 180° apart,
- * so a rough tilt is enough to choose.
+ * so a rough tilt is enough to choose. A camera that `mayFollowScreen` has done
+ * so if the shapes agree.
  */
-export function turnToScreen(picture, { tiltDeg, screenDeg, orientation }) {
-  if (screenDeg % 180 !== turnOf(orientation)) {
-    // The system's word is unknown or stale, and the frame's shape is not.
-    if (orientationOf(picture) === orientation) return 0;
-    screenDeg = turnOf(orientation);
-  }
+export function turnToScreen(
+  picture,
+  { tiltDeg, mayFollowScreen, screenDeg, orientation },
+) {
+  // The system's word can be unknown or stale, and the frame's shape cannot.
+  const isScreenUnsure = screenDeg % 180 !== turnOf(orientation);
+  const shapesAgree = orientationOf(picture) === orientation;
+  if (shapesAgree && (isScreenUnsure || mayFollowScreen)) return 0;
+  if (isScreenUnsure) screenDeg = turnOf(orientation);
   const candidate = turnOf(orientationOf(picture));
   const isNear = Math.abs(wrapDegrees(tiltDeg - TILT_BIAS - candidate)) < 90;
   return (screenDeg - (isNear ? candidate : candidate + 180) + 360) % 360;
