@@ -5,23 +5,28 @@ import {
 } from "../app/services/images/overlayImport";
 import {
   queuePhoto,
+  queueVideo,
   useCaptureQueue,
 } from "../app/stores/library/captureQueue";
 import { createPendingCapture } from "../app/stores/library/captures";
 import { useMessages } from "../app/stores/messages";
-import { createProject } from "../app/stores/library/projects";
+import { createProject, editProject } from "../app/stores/library/projects";
 import { recordOf, useRecords } from "../app/stores/library/records";
+import { useRecovery } from "../app/stores/library/recovery";
 import { startUp } from "../app/stores/startup";
 import { imageRef } from "./fakes/images";
 import phone from "./fakes/phone";
 import { oldPhoto, quarters } from "./pictures";
 
-export async function relaunch() {
+export async function relaunch(fault = null) {
   phone.restart();
-  [useRecords, useMessages, useCaptureQueue].forEach((store) =>
+  phone.fault = fault;
+  [useRecords, useRecovery, useMessages, useCaptureQueue].forEach((store) =>
     store.setState(store.getInitialState()),
   );
-  await startUp();
+  await (
+    await startUp()
+  ).finishing;
 }
 
 export const draftOf = (bytes) =>
@@ -30,6 +35,14 @@ export const draftOf = (bytes) =>
 export async function addProject(name = "Chapel", bytes = undefined) {
   const draft = await draftOf(bytes ?? (await oldPhoto()));
   return createProject({ name, note: "" }, draft).finally(() =>
+    discardDraft(draft),
+  );
+}
+
+export async function replaceOverlay(projectId, bytes) {
+  const draft = await draftOf(bytes);
+  const { name, note } = recordOf(projectId).project;
+  await editProject(projectId, { name, note: note ?? "" }, draft).finally(() =>
     discardDraft(draft),
   );
 }
@@ -52,6 +65,40 @@ export async function addShot(projectId, location = null) {
   return pending.id;
 }
 
+export async function addRecording(projectId, thumb = null) {
+  const pending = createPendingCapture(
+    recordOf(projectId).alignment,
+    "portrait",
+  );
+  await queueVideo(pending, {
+    file: { uri: phone.putInCache("mp4", [1, 2, 3]) },
+    thumb,
+    extension: "mp4",
+    width: 1080,
+    height: 1920,
+    durationMs: 4200,
+  });
+  return pending.id;
+}
+
+export const lateFix = (fix = { lat: 1, lon: 2 }) => ({
+  fix: null,
+  answer: Promise.resolve({ fix }),
+});
+
 export const allRecords = () => Object.values(useRecords.getState().records);
 export const dialogTitles = () =>
   useMessages.getState().dialogs.map(({ title }) => title);
+export const recordKey = (projectId) => `rephotography:project:${projectId}`;
+export const storedPaths = () =>
+  phone.pathsUnder("Documents").map((path) => path.split("/Documents/")[1]);
+
+/** Puts a sample from test/fixtures on the phone. */
+export function install({ records, files }) {
+  for (const [key, record] of Object.entries(records))
+    phone.records.set(key, JSON.stringify(record));
+  for (const [name, base64] of Object.entries(files)) {
+    const path = `${phone.container}/Documents/${name}`;
+    phone.files.set(path, new Uint8Array(Buffer.from(base64, "base64")));
+  }
+}

@@ -1,19 +1,46 @@
 import { prepareFiles } from "../services/storage/files";
-import { onChangeInOtherTab } from "../services/storage/otherTabs";
+import { onChangeInOtherTab } from "../services/storage/keyValues";
 import { unlockOrientation } from "../services/camera/screenOrientation";
 import { followStore, loadEntitlement } from "./entitlement";
-import { withErrorDialog } from "./messages";
-import { loadRecords } from "./library/records";
+import { showError, withErrorDialog } from "./messages";
+import { listOwedCopies, makeOwedCopies } from "./library/galleryCopies";
+import { loadRecords, useRecords } from "./library/records";
+import { recoverLibrary } from "./library/recovery";
 import { loadSettings } from "./settings";
 
-const loadAll = () =>
-  withErrorDialog("Your projects could not be read", () =>
-    Promise.all([loadSettings(), loadEntitlement(), loadRecords()]),
-  );
+const READ_FAILURE = "Your projects could not be read";
 
+/** Resolves to the ids of the projects that did not load. */
+async function loadAll() {
+  const [unloadedIds = []] = await Promise.all([
+    loadRecords().catch((error) => showError(error, READ_FAILURE)),
+    loadSettings(),
+    loadEntitlement(),
+  ]);
+  return unloadedIds;
+}
+
+const finishInterruptedWork = (unloadedIds) =>
+  withErrorDialog(READ_FAILURE, async () => {
+    // Listed at once, before this run's own shots are noted.
+    const [owed] = await Promise.all([
+      listOwedCopies(),
+      recoverLibrary(unloadedIds),
+    ]);
+    await makeOwedCopies(owed);
+  });
+
+/** Resolves once the screens can show. `finishing` is the work that goes on behind them. */
 export async function startUp() {
-  // The app works without the first two.
-  await Promise.allSettled([prepareFiles(), unlockOrientation(), loadAll()]);
+  const [unloadedIds] = await Promise.all([
+    loadAll(),
+    // The app works without these.
+    Promise.allSettled([prepareFiles(), unlockOrientation()]),
+  ]);
   followStore();
   onChangeInOtherTab(loadAll);
+  const finishing = finishInterruptedWork(unloadedIds);
+  const isEmpty = Object.keys(useRecords.getState().records).length === 0;
+  if (isEmpty || unloadedIds.length > 0) await finishing;
+  return { finishing };
 }

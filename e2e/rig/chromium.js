@@ -41,9 +41,12 @@ function ensureChromium() {
   return installedChromium();
 }
 
-/** `feed` is a JPEG named .mjpeg, which Chromium plays as its camera. */
-function launchChromium(feed, { headless = true } = {}) {
-  return chromium.launch({
+/**
+ * Starts a browser, and gives its one context. `feed` is a JPEG named .mjpeg, which it
+ * plays as its camera. With a `profile` folder its storage is on the disk, else in memory.
+ */
+async function launchChromium(feed, { headless = true, profile, ...options }) {
+  const launch = {
     executablePath: ensureChromium(),
     headless,
     args: [
@@ -51,7 +54,24 @@ function launchChromium(feed, { headless = true } = {}) {
       `--use-file-for-fake-video-capture=${feed}`,
       "--disable-quic",
     ],
-  });
+  };
+  return profile
+    ? chromium.launchPersistentContext(profile, { ...launch, ...options })
+    : (await chromium.launch(launch)).newContext(options);
 }
 
-module.exports = { ensureChromium, launchChromium };
+/** Ends all of a browser's processes at once, with no time to save anything. */
+async function killChromium(browser) {
+  const session = await browser.newBrowserCDPSession();
+  const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+  const gone = new Promise((resolve) => browser.once("disconnected", resolve));
+  for (const { id } of processInfo)
+    try {
+      process.kill(id, "SIGKILL");
+    } catch {
+      // It went with its parent.
+    }
+  await gone;
+}
+
+module.exports = { ensureChromium, launchChromium, killChromium };

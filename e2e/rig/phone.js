@@ -5,7 +5,7 @@ const os = require("node:os");
 const path = require("node:path");
 const sharp = require("sharp");
 const sirv = require("sirv");
-const { launchChromium } = require("./chromium");
+const { killChromium, launchChromium } = require("./chromium");
 const { fingersOn } = require("./fingers");
 const { pixelsOf } = require("./pixels");
 
@@ -13,8 +13,8 @@ const PORTRAIT = { width: 390, height: 844 };
 const LANDSCAPE = { width: 844, height: 390 };
 const DIST = path.join(__dirname, "../../dist");
 
-async function serveDist() {
-  const server = http.createServer(sirv(DIST, { dev: true }));
+async function serve(folder) {
+  const server = http.createServer(sirv(folder, { dev: true }));
   await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));
   return server;
 }
@@ -117,51 +117,69 @@ function controlsOf(page, fingers) {
   };
 }
 
-/** `scene` is what the camera sees, as a picture's path or bytes. Other options go to the browser context. */
-async function openPhone({ scene, headless, ...options }) {
-  const folder = await fs.mkdtemp(path.join(os.tmpdir(), "rephotography-"));
-  const feed = path.join(folder, "scene.mjpeg");
+async function writeFeed(scene, feed) {
   // Chromium plays no feed with an odd side.
   const { width, height } = await sharp(scene).metadata();
   await sharp(scene)
     .extract({ left: 0, top: 0, width: width & ~1, height: height & ~1 })
     .jpeg({ quality: 95, optimiseCoding: false })
     .toFile(feed);
-  const server = await serveDist();
-  const browser = await launchChromium(feed, { headless });
-  const context = await browser.newContext({
-    viewport: PORTRAIT,
-    hasTouch: true,
-    isMobile: true,
-    permissions: ["camera", "microphone", "geolocation"],
-    geolocation: { latitude: 47.4621, longitude: 18.9529 },
-    ...options,
-  });
-  // Where the browser has a share sheet, no script could answer it.
-  await context.addInitScript(() => delete Navigator.prototype.canShare);
-  const page = await context.newPage();
+}
+
+/**
+ * `scene` is what the camera sees, as a picture's path or bytes. `onDisk` keeps storage in
+ * a profile, which `killAndRestart` needs. Other options go to the browser context.
+ */
+async function openPhone({ scene, onDisk, site = DIST, ...options }) {
+  const folder = await fs.mkdtemp(path.join(os.tmpdir(), "rephotography-"));
+  const feed = path.join(folder, "scene.mjpeg");
+  await writeFeed(scene, feed);
+  const server = await serve(site);
   const url = `http://127.0.0.1:${server.address().port}/`;
-  const faults = [];
-  const requests = [];
-  page.on("pageerror", (error) => faults.push(error.message));
-  context.on("request", (request) => requests.push(request.url()));
-  await page.goto(url);
-  const fingers = await fingersOn(page);
+  const phone = {
+    url,
+    faults: [],
+    requests: [],
+    downloads: [],
+    killAndRestart,
+    close,
+  };
+  const browser = () => phone.page.context().browser();
+
+  async function start() {
+    const context = await launchChromium(feed, {
+      profile: onDisk && path.join(folder, "profile"),
+      viewport: PORTRAIT,
+      hasTouch: true,
+      isMobile: true,
+      permissions: ["camera", "microphone", "geolocation"],
+      geolocation: { latitude: 47.4621, longitude: 18.9529 },
+      ...options,
+    });
+    // Where the browser has a share sheet, no script could answer it.
+    await context.addInitScript(() => delete Navigator.prototype.canShare);
+    const page = await context.newPage();
+    page.on("pageerror", (error) => phone.faults.push(error.message));
+    context.on("request", (request) => phone.requests.push(request.url()));
+    page.on("download", (file) =>
+      phone.downloads.push(file.suggestedFilename()),
+    );
+    await page.goto(url);
+    const fingers = await fingersOn(page);
+    return Object.assign(phone, { page, fingers }, controlsOf(page, fingers));
+  }
+
+  async function killAndRestart() {
+    await killChromium(browser());
+    await start();
+  }
 
   async function close() {
-    await browser.close();
+    await browser().close();
     server.close();
-    await fs.rm(folder, { recursive: true });
+    await fs.rm(folder, { recursive: true, maxRetries: 5 });
   }
-  return {
-    page,
-    url,
-    faults,
-    requests,
-    fingers,
-    close,
-    ...controlsOf(page, fingers),
-  };
+  return start();
 }
 
 module.exports = { openPhone, PORTRAIT, LANDSCAPE, DIST };

@@ -25,6 +25,7 @@ function change(key, value) {
 export default {
   getAllKeys: async () => [...phone.records.keys()],
   async getItem(key) {
+    phone.step("getItem");
     const value = phone.recordCache.has(key)
       ? phone.recordCache.get(key)
       : phone.records.get(key);

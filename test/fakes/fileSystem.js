@@ -5,7 +5,8 @@ import phone, { diskFullError, isIOS } from "./phone";
 const inside = (folder, paths) =>
   [...paths].filter((path) => path.startsWith(`${folder}/`));
 const isFolder = (path) =>
-  phone.folders.has(path) || inside(path, phone.files.keys()).length > 0;
+  phone.folders.has(path) ||
+  inside(path, [...phone.files.keys(), ...phone.folders]).length > 0;
 
 class Entry {
   constructor(...parts) {
@@ -16,6 +17,9 @@ class Entry {
       throw new Error("Illegal character in path");
     return phone.pathOf(this.uri);
   }
+  get name() {
+    return PathUtilities.basename(this.uri);
+  }
   get parentDirectory() {
     return new Directory(PathUtilities.dirname(this.uri));
   }
@@ -25,6 +29,11 @@ class Entry {
       throw new Error(
         "Unable to delete file or directory: path does not exist",
       );
+    // A folder goes file by file, so a fault can leave part of it.
+    for (const path of inside(this.path, phone.files.keys())) {
+      phone.files.delete(path);
+      phone.step("delete");
+    }
     for (const set of [phone.files, phone.folders])
       [this.path, ...inside(this.path, set.keys())].forEach((path) =>
         set.delete(path),
@@ -45,6 +54,21 @@ export class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error("Directory already exists");
     phone.folders.add(this.path);
   }
+  list() {
+    phone.step("list");
+    if (isIOS && !this.exists) throw new Error("No such directory");
+    const names = inside(this.path, [...phone.files.keys(), ...phone.folders])
+      .map((path) => path.slice(this.path.length + 1).split("/")[0])
+      // Neither phone lists in the order of writing.
+      .sort();
+    return [...new Set(names)].map(
+      (name) =>
+        new (isFolder(`${this.path}/${name}`) ? Directory : File)(
+          this.uri,
+          name,
+        ),
+    );
+  }
 }
 
 export class File extends Entry {
@@ -53,6 +77,9 @@ export class File extends Entry {
   }
   get size() {
     return phone.files.get(this.path)?.length ?? 0;
+  }
+  get lastModified() {
+    return phone.modified.get(this.path) ?? null;
   }
   contents() {
     if (!this.exists) throw new Error("No such file");
@@ -84,10 +111,13 @@ export class File extends Entry {
     target.claim(overwrite);
     if (target.fill("copy", this.contents())) throw diskFullError();
   }
-  async move(target) {
+  async move(target, { overwrite } = {}) {
+    // Overwriting is not atomic.
+    if (overwrite && target.exists) target.delete();
     phone.step("move");
     target.claim(false);
     phone.files.set(target.path, this.contents());
+    phone.modified.set(target.path, Date.now());
     phone.files.delete(this.path);
     this.uri = target.uri;
   }

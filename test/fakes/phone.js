@@ -9,6 +9,7 @@ const phone = {
       container: "/app-1",
       files: new Map(),
       folders: new Set(),
+      modified: new Map(),
       freeBytes: 8e9,
       records: new Map(),
       // What each permission is, and what the user answers when asked.
@@ -44,6 +45,17 @@ const phone = {
       fault: null,
       isDead: false,
     });
+  },
+
+  /** Gives a function that puts the disk back as it is now. */
+  snapshot() {
+    const copyOf = ({ files, folders, records }) => ({
+      files: new Map(files),
+      folders: new Set(folders),
+      records: new Map(records),
+    });
+    const disk = copyOf(phone);
+    return () => Object.assign(phone, copyOf(disk));
   },
 
   /**

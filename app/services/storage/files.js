@@ -55,11 +55,29 @@ export async function moveToStorage(tempFile, path) {
   const target = fileOf(path);
   try {
     target.parentDirectory.create({ intermediates: true, idempotent: true });
-    await fileOf(tempFile).move(target);
+    await fileOf(tempFile).move(target, { overwrite: true });
   } catch (error) {
     deleteTempFile(tempFile);
     throw error;
   }
+}
+
+export const writeText = async (path, text) =>
+  moveToStorage(
+    await writeTempFile(new TextEncoder().encode(text), "txt"),
+    path,
+  );
+
+/** Null if there is no such file. */
+export async function readText(path) {
+  const file = fileOf(path);
+  return file.exists ? new TextDecoder().decode(await file.bytes()) : null;
+}
+
+/** The names of the files and folders in a folder, if it is there. */
+export async function listFolder(path) {
+  const folder = new Directory(Paths.document, path);
+  return folder.exists ? folder.list().map(({ name }) => name) : [];
 }
 
 /** Removes a file or a whole folder, if it is there. */
@@ -71,19 +89,26 @@ export async function remove(path) {
 
 export const fileExists = async (path) => fileOf(path).exists;
 export const sizeOf = (tempFile) => fileOf(tempFile).size;
+/** Milliseconds since 1970, or null where that is not kept. */
+export const modifiedAt = (path) => fileOf(path).lastModified;
 export const readBytes = (source) => fileOf(source).bytes();
 
 export const freeBytes = () => Paths.availableDiskSpace;
 
-export function lastBytes(tempFile, count) {
-  const handle = fileOf(tempFile).open(FileMode.ReadOnly);
+function readPart(source, count, offsetIn) {
+  const handle = fileOf(source).open(FileMode.ReadOnly);
   try {
-    handle.offset = Math.max(0, handle.size - count);
+    handle.offset = offsetIn(handle.size);
     return handle.readBytes(count);
   } finally {
     handle.close();
   }
 }
+
+export const firstBytes = async (source, count) =>
+  readPart(source, count, () => 0);
+export const lastBytes = (source, count) =>
+  readPart(source, count, (size) => Math.max(0, size - count));
 
 /** Tells `onUri` where views can load the file, until the returned function is called. */
 export function retainFileUri(source, onUri) {

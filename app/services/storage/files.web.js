@@ -4,6 +4,9 @@ import { mimeTypeOf } from "../../utils/library/paths";
 
 const fileStore = createStore("rephotography", "files");
 
+const keysInside = (folder) =>
+  IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+
 export async function blobOf(source) {
   const blob =
     typeof source === "string" ? await get(source, fileStore) : source.blob;
@@ -29,17 +32,33 @@ export async function moveToStorage(tempFile, path) {
   await set(path, new Blob([body], { type: mimeTypeOf(path) }), fileStore);
 }
 
+export const writeText = (path, text) => set(path, text, fileStore);
+export const readText = async (path) => (await get(path, fileStore)) ?? null;
+
+export async function listFolder(folder) {
+  const paths = await fileStore("readonly", (files) =>
+    promisifyRequest(files.getAllKeys(keysInside(folder))),
+  );
+  const names = paths.map(
+    (path) => path.slice(folder.length + 1).split("/")[0],
+  );
+  return [...new Set(names)];
+}
+
 export const remove = (path) =>
   fileStore("readwrite", (files) => {
     files.delete(path);
-    files.delete(IDBKeyRange.bound(`${path}/`, `${path}/\uffff`));
+    files.delete(keysInside(path));
     return promisifyRequest(files.transaction);
   });
 
 export const fileExists = async (path) => Boolean(await get(path, fileStore));
 export const sizeOf = (tempFile) => tempFile.blob.size;
+export const modifiedAt = () => null;
 export const readBytes = async (source) =>
   new Uint8Array(await (await blobOf(source)).arrayBuffer());
+export const firstBytes = async (source, count) =>
+  readBytes({ blob: (await blobOf(source)).slice(0, count) });
 // A full browser says so in its errors.
 export const freeBytes = () => Infinity;
 

@@ -1,55 +1,62 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+// A record's key is its kind, or "<kind>:<id>" where there are many.
 import { UserError } from "../../utils/errors";
-import { FORMAT } from "../../utils/library/projectRecord";
+import { parseRecord, stringifyRecord } from "../../utils/library/versions";
+import {
+  allKeys,
+  getValue,
+  getValues,
+  MAX_VALUE_LENGTH,
+  removeValue,
+  setValue,
+} from "./keyValues";
 
 const PREFIX = "rephotography:";
-// Android writes a longer value, then cannot read it back.
-const MAX_RECORD_LENGTH = 1900000;
 
-export async function keysUnder(group) {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
-    .filter((key) => key.startsWith(PREFIX + group))
-    .map((key) => key.slice(PREFIX.length));
+const kindOf = (key) => key.split(":")[0];
+
+const parsed = (kind, reading) =>
+  reading.then(
+    (text) => ({ text, ...parseRecord(kind, text) }),
+    () => ({ hasFailed: true }),
+  );
+
+/** What `parseRecord` gives, and the `text`; or `{ hasFailed }`. Never rejects. */
+export const readRecord = (key) => parsed(kindOf(key), getValue(PREFIX + key));
+
+/** The same for every record of a kind, each with its `id`. */
+export async function readRecords(kind) {
+  const group = `${PREFIX}${kind}:`;
+  const keys = (await allKeys()).filter((key) => key.startsWith(group));
+  const records = await Promise.all(
+    getValues(keys).map(async (reading, at) => ({
+      id: keys[at].slice(group.length),
+      ...(await parsed(kind, reading)),
+    })),
+  );
+  return records.filter(({ text }) => text !== null);
 }
 
-/** `{ record }`, with null when there is none, or `{ unreadable }`. Never rejects. */
-export async function readRecord(key, isValid) {
-  try {
-    const text = await AsyncStorage.getItem(PREFIX + key);
-    if (text === null) return { record: null };
-    const { format, ...record } = JSON.parse(text);
-    return format === FORMAT && isValid(record)
-      ? { record }
-      : { unreadable: true };
-  } catch {
-    return { unreadable: true };
-  }
-}
+/** Keeps the text of a damaged record whose key is about to be used again. */
+export const backUpRecord = (key, text) =>
+  setValue(`${PREFIX}unreadable:${key}:${Date.now()}`, text);
 
-/** Keeps a copy of a record whose key is about to be used again. */
-export async function backUpRecord(key) {
-  const text = await AsyncStorage.getItem(PREFIX + key);
-  await AsyncStorage.setItem(`${PREFIX}unreadable:${key}:${Date.now()}`, text);
-}
-
-export const removeRecord = (key) => AsyncStorage.removeItem(PREFIX + key);
-
-const textOf = (record) => JSON.stringify({ format: FORMAT, ...record });
+export const removeRecord = (key) => removeValue(PREFIX + key);
 
 export async function writeRecord(key, record, previous) {
+  const textOf = (each) => stringifyRecord(kindOf(key), each);
   const text = textOf(record);
-  if (text.length > MAX_RECORD_LENGTH && record.trash.length === 0)
+  // A record may always shrink, or nothing could be deleted from a full one.
+  if (text.length > MAX_VALUE_LENGTH && text.length > textOf(previous).length)
     throw new UserError(
       "This project is full",
       "Delete some of its captures, or start another project.",
     );
   try {
-    await AsyncStorage.setItem(PREFIX + key, text);
+    await setValue(PREFIX + key, text);
   } catch (error) {
     // iOS holds a failed write in memory and would flush it with the next one.
     const undone = previous
-      ? AsyncStorage.setItem(PREFIX + key, textOf(previous))
+      ? setValue(PREFIX + key, textOf(previous))
       : removeRecord(key);
     await undone.catch(() => {});
     throw error;

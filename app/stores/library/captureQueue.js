@@ -1,12 +1,10 @@
 // The queue behind the shutter. It outlives the Camera screen, so leaving loses nothing.
 import pLimit from "p-limit";
 import { create } from "zustand";
-import { addToGallery } from "../../services/sharing/gallery";
 import { encodeShot } from "../../services/images/encoder";
-import { captureFileName } from "../../utils/fileNames";
-import { addPhoto, addPosition, addVideo, captureOf } from "./captures";
+import { addPhoto, addPosition, addVideo } from "./captures";
+import { withGalleryCopy } from "./galleryCopies";
 import { showError, showNotice } from "../messages";
-import { recordOf } from "./records";
 import { saveSettings, useSettings } from "../settings";
 
 const NO_POSITION = {
@@ -57,18 +55,7 @@ async function addLatePosition(pending, location) {
   );
 }
 
-async function copyToGallery({ projectId, id }) {
-  const capture = captureOf(projectId, id);
-  if (!capture || !useSettings.getState().saveToGallery) return;
-  const name = captureFileName(recordOf(projectId).project.name, capture);
-  // In turn, since shots of the same second share a name.
-  await serially(() => addToGallery(capture.fileUri, name)).catch((error) =>
-    showNotice(`Saved here, but not to the gallery. ${error.message}`),
-  );
-}
-
-/** `location` is a request of the location tracker, or null when no position is wanted. */
-export async function queuePhoto(pending, shot, location) {
+async function savePhoto(pending, shot, location) {
   let fix = null;
   const isStored = await enqueue(
     pending,
@@ -79,16 +66,16 @@ export async function queuePhoto(pending, shot, location) {
       await addPhoto(pending, photo, fix);
     },
   );
-  if (!isStored) return;
-  if (location && !fix) await addLatePosition(pending, location);
-  await copyToGallery(pending);
+  if (isStored && location && !fix) await addLatePosition(pending, location);
 }
 
-export async function queueVideo(pending, video) {
-  if (
-    await enqueue(pending, "The video could not be saved", () =>
+/** `location` is a request of the location tracker, or null when no position is wanted. */
+export const queuePhoto = (pending, shot, location) =>
+  withGalleryCopy(pending, () => savePhoto(pending, shot, location));
+
+export const queueVideo = (pending, video) =>
+  withGalleryCopy(pending, () =>
+    enqueue(pending, "The video could not be saved", () =>
       addVideo(pending, video),
-    )
-  )
-    await copyToGallery(pending);
-}
+    ),
+  );

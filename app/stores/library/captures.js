@@ -6,22 +6,23 @@ import {
   readBytes,
   moveToStorage,
 } from "../../services/storage/files";
+import { writeCaptureSidecar } from "../../services/storage/sidecars";
 import { inOrientation } from "../../utils/geometry/alignment";
 import { exifFor } from "../../utils/formats/exif";
 import { withExif } from "../../utils/formats/jpeg";
-import { projectFolder } from "../../utils/library/paths";
+import {
+  capturePath,
+  captureSidecar,
+  captureThumbnail,
+  locatedPhoto,
+} from "../../utils/library/paths";
 import {
   captureIn,
+  markUpdated,
   overlayOf,
   withTrash,
 } from "../../utils/library/projectRecord";
-import {
-  withRollback,
-  changeRecord,
-  putRecord,
-  recordOf,
-  markUpdated,
-} from "./records";
+import { withRollback, changeRecord, putRecord, recordOf } from "./records";
 
 export const captureOf = (projectId, captureId) =>
   captureIn(recordOf(projectId), captureId);
@@ -39,16 +40,18 @@ export function createPendingCapture({ projectId, ...alignment }, orientation) {
   };
 }
 
-const pathOf = ({ projectId, id }, ending) =>
-  `${projectFolder(projectId)}/${id}${ending}`;
 const placeOf = (fix) => ({ lat: fix?.lat ?? null, lon: fix?.lon ?? null });
 const stamped = (bytes, capture, fix) =>
   writeTempFile(withExif(bytes, exifFor(capture, fix)), "jpg");
 
 async function addCapture(fields, file, thumbnail) {
-  const thumbUri = pathOf(fields, ".thumb.jpg");
-  await withRollback([fields.fileUri, thumbUri], async () => {
-    await moveToStorage(file, fields.fileUri);
+  const thumbUri = captureThumbnail(fields);
+  const capture = { ...fields, thumbUri, registration: null };
+  const paths = [capture.fileUri, thumbUri, captureSidecar(capture)];
+  await withRollback(paths, async () => {
+    // First, so that the file never lies there without what is known of it.
+    await writeCaptureSidecar(capture);
+    await moveToStorage(file, capture.fileUri);
     const thumb = await thumbnail;
     const hasThumb =
       thumb &&
@@ -56,13 +59,9 @@ async function addCapture(fields, file, thumbnail) {
         () => true,
         () => false,
       ));
-    const capture = {
-      ...fields,
-      thumbUri: hasThumb ? thumbUri : null,
-      registration: null,
-    };
-    await changeRecord(fields.projectId, (record) =>
-      markUpdated({ ...record, captures: [capture, ...record.captures] }),
+    const row = hasThumb ? capture : { ...capture, thumbUri: null };
+    await changeRecord(capture.projectId, (record) =>
+      markUpdated({ ...record, captures: [row, ...record.captures] }),
     );
   });
 }
@@ -71,7 +70,7 @@ export async function addPhoto(pending, { file, thumb, width, height }, fix) {
   const fields = {
     ...pending,
     kind: "photo",
-    fileUri: pathOf(pending, ".jpg"),
+    fileUri: capturePath(pending, "jpg"),
     width,
     height,
     durationMs: null,
@@ -90,42 +89,51 @@ export async function addVideo(
   pending,
   { file, thumb, extension, width, height, durationMs },
 ) {
-  const fileUri = pathOf(pending, `.${extension}`);
+  const fields = {
+    ...pending,
+    kind: "video",
+    fileUri: capturePath(pending, extension),
+    width,
+    height,
+    durationMs,
+    ...placeOf(null),
+  };
   try {
-    await addCapture(
-      {
-        ...pending,
-        kind: "video",
-        fileUri,
-        width,
-        height,
-        durationMs,
-        ...placeOf(null),
-      },
-      file,
-      thumb,
-    );
+    if (!captureOf(pending.projectId, pending.id))
+      await addCapture(fields, file, thumb);
   } finally {
     deleteTempFile(await thumb);
   }
+}
+
+/** The record with `fields` changed in one capture. Its sidecar is written first, so that it is never behind. */
+async function withCaptureFields(record, capture, fields) {
+  const changed = { ...capture, ...fields };
+  await writeCaptureSidecar(changed);
+  const captures = record.captures.map((each) =>
+    each === capture ? changed : each,
+  );
+  return { ...record, captures };
 }
 
 /** Writes a second file and then points the row at it, so the photo is never at risk. */
 export async function addPosition({ projectId, id }, fix) {
   const capture = captureOf(projectId, id);
   if (!capture) return;
-  const fileUri = pathOf(capture, ".located.jpg");
+  const fileUri = locatedPhoto(capture);
   await withRollback([fileUri], async () => {
     await moveToStorage(
       await stamped(await readBytes(capture.fileUri), capture, fix),
       fileUri,
     );
-    await changeRecord(projectId, (record) => {
-      if (!captureOf(projectId, id)) throw new Error("The photo was deleted.");
-      const captures = record.captures.map((each) =>
-        each.id === id ? { ...each, fileUri, ...placeOf(fix) } : each,
+    await changeRecord(projectId, async (record) => {
+      const current = captureIn(record, id);
+      if (!current) throw new Error("The photo was deleted.");
+      const fields = { fileUri, ...placeOf(fix) };
+      return withTrash(
+        record,
+        await withCaptureFields(record, current, fields),
       );
-      return withTrash(record, { ...record, captures });
     });
   });
 }
@@ -137,8 +145,5 @@ export const saveRegistration = (projectId, captureId, change) =>
     if (!capture) return record;
     const registration = change(capture.registration);
     if (registration === capture.registration) return record;
-    const captures = record.captures.map((each) =>
-      each === capture ? { ...capture, registration } : each,
-    );
-    return { ...record, captures };
+    return withCaptureFields(record, capture, { registration });
   });

@@ -1,12 +1,17 @@
 import { v4 as uuid } from "uuid";
 import { placeDraft } from "../../services/images/overlayImport";
+import { writeProjectSidecar } from "../../services/storage/sidecars";
 import {
   DEFAULT_PLACEMENT,
   newAlignment,
 } from "../../utils/geometry/alignment";
 import { UserError } from "../../utils/errors";
-import { projectFolder } from "../../utils/library/paths";
-import { withTrash } from "../../utils/library/projectRecord";
+import {
+  deletedRecord,
+  markUpdated,
+  withProjectFields,
+  withTrash,
+} from "../../utils/library/projectRecord";
 import {
   validateDetails,
   FREE_PROJECT_LIMIT,
@@ -19,7 +24,8 @@ import {
   withRollback,
   changeRecord,
   putRecord,
-  markUpdated,
+  commitDeletion,
+  commitOrHold,
   useRecords,
 } from "./records";
 import { useSettings } from "../settings";
@@ -48,7 +54,10 @@ export async function createProject(details, draft) {
     createdAt: now,
     updatedAt: now,
   };
-  await withRollback([projectFolder(id)], async () => {
+  const alignment = newAlignment(id, useSettings.getState().defaultGrid);
+  const record = { project, alignment, captures: [], trash: [] };
+  await withRollback(deletedRecord(id).trash, async () => {
+    await writeProjectSidecar(id, record);
     await overlay.write();
     await putRecord(id, () => {
       if (!hasFreeSlot())
@@ -56,12 +65,7 @@ export async function createProject(details, draft) {
           `The free version holds ${FREE_PROJECT_LIMIT} projects`,
           "Delete one, or upgrade to Pro.",
         );
-      return {
-        project,
-        alignment: newAlignment(id, useSettings.getState().defaultGrid),
-        captures: [],
-        trash: [],
-      };
+      return record;
     });
   });
   return id;
@@ -73,7 +77,8 @@ const shapeOf = ({ overlayWidth, overlayHeight }) =>
 /** With a `draft`, this replaces the overlay too. */
 export async function editProject(id, details, draft) {
   const fields = checked(details);
-  if (!draft) return changeRecord(id, (record) => markUpdated(record, fields));
+  if (!draft)
+    return changeRecord(id, (record) => withProjectFields(record, fields));
   const overlay = placeDraft(draft, id);
   // A shot that is still on its way names the old overlay.
   await capturesStored();
@@ -96,29 +101,33 @@ export async function editProject(id, details, draft) {
 
 export async function deleteProject(id) {
   await capturesStored();
-  await changeRecord(id, () => ({ project: null, trash: [projectFolder(id)] }));
+  await changeRecord(id, () => deletedRecord(id), commitDeletion);
 }
 
 /** A null `captureId` makes the overlay the cover. */
 export const setCover = (id, captureId) =>
   changeRecord(id, (record) =>
-    markUpdated(record, { coverCaptureId: captureId }),
+    withProjectFields(record, { coverCaptureId: captureId }),
   );
 
 export const saveAlignment = (id, alignment) =>
-  changeRecord(id, (record) => ({ ...record, alignment }));
+  changeRecord(id, (record) => ({ ...record, alignment }), commitOrHold);
+
+function withoutCapture(record, captureId) {
+  const captures = record.captures.filter(({ id }) => id !== captureId);
+  const cover = record.project.coverCaptureId;
+  return withTrash(
+    record,
+    markUpdated(
+      { ...record, captures },
+      { coverCaptureId: cover === captureId ? null : cover },
+    ),
+  );
+}
 
 export const deleteCapture = (id, captureId) =>
-  changeRecord(id, (record) => {
-    const captures = record.captures.filter(
-      (capture) => capture.id !== captureId,
-    );
-    const cover = record.project.coverCaptureId;
-    return withTrash(
-      record,
-      markUpdated(
-        { ...record, captures },
-        { coverCaptureId: cover === captureId ? null : cover },
-      ),
-    );
-  });
+  changeRecord(
+    id,
+    (record) => withoutCapture(record, captureId),
+    commitDeletion,
+  );

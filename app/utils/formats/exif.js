@@ -1,5 +1,6 @@
 import { format } from "date-fns/format";
 import piexif from "piexifjs";
+import { textAt } from "./bytes";
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 
@@ -48,4 +49,31 @@ export function exifFor({ takenAt, width, height }, fix) {
     GPS: fix ? gpsTags(fix) : {},
   });
   return Uint8Array.from(text, (character) => character.charCodeAt(0));
+}
+
+function degreesOf(tags, tag, reference) {
+  if (!tags[tag]) return null;
+  const degrees = piexif.GPSHelper.dmsRationalToDeg(tags[tag], tags[reference]);
+  return Number(degrees.toFixed(7));
+}
+
+/** What `exifFor` was given, from a JPEG's first bytes. Empty if they do not tell. */
+export function readExif(bytes) {
+  try {
+    const text = textAt(bytes, 0, bytes.length);
+    const { Exif, GPS } = piexif.load(text.slice(text.indexOf("Exif\0\0")));
+    const local = Exif[ExifIFD.DateTimeOriginal].replace(
+      /:(..):(..) /,
+      "-$1-$2T",
+    );
+    return {
+      takenAt: new Date(local + Exif[OFFSET_TIME_ORIGINAL]).toISOString(),
+      width: Exif[ExifIFD.PixelXDimension],
+      height: Exif[ExifIFD.PixelYDimension],
+      lat: degreesOf(GPS, GPSIFD.GPSLatitude, GPSIFD.GPSLatitudeRef),
+      lon: degreesOf(GPS, GPSIFD.GPSLongitude, GPSIFD.GPSLongitudeRef),
+    };
+  } catch {
+    return {};
+  }
 }

@@ -1,7 +1,22 @@
 // Where things lie in app storage. Paths are relative, because iOS moves the
 // app's container, and hold no text of the user's.
 
-export const projectFolder = (projectId) => `projects/${projectId}`;
+export const PROJECTS_FOLDER = "projects";
+
+export const projectFolder = (projectId) => `${PROJECTS_FOLDER}/${projectId}`;
+/** Beside the folder, so that it can say "deleted" until the last file is gone. */
+export const projectSidecar = (projectId) => `${projectFolder(projectId)}.json`;
+export const damagedRecordCopy = (projectId) =>
+  `${projectFolder(projectId)}/damaged-record.txt`;
+
+export const capturePath = ({ projectId, id }, ending) =>
+  `${projectFolder(projectId)}/${id}.${ending}`;
+export const locatedPhoto = (capture) => capturePath(capture, "located.jpg");
+export const captureThumbnail = (capture) => capturePath(capture, "thumb.jpg");
+export const captureSidecar = (capture) => capturePath(capture, "json");
+
+/** The id that a file or folder is named after, if any. */
+export const idInName = (path) => /([\da-f-]{36})[^/]*$/.exec(path)?.[1];
 export const extensionOf = (path) => path.slice(path.lastIndexOf(".") + 1);
 export const folderOf = (path) => path.slice(0, path.lastIndexOf("/"));
 

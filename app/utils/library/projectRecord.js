@@ -1,58 +1,12 @@
-// The stored format, and what can be read off a project's record.
-import { GRIDS } from "../geometry/alignment";
-import { folderOf, overlayThumbnail } from "./paths";
-
-export const FORMAT = 1;
-
-const isText = (value) => typeof value === "string" && value !== "";
-const isDate = (value) => isText(value) && !Number.isNaN(Date.parse(value));
-const isSize = (width, height) => width > 0 && height > 0;
-
-function isAlignment(alignment) {
-  const { scale, rotationDeg, offsetX, offsetY, opacity, cameraZoom, grid } =
-    alignment;
-  return (
-    [scale, rotationDeg, offsetX, offsetY, opacity, cameraZoom].every(
-      Number.isFinite,
-    ) &&
-    scale > 0 &&
-    GRIDS.includes(grid)
-  );
-}
-
-function isCapture({ id, fileUri, width, height, takenAt, alignmentSnapshot }) {
-  return (
-    isText(id) &&
-    isText(fileUri) &&
-    isSize(width, height) &&
-    isDate(takenAt) &&
-    isAlignment(alignmentSnapshot) &&
-    isText(alignmentSnapshot.overlay.uri)
-  );
-}
-
-/** A deleted project is a record of `trash` alone until its files are gone. May throw. */
-export function isProjectRecord({ project, alignment, captures, trash }) {
-  if (!trash.every(isText)) return false;
-  return (
-    project === null ||
-    ([project.id, project.name, project.overlayUri].every(isText) &&
-      isSize(project.overlayWidth, project.overlayHeight) &&
-      isDate(project.updatedAt) &&
-      isAlignment(alignment) &&
-      captures.every(isCapture))
-  );
-}
-
-/** Fills in the fields that older records lack. */
-export function withDefaults(record) {
-  if (!record.project) return record;
-  return {
-    ...record,
-    alignment: { outline: false, ...record.alignment },
-    captures: record.captures.map((each) => ({ registration: null, ...each })),
-  };
-}
+// What can be read off a project's record, and how it changes.
+import {
+  captureSidecar,
+  folderOf,
+  overlayOutline,
+  overlayThumbnail,
+  projectFolder,
+  projectSidecar,
+} from "./paths";
 
 export function overlayOf(project) {
   return {
@@ -78,10 +32,13 @@ export function coverOf(record) {
   return (cover && thumbnailOf(cover)) ?? overlayThumbnail(project.overlayUri);
 }
 
-function pathsOf({ project, captures }) {
-  const paths = new Set([folderOf(project.overlayUri)]);
-  for (const { fileUri, thumbUri, alignmentSnapshot } of captures) {
-    paths.add(fileUri).add(folderOf(alignmentSnapshot.overlay.uri));
+/** The files and folders that a record needs. */
+export function pathsOf({ project: { overlayUri }, captures }) {
+  const paths = new Set([folderOf(overlayUri), overlayOutline(overlayUri)]);
+  for (const capture of captures) {
+    const { fileUri, thumbUri, alignmentSnapshot } = capture;
+    paths.add(fileUri).add(captureSidecar(capture));
+    paths.add(folderOf(alignmentSnapshot.overlay.uri));
     if (thumbUri) paths.add(thumbUri);
   }
   return paths;
@@ -93,3 +50,25 @@ export function withTrash(previous, next) {
   const dropped = [...pathsOf(previous)].filter((path) => !kept.has(path));
   return { ...next, trash: [...next.trash, ...dropped] };
 }
+
+/** What stands for a deleted project until its files are gone. */
+export const deletedRecord = (projectId) => ({
+  project: null,
+  trash: [projectFolder(projectId), projectSidecar(projectId)],
+});
+
+/** The record with its project changed, and marked as updated now. */
+export const markUpdated = (record, fields) => ({
+  ...record,
+  project: {
+    ...record.project,
+    ...fields,
+    updatedAt: new Date().toISOString(),
+  },
+});
+
+/** The same, but the record itself if no field differs. */
+export const withProjectFields = (record, fields) =>
+  Object.keys(fields).every((field) => record.project[field] === fields[field])
+    ? record
+    : markUpdated(record, fields);

@@ -1,0 +1,2 @@
+export const withFilesLock = (work) =>
+  navigator.locks.request("rephotography-files", work);

@@ -1,0 +1,46 @@
+// A copy that the gallery is owed is noted in an empty file, so that a kill only delays it.
+import pLimit from "p-limit";
+import { addToGallery } from "../../services/sharing/gallery";
+import { listFolder, remove, writeText } from "../../services/storage/files";
+import { captureFileName } from "../../utils/fileNames";
+import { showNotice } from "../messages";
+import { useSettings } from "../settings";
+import { captureOf } from "./captures";
+import { recordOf } from "./records";
+
+const FOLDER = "gallery-queue";
+
+const noteOf = ({ projectId, id }) => `${FOLDER}/${projectId}_${id}`;
+const isWanted = () => useSettings.getState().saveToGallery;
+// Shots of the same second share a name.
+const serially = pLimit(1);
+
+const copyToGallery = (pending) =>
+  serially(async () => {
+    const capture = captureOf(pending.projectId, pending.id);
+    if (capture && isWanted()) {
+      const { name } = recordOf(pending.projectId).project;
+      await addToGallery(capture.fileUri, captureFileName(name, capture)).catch(
+        (error) =>
+          showNotice(`Saved here, but not to the gallery. ${error.message}`),
+      );
+    }
+    await remove(noteOf(pending)).catch(() => {});
+  });
+
+/** Runs `save`, which never rejects, and then copies what it stored, if the setting is on. */
+export async function withGalleryCopy(pending, save) {
+  if (!isWanted()) return save();
+  const noting = writeText(noteOf(pending), "").catch(() => {});
+  const [result] = await Promise.all([save(), noting]);
+  await copyToGallery(pending);
+  return result;
+}
+
+export const listOwedCopies = async () =>
+  (await listFolder(FOLDER)).map((name) => {
+    const [projectId, id] = name.split("_");
+    return { projectId, id };
+  });
+
+export const makeOwedCopies = (owed) => Promise.all(owed.map(copyToGallery));

@@ -1,0 +1,341 @@
+import phone from "../../../test/fakes/phone";
+import format1 from "../../../test/fixtures/format-1.json";
+import {
+  addProject,
+  addRecording,
+  addShot,
+  allRecords,
+  dialogTitles,
+  install,
+  lateFix,
+  recordKey,
+  relaunch,
+  replaceOverlay,
+  storedPaths,
+} from "../../../test/library";
+import { oldPhoto } from "../../../test/pictures";
+import { remove, writeText } from "../../services/storage/files";
+import { folderOf, projectSidecar } from "../../utils/library/paths";
+import { fits, PROJECT_RECORD } from "../../utils/library/schema";
+import { saveEntitlement } from "../entitlement";
+import { saveRegistration } from "./captures";
+import {
+  deleteCapture,
+  deleteProject,
+  editProject,
+  hasFreeSlot,
+  saveAlignment,
+  setCover,
+} from "./projects";
+import { recordOf } from "./records";
+import { recoverLibrary, useRecovery } from "./recovery";
+
+const NOTHING = { projects: 0, captures: 0, newer: 0 };
+const REGISTRATION = {
+  matrix: [1, 0, 0.1, 0, 1, -0.1, 0, 0, 1],
+  origin: "pins",
+  inUse: true,
+  pins: [{ from: { x: 0.2, y: 0.3 }, to: { x: 0.3, y: 0.2 } }],
+  beforePins: null,
+};
+
+const undated = (record) => ({
+  ...record,
+  project: { ...record.project, updatedAt: null },
+});
+
+/** The path and value of each field, at any depth. */
+const fieldsOf = (object, path = []) =>
+  Object.entries(object).flatMap(([name, value]) => [
+    [[...path, name], value],
+    ...(value instanceof Object ? fieldsOf(value, [...path, name]) : []),
+  ]);
+
+function withField(text, path, value) {
+  const record = JSON.parse(text);
+  path.slice(0, -1).reduce((part, name) => part[name], record)[path.at(-1)] =
+    value;
+  return JSON.stringify(record);
+}
+
+describe("a project with all that can be stored", () => {
+  let id;
+  let record;
+  let text;
+  beforeEach(async () => {
+    await relaunch();
+    id = await addProject();
+    await addShot(id, { fix: { lat: -33.85678912345, lon: 151.2153 } });
+    await replaceOverlay(id, await oldPhoto(60, 90));
+    await saveAlignment(id, {
+      ...recordOf(id).alignment,
+      scale: 2,
+      outline: true,
+    });
+    const shot = await addShot(id, lateFix());
+    await saveRegistration(id, shot, () => REGISTRATION);
+    await setCover(id, shot);
+    await deleteCapture(id, await addShot(id));
+    await editProject(id, { name: "Kőhegy 京都 🏰", note: "From below" });
+    await addRecording(id);
+    record = undated(recordOf(id));
+    text = phone.records.get(recordKey(id));
+  });
+
+  async function relaunchWith(spoilt) {
+    phone.records.set(recordKey(id), spoilt);
+    await relaunch();
+  }
+
+  test("needs no write and no notice at a plain launch", async () => {
+    await relaunch();
+    expect(useRecovery.getState()).toEqual(NOTHING);
+    expect(
+      phone.steps.filter((step) => /record|write|move/.test(step)),
+    ).toEqual([]);
+  });
+
+  test("comes back from its files alone, and says so once", async () => {
+    const paths = storedPaths().sort();
+    phone.records.clear();
+    await relaunch();
+    expect(allRecords().map(undated)).toEqual([record]);
+    expect(useRecovery.getState()).toEqual({
+      ...NOTHING,
+      projects: 1,
+      captures: 3,
+    });
+    await relaunch();
+    expect(allRecords().map(undated)).toEqual([record]);
+    expect([useRecovery.getState(), storedPaths().sort()]).toEqual([
+      NOTHING,
+      paths,
+    ]);
+  });
+
+  test("comes back from a record cut short anywhere, whose text is kept until the project goes", async () => {
+    for (let length = 0; length < text.length; length += 197) {
+      await relaunchWith(text.slice(0, length));
+      expect(allRecords().map(undated)).toEqual([record]);
+      expect(
+        Buffer.from(
+          phone.stored(`projects/${id}/damaged-record.txt`),
+        ).toString(),
+      ).toBe(text.slice(0, length));
+    }
+    await deleteProject(id);
+    expect([storedPaths(), [...phone.records.keys()]]).toEqual([[], []]);
+  });
+
+  test("loses nothing to any one bad field", async () => {
+    const paths = fieldsOf(JSON.parse(text)).map(([path]) => path);
+    // One capture stands for all three.
+    for (const path of paths.filter(
+      (each) => !/captures,[02],|beforePins/.test(each),
+    )) {
+      const bad = path.length % 2 ? { bad: true } : undefined;
+      await relaunchWith(withField(text, path, bad));
+      expect([path, allRecords().map(undated)]).toEqual([path, [record]]);
+    }
+  });
+
+  test("loses nothing to a bad trash", async () => {
+    const other = await addProject("Other");
+    const paths = storedPaths().sort();
+    const trash = [
+      "projects/",
+      `projects/${id}`,
+      `projects/${other}`,
+      folderOf(record.project.overlayUri),
+      ...paths,
+    ];
+    await relaunchWith(withField(text, ["trash"], trash));
+    expect([undated(recordOf(id)), storedPaths().sort()]).toEqual([
+      record,
+      paths,
+    ]);
+  });
+
+  test("catches up from a record that is out of date", async () => {
+    await addShot(id);
+    await editProject(id, { name: "Renamed", note: "" });
+    const latest = recordOf(id);
+    await relaunchWith(text);
+    expect(recordOf(id)).toEqual(latest);
+    expect(useRecovery.getState()).toEqual({ ...NOTHING, captures: 1 });
+  });
+
+  test("keeps the rows of missing files, which can be deleted", async () => {
+    const [, photo] = record.captures;
+    await remove(photo.fileUri);
+    await remove(folderOf(record.project.overlayUri));
+    await relaunch();
+    expect([allRecords().map(undated), useRecovery.getState()]).toEqual([
+      [record],
+      NOTHING,
+    ]);
+    await deleteCapture(id, photo.id);
+    await relaunch();
+    expect(recordOf(id).captures).toHaveLength(2);
+    expect(storedPaths().filter((path) => path.includes(photo.id))).toEqual([]);
+  });
+
+  test.each([
+    [
+      "record",
+      () => phone.records.set(recordKey(id), withField(text, ["format"], 3)),
+    ],
+    [
+      "sidecar",
+      async () => {
+        phone.records.clear();
+        await writeText(projectSidecar(id), '{"format":2}');
+      },
+    ],
+  ])(
+    "is left untouched when its %s is from a newer version",
+    async (_, spoil) => {
+      await spoil();
+      const disk = [new Map(phone.records), new Map(phone.files)];
+      await relaunch();
+      expect([allRecords(), useRecovery.getState()]).toEqual([
+        [],
+        { ...NOTHING, newer: 1 },
+      ]);
+      expect([phone.records, phone.files]).toEqual(disk);
+    },
+  );
+});
+
+describe("a project of format 1, which has no sidecars,", () => {
+  const [key, stored] = Object.entries(format1.records).at(-1);
+  const text = JSON.stringify(stored);
+  const { id } = stored.project;
+  const [video, photo] = stored.captures;
+  beforeEach(() => install(format1));
+
+  test("comes back without its record, under a plain name, with what its files tell", async () => {
+    for (const [path, time] of [
+      [photo.alignmentSnapshot.overlay.uri, "2027-01-06T08:00:00Z"],
+      [stored.project.overlayUri, "2027-01-06T08:28:05.400Z"],
+      [video.fileUri, video.takenAt],
+    ])
+      phone.modified.set(
+        `${phone.container}/Documents/${path}`,
+        Date.parse(time),
+      );
+    phone.records.clear();
+    await relaunch();
+    const told = ({ alignmentSnapshot: { overlay }, ...capture }) => ({
+      ...capture,
+      alignmentSnapshot: { overlay, scale: 1 },
+    });
+    expect(allRecords()).toMatchObject([
+      {
+        project: {
+          name: "Recovered project",
+          overlayUri: stored.project.overlayUri,
+          overlayWidth: 60,
+          overlayHeight: 40,
+        },
+        captures: [
+          { ...told(video), width: null, height: null, durationMs: null },
+          { ...told(photo), takenAt: "2027-01-06T08:28:05.000Z" },
+        ],
+      },
+    ]);
+  });
+
+  test("gives an old photo that nothing places a project of its own", async () => {
+    phone.records.clear();
+    await relaunch();
+    await relaunch();
+    const shown = allRecords().map(({ project }) =>
+      Buffer.from(phone.stored(project.overlayUri)).toString("base64"),
+    );
+    expect(shown.sort()).toEqual(
+      stored.captures
+        .map(
+          ({ alignmentSnapshot }) =>
+            format1.files[alignmentSnapshot.overlay.uri],
+        )
+        .sort(),
+    );
+  });
+
+  test("loses only the field that is bad", async () => {
+    const restore = phone.snapshot();
+    const values = fieldsOf(stored).filter(
+      ([path, value]) => !(value instanceof Object) && path[0] !== "format",
+    );
+    for (const [path] of values) {
+      restore();
+      phone.records.set(key, withField(text, path, { bad: true }));
+      await relaunch();
+      const found = new Map(
+        fieldsOf(recordOf(id)).map(([each, value]) => [String(each), value]),
+      );
+      const changed = values.filter(
+        ([each, value]) => each !== path && found.get(String(each)) !== value,
+      );
+      expect([path, changed, fits(PROJECT_RECORD, recordOf(id))]).toEqual([
+        path,
+        [],
+        true,
+      ]);
+    }
+  });
+
+  test("keeps what stands before the cut in its record", async () => {
+    phone.records.set(key, text.slice(0, text.indexOf(photo.takenAt)));
+    await relaunch();
+    expect(recordOf(id)).toMatchObject({
+      project: stored.project,
+      alignment: stored.alignment,
+      captures: [video, { id: photo.id, lat: photo.lat }],
+    });
+  });
+
+  test("is shown but not written over when its record fails to read for once", async () => {
+    await relaunch({ at: "getItem", kind: "error" });
+    expect(recordOf(id).captures).toHaveLength(2);
+    await relaunch();
+    expect(recordOf(id).project).toEqual(stored.project);
+  });
+});
+
+test("recovered projects open beyond the free limit, and deleted ones stay deleted", async () => {
+  await relaunch();
+  await saveEntitlement({ isPro: true });
+  for (const name of "ABCD") await addProject(name);
+  await deleteProject(await addProject("E"));
+  phone.records.clear();
+  await relaunch();
+  expect(
+    allRecords()
+      .map(({ project }) => project.name)
+      .sort(),
+  ).toEqual([..."ABCD"]);
+  for (const { project } of allRecords()) await addShot(project.id);
+  expect([dialogTitles(), hasFreeSlot()]).toEqual([[], false]);
+});
+
+test("recovery waits for a capture whose file is stored and whose row is not yet", async () => {
+  await relaunch();
+  const id = await addProject();
+  let finishThumbnail;
+  const saving = addRecording(
+    id,
+    new Promise((resolve) => (finishThumbnail = resolve)),
+  );
+  await new Promise(setImmediate);
+  expect(storedPaths().join()).toContain(".mp4");
+  const recovering = recoverLibrary([]);
+  await new Promise(setImmediate);
+  finishThumbnail(null);
+  await Promise.all([saving, recovering]);
+  expect([recordOf(id).captures.length, useRecovery.getState()]).toEqual([
+    1,
+    NOTHING,
+  ]);
+});

@@ -1,0 +1,110 @@
+// What each field of a project's record may hold. A schema maps a field to its test, or to a schema.
+import { GRIDS } from "../geometry/alignment";
+
+const isText = (value) => typeof value === "string" && value !== "";
+const isBoolean = (value) => typeof value === "boolean";
+const isNumber = Number.isFinite;
+const isPositive = (value) => isNumber(value) && value > 0;
+const isDate = (value) => isText(value) && !Number.isNaN(Date.parse(value));
+const isPath = (value) => isText(value) && value.startsWith("projects/");
+const between = (low, high) => (value) =>
+  isNumber(value) && value >= low && value <= high;
+const oneOf = (values) => (value) => values.includes(value);
+const orNull = (schema) => (value) => value === null || fits(schema, value);
+const listOf = (schema) => (value) =>
+  Array.isArray(value) && value.every((each) => fits(schema, each));
+
+const POINT = { x: isNumber, y: isNumber };
+
+const REGISTRATION = {
+  matrix: orNull((value) => listOf(isNumber)(value) && value.length === 9),
+  origin: oneOf(["auto", "pins"]),
+  inUse: isBoolean,
+  pins: listOf({ from: POINT, to: POINT }),
+};
+
+const VIEW = {
+  scale: isPositive,
+  rotationDeg: isNumber,
+  offsetX: isNumber,
+  offsetY: isNumber,
+  flipH: isBoolean,
+  flipV: isBoolean,
+  cameraZoom: isNumber,
+  opacity: between(0, 100),
+  grid: oneOf(GRIDS),
+  outline: isBoolean,
+  orientation: oneOf(["portrait", "landscape"]),
+};
+
+export const ALIGNMENT = { projectId: isText, ...VIEW };
+export const OVERLAY = { uri: isPath, width: isPositive, height: isPositive };
+export const POSITION = { lat: between(-90, 90), lon: between(-180, 180) };
+
+export const PROJECT = {
+  id: isText,
+  name: isText,
+  note: orNull(isText),
+  overlayUri: OVERLAY.uri,
+  overlayWidth: OVERLAY.width,
+  overlayHeight: OVERLAY.height,
+  coverCaptureId: orNull(isText),
+  createdAt: isDate,
+  updatedAt: isDate,
+};
+
+const PHOTO = {
+  id: isText,
+  projectId: isText,
+  kind: oneOf(["photo"]),
+  fileUri: isPath,
+  thumbUri: orNull(isPath),
+  width: isPositive,
+  height: isPositive,
+  durationMs: orNull(isNumber),
+  lat: orNull(POSITION.lat),
+  lon: orNull(POSITION.lon),
+  takenAt: isDate,
+  alignmentSnapshot: { ...VIEW, overlay: OVERLAY },
+  registration: orNull(REGISTRATION),
+};
+
+// A video's file does not tell us its size, so a recovered one may have none.
+const VIDEO = {
+  ...PHOTO,
+  kind: oneOf(["video"]),
+  width: orNull(isPositive),
+  height: orNull(isPositive),
+};
+
+export const captureSchema = (kind) => (kind === "video" ? VIDEO : PHOTO);
+export const isCapture = (capture) =>
+  fits(captureSchema(capture?.kind), capture);
+
+export const PROJECT_RECORD = {
+  project: PROJECT,
+  alignment: ALIGNMENT,
+  captures: listOf(isCapture),
+  trash: listOf(isPath),
+};
+
+export function fits(schema, value) {
+  if (typeof schema === "function") return schema(value);
+  for (const field in schema)
+    if (!fits(schema[field], value?.[field])) return false;
+  return true;
+}
+
+/** Each field from the first of `sources` in which it is valid. */
+export function mergeValid(schema, sources) {
+  if (typeof schema === "function") return sources.find((each) => schema(each));
+  return Object.fromEntries(
+    Object.entries(schema).map(([field, inner]) => [
+      field,
+      mergeValid(
+        inner,
+        sources.map((source) => source?.[field]),
+      ),
+    ]),
+  );
+}

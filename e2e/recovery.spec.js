@@ -1,0 +1,204 @@
+const exifr = require("exifr");
+const format1 = require("../test/fixtures/format-1.json");
+const {
+  clearRecords,
+  putFiles,
+  removeFile,
+  storedFiles,
+  storedRecords,
+} = require("./rig/storage");
+const { expect, test } = require("./rig/test");
+
+const notice = (phone) => phone.byText(/^Recovered \d/);
+
+async function deleteProject(phone, name) {
+  for (const label of [`Rename or delete ${name}`, "Delete", "Delete project"])
+    await phone.byLabel(label).tap();
+  await expect(phone.byText("No projects yet")).toBeVisible();
+}
+
+/** Stores the sample where format 1 kept it, and starts the app again. */
+async function installFormat1({ page, byId }, records = format1.records) {
+  await byId("new-project").waitFor();
+  const files = Object.entries(format1.files).map(([path, base64]) => [
+    path,
+    { base64 },
+  ]);
+  await putFiles(page, Object.fromEntries(files));
+  await page.evaluate((entries) => {
+    for (const [key, record] of entries)
+      localStorage.setItem(key, JSON.stringify(record));
+  }, Object.entries(records));
+  await page.reload();
+}
+
+test("a shot outlives a kill at the moment of Saved, and a deletion does too", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera({ onDisk: true });
+  await phone.shoot();
+  await phone.killAndRestart();
+  await expect(phone.byId("project-card")).toContainText("Chapel1 capture");
+  await phone.byId("project-card").tap();
+  const { bytes } = await phone.sharedFile();
+  expect((await exifr.parse(bytes)).DateTimeOriginal).toBeInstanceOf(Date);
+
+  await phone.byId("back").tap();
+  await deleteProject(phone, "Chapel");
+  await phone.killAndRestart();
+  await expect(phone.byText("No projects yet")).toBeVisible();
+  expect(await storedFiles(phone.page)).toEqual({});
+});
+
+test("a gallery copy that waits for a position is made once after a kill", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera({ onDisk: true });
+  await phone.page.addInitScript(
+    () => (navigator.geolocation.watchPosition = () => 0),
+  );
+  await phone.page.goto(phone.url);
+  for (const label of ["Settings", "Save copies to the gallery", "Back"])
+    await phone.byLabel(label).tap();
+  await phone.byId("project-card").tap();
+  await phone.openCamera();
+  await phone.shoot();
+  await phone.killAndRestart();
+  await expect.poll(() => phone.downloads).toHaveLength(1);
+  await expect
+    .poll(async () => Object.keys(await storedFiles(phone.page)).join())
+    .not.toContain("gallery");
+  await phone.page.reload();
+  await phone.byId("project-card").tap();
+  await phone.openCamera();
+  expect(phone.downloads).toHaveLength(1);
+});
+
+test("the files alone bring the library back, and the app says so once", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera();
+  await phone.byId("opacity-up").tap();
+  await phone.shoot();
+  await phone.byId("back").tap();
+  await expect(phone.byId("capture-item")).toContainText("GPS");
+  await phone.byId("back").tap();
+  await phone.page.reload();
+  await phone.byId("project-card").waitFor();
+  await clearRecords(phone.page);
+  await phone.page.reload();
+  await expect(notice(phone)).toContainText("1 project and 1 capture");
+  await expect(phone.byId("project-card")).toContainText("Chapel");
+
+  await phone.page.reload();
+  await phone.byId("project-card").waitFor();
+  await expect(notice(phone)).toHaveCount(0);
+  await phone.byId("project-card").tap();
+  await expect(phone.byId("capture-item")).toContainText("GPS");
+  await phone.openCamera();
+  await expect(phone.byId("opacity-slider")).toHaveAttribute(
+    "aria-valuenow",
+    "51",
+  );
+});
+
+test("format 1 opens whole, and its deleted project stays deleted if localStorage lags", async ({
+  launch,
+}) => {
+  const phone = await launch();
+  await installFormat1(phone);
+  await expect(phone.byId("project-card")).toContainText(
+    "Kőhegy chapel2 captures",
+  );
+  const [key, { format, ...record }] = Object.entries(format1.records).at(-1);
+  await expect
+    .poll(() => storedRecords(phone.page))
+    .toMatchObject({ [key]: { format: 2, ...record } });
+  await expect(notice(phone)).toHaveCount(0);
+  await phone.byLabel("Settings").tap();
+  await expect(phone.byText("Pro version")).toBeVisible();
+  await phone.byId("back").tap();
+
+  await deleteProject(phone, "Kőhegy chapel");
+  await expect.poll(() => storedRecords(phone.page)).toEqual({});
+  await phone.page.evaluate(
+    (entry) => localStorage.setItem(...entry),
+    [key, JSON.stringify({ format, ...record })],
+  );
+  await phone.page.reload();
+  await expect(phone.byText("No projects yet")).toBeVisible();
+});
+
+test("files of format 1 with no record come back under a plain name", async ({
+  launch,
+}) => {
+  const phone = await launch({ timezoneId: "UTC" });
+  await installFormat1(phone, {});
+  await expect(notice(phone)).toContainText("2 captures");
+  await phone.byLabel("Dismiss").tap();
+  await expect(notice(phone)).toHaveCount(0);
+  await phone
+    .byId("project-card")
+    .filter({ hasText: "Recovered project2 captures" })
+    .tap();
+  await expect(phone.byId("capture-item").last()).toContainText(
+    /6 Jan 2027.*08:28.*160 × 120.*GPS/,
+  );
+});
+
+test("a missing file is shown as missing, and can be deleted", async ({
+  launch,
+}) => {
+  const phone = await launch();
+  await installFormat1(phone);
+  const { captures } = Object.values(format1.records).at(-1);
+  await removeFile(phone.page, captures[1].fileUri);
+  await phone.byId("project-card").tap();
+  await expect(phone.byId("capture-item").last()).toContainText("missing");
+  await phone.byLabel("Delete").last().tap();
+  await phone.byLabel("Delete photo").tap();
+  await expect(phone.byId("capture-item")).toHaveCount(1);
+});
+
+test("a full browser refuses a shot whole, and still lets the user delete", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera({ onDisk: true });
+  // Chromium remembers the room that it has found, until it starts again.
+  await phone.killAndRestart();
+  const session = await phone.page.context().newCDPSession(phone.page);
+  await session.send("Storage.overrideQuotaForOrigin", {
+    origin: new URL(phone.url).origin,
+    quotaSize: 1,
+  });
+  await phone.byId("project-card").tap();
+  const before = await storedFiles(phone.page);
+  await phone.openCamera();
+  await phone.byId("shutter").tap();
+  await expect(phone.byText("Not enough space")).toBeVisible();
+  expect(await storedFiles(phone.page)).toEqual(before);
+  await phone.page.goto(phone.url);
+  await expect(phone.byId("project-card")).toContainText("0 captures");
+  for (const label of ["Rename or delete Chapel", "Delete", "Delete project"])
+    await phone.byLabel(label).tap();
+  await expect.poll(() => storedFiles(phone.page)).toEqual({});
+});
+
+test("a second tab does not write over the first one's shots", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera();
+  const other = await phone.page.context().newPage();
+  await other.goto(phone.url);
+  await other.getByTestId("project-card").tap();
+  await phone.shoot();
+  await other.getByLabel("Set cover").tap();
+  await expect
+    .poll(async () => Object.values(await storedRecords(other)))
+    .toMatchObject([
+      {
+        project: { coverCaptureId: expect.any(String) },
+        captures: [{ kind: "photo" }],
+      },
+    ]);
+});
