@@ -1,7 +1,11 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
@@ -11,6 +15,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import DialogHost from "./components/ui/DialogHost";
 import DoubleTapGuard from "./components/ui/DoubleTapGuard";
+import useBrowserBack from "./hooks/useBrowserBack";
 import styles from "./Root.styles";
 import CameraScreen from "./screens/CameraScreen";
 import CompareScreen from "./screens/CompareScreen";
@@ -45,6 +50,8 @@ SplashScreen.preventAutoHideAsync();
 
 export default function Root() {
   const [isReady, setReady] = useState(false);
+  const navigationRef = useNavigationContainerRef();
+  useBrowserBack(navigationRef);
   useEffect(() => {
     Promise.allSettled([loadAsync(FONTS), startUp()]).then(() =>
       setReady(true),
@@ -57,6 +64,7 @@ export default function Root() {
       {isReady && (
         <SafeAreaProvider>
           <NavigationContainer
+            ref={navigationRef}
             theme={THEME}
             documentTitle={TAB_TITLE}
             onReady={SplashScreen.hide}
