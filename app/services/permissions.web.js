@@ -1,8 +1,17 @@
-// A browser asks when a stream is opened, so the feed reports a refusal.
+// A browser asks when a stream is opened, so the feed reports a refused camera.
 import { UserError } from "../utils/errors";
 
 export const ensureCameraPermission = async () => true;
-export const ensureMicrophonePermission = async () => true;
+
+/** Null if it is denied, or there is none. */
+export const openMicrophone = () =>
+  navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
+
+export async function ensureMicrophonePermission() {
+  const microphone = await openMicrophone();
+  microphone?.getTracks().forEach((track) => track.stop());
+  return microphone !== null;
+}
 
 export async function openSystemSettings() {
   throw new UserError(

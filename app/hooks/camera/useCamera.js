@@ -55,11 +55,16 @@ export default function useCamera(session, orientation) {
     restart: feed.retry,
   });
 
+  function mute() {
+    showNotice("No microphone access: videos will be silent.");
+    setVideoChoice({ hasSound: false });
+  }
+
   async function toggleVideo() {
     if (video) return setVideoChoice(null);
     const hasSound = await ensureMicrophonePermission().catch(() => false);
-    if (!hasSound) showNotice("No microphone access: videos will be silent.");
-    setVideoChoice({ hasSound });
+    if (hasSound) setVideoChoice({ hasSound });
+    else mute();
   }
 
   const muted = !(video && videoChoice.hasSound);
@@ -72,6 +77,7 @@ export default function useCamera(session, orientation) {
       muted,
       onReady: feed.onReady,
       onFail: feed.onFail,
+      onMuted: mute,
       onSensorSize: setSensor,
     },
     flash,

@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 import { lightTap } from "../../services/haptics";
+import { openJournal } from "../../services/camera/recordingJournal";
 import { startRecording } from "../../services/camera/recordingSession";
 import { hasRoomForVideo } from "../../services/camera/recordingSpace";
 import { queueVideo } from "../../stores/library/captureQueue";
@@ -23,14 +24,20 @@ export default function useVideoRecording({
       session.getState().alignment,
       orientation,
     );
-    const recording = startRecording(feedRef.current);
+    const journal = openJournal(pending);
+    const recording = startRecording(feedRef.current, journal.add);
     running.current = recording;
     setStartedAt(Date.now());
-    const video = await recording.video.finally(() => {
+    recording.video
+      .then(
+        (video) => queueVideo(pending, video),
+        () => false,
+      )
+      .then(journal.close);
+    await recording.video.finally(() => {
       running.current = null;
       setStartedAt(null);
     });
-    queueVideo(pending, video);
     if (!recording.wasStopped)
       showNotice(
         hasRoomForVideo()

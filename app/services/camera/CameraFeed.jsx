@@ -12,7 +12,8 @@ import { createTiltTracker } from "./tilt";
 
 /**
  * The live picture. Its ref has `grab({ silent, signal })`, `record(onChunk)` and `stop`;
- * only a browser gives chunks, or calls `onSensorSize`. Mount it anew to change `video`.
+ * only a browser gives chunks, or calls `onSensorSize` and `onMuted`.
+ * Mount it anew to change `video`.
  */
 export default function CameraFeed({
   ref,

@@ -8,6 +8,7 @@ import {
 } from "react";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
+import { openMicrophone } from "../permissions.web";
 import { recordVideo } from "./recorder.web";
 
 // Ideals above any sensor's size give its largest picture.
@@ -56,8 +57,10 @@ export default function CameraFeed({
   ref,
   frame,
   zoom,
+  muted,
   onReady,
   onFail,
+  onMuted,
   onSensorSize,
 }) {
   const element = useRef(null);
@@ -113,9 +116,12 @@ export default function CameraFeed({
           .drawImage(video, -originX, -originY);
         return { picture: canvas.transferToImageBitmap() };
       },
-      record() {
+      async record(onChunk) {
         recording.current = new AbortController();
-        return recordVideo(video, cropNow, recording.current.signal);
+        const stopped = recording.current.signal;
+        const microphone = muted ? null : await openMicrophone();
+        if (!muted && !microphone) onMuted();
+        return recordVideo(video, { cropNow, microphone, stopped, onChunk });
       },
       stop: () => recording.current?.abort(),
     };

@@ -1,14 +1,29 @@
 import { shrunkTo } from "../../utils/geometry/framing";
 import { thumbnailFrom } from "../images/encoder";
+import { joinChunks } from "./videoChunks.web";
 
 const VIDEO_SIDE = 1440;
 const FRAMES_PER_SECOND = 30;
+// About as much as a reload can cost.
+const CHUNK_MS = 250;
 
-/** Records what `cropNow` cuts from the video element until `stopped` aborts. */
-export async function recordVideo(element, cropNow, stopped) {
-  const microphone = await navigator.mediaDevices
-    .getUserMedia({ audio: true })
-    .catch(() => null);
+/** Hands `onData` what is recorded as it comes, until a stop or a fault. */
+function recordStream(stream, stopped, onData) {
+  const recorder = new MediaRecorder(stream);
+  return new Promise((resolve) => {
+    recorder.ondataavailable = ({ data }) => data.size > 0 && onData(data);
+    recorder.onstop = resolve;
+    recorder.start(CHUNK_MS);
+    if (stopped.aborted) recorder.stop();
+    stopped.onabort = () => recorder.stop();
+  });
+}
+
+/** Records what `cropNow` cuts from the video element, with any `microphone`, until `stopped` aborts. */
+export async function recordVideo(
+  element,
+  { cropNow, microphone, stopped, onChunk },
+) {
   const size = shrunkTo(cropNow(), VIDEO_SIDE);
   const canvas = Object.assign(document.createElement("canvas"), size);
   const context = canvas.getContext("2d", { alpha: false });
@@ -29,31 +44,21 @@ export async function recordVideo(element, cropNow, stopped) {
   const stream = canvas.captureStream(FRAMES_PER_SECOND);
   microphone?.getTracks().forEach((track) => stream.addTrack(track));
   const painter = setInterval(paint, 1000 / FRAMES_PER_SECOND);
+  const chunks = [];
   try {
     paint();
-    const thumb = thumbnailFrom(canvas).catch(() => null);
-    const recorder = new MediaRecorder(stream);
+    const head = { size, thumb: thumbnailFrom(canvas) };
     const startedAt = Date.now();
-    const blob = await new Promise((resolve) => {
-      // It fires once, with all there is, after a stop or a fault.
-      recorder.ondataavailable = ({ data }) => resolve(data);
-      recorder.start();
-      if (stopped.aborted) recorder.stop();
-      stopped.onabort = () => recorder.stop();
+    await recordStream(stream, stopped, (blob) => {
+      const durationMs = Date.now() - startedAt;
+      chunks.push({ blob, durationMs, ...(chunks.length === 0 && head) });
+      onChunk(chunks.at(-1));
     });
-    const durationMs = Date.now() - startedAt;
-    if (blob.size === 0)
-      throw new Error("The recording ended before its first frame.");
-    const extension = blob.type.includes("mp4") ? "mp4" : "webm";
-    return {
-      file: { blob },
-      extension,
-      durationMs,
-      ...size,
-      thumb: await thumb,
-    };
   } finally {
     clearInterval(painter);
     stream.getTracks().forEach((track) => track.stop());
   }
+  if (chunks.length === 0)
+    throw new Error("The recording ended before its first frame.");
+  return joinChunks(chunks);
 }

@@ -8,7 +8,7 @@ const STOP_TRIES = 30;
  * Starts one recording on a feed, with the screen's orientation held until it ends.
  * `stop` insists, since iOS ignores a stop that comes before it has begun.
  */
-export function startRecording(feed) {
+export function startRecording(feed, onChunk) {
   let timer;
   let giveUp;
   const stopTimeout = new Promise((_, reject) => {
@@ -17,7 +17,7 @@ export function startRecording(feed) {
   lockOrientation().catch(() => {});
   const recording = {
     wasStopped: false,
-    video: Promise.race([feed.record(), stopTimeout]).finally(() => {
+    video: Promise.race([feed.record(onChunk), stopTimeout]).finally(() => {
       clearInterval(timer);
       unlockOrientation().catch(() => {});
     }),
