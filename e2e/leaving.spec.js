@@ -1,7 +1,9 @@
 const exifr = require("exifr");
 const { test, expect } = require("./rig/test");
 
-const browserBack = (phone) => phone.page.evaluate(() => history.back());
+// Put off, since leaving the page would cut the call short.
+const browserBack = (phone) =>
+  phone.page.evaluate(() => void setTimeout(() => history.back(), 20));
 
 test("a shot gains a position that comes after the user has left", async ({
   launchCamera,
