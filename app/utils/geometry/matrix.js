@@ -3,9 +3,16 @@
 // worklets are not hoisted.
 
 export const IDENTITY = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+/** Of a picture, in its fractions. */
+export const CENTRE = { x: 0.5, y: 0.5 };
 
 // A pivot this small, among normalised points, means that they lie on a line.
 const SINGULAR = 1e-10;
+
+export function distance(a, b) {
+  "worklet";
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
 
 export function translation(x, y) {
   "worklet";
@@ -70,6 +77,12 @@ export function invert(m) {
 export function depthAt(m, point) {
   "worklet";
   return m[6] * point.x + m[7] * point.y + m[8];
+}
+
+/** How much an area at that point grows. Negative where it is mirrored. */
+export function areaScaleAt(m, point) {
+  "worklet";
+  return determinant(m) / depthAt(m, point) ** 3;
 }
 
 export function transformPoint(m, point) {

@@ -1,0 +1,51 @@
+// Where a capture's old photo lies on its shot. Each matrix here carries
+// fractions of the old photo to fractions of the shot.
+import { orientationOf, overlayMatrix } from "../geometry/alignment";
+import { fitPins } from "./pins";
+
+/** As it lay in the viewfinder at the press. */
+export const snapshotMatrix = (capture) =>
+  overlayMatrix(
+    capture.alignmentSnapshot,
+    capture.alignmentSnapshot.overlay,
+    orientationOf(capture),
+  );
+
+export const matrixInUse = (capture, registration = capture.registration) =>
+  (registration?.inUse && registration.matrix) || snapshotMatrix(capture);
+
+/** What the search found. Finding nothing is kept too, so that it is not run again. */
+export const autoRegistration = (match) => ({
+  matrix: match?.matrix ?? null,
+  origin: "auto",
+  inUse: Boolean(match),
+  pins: [],
+});
+
+const withoutPins = (registration) =>
+  registration?.origin === "pins"
+    ? (registration.beforePins ?? null)
+    : registration;
+
+/** What the pins correct. */
+export const matrixBeforePins = (capture) =>
+  matrixInUse(capture, withoutPins(capture.registration));
+
+/** The capture's registration with these pins in place of its own. */
+export function registrationWithPins(capture, pins) {
+  const beforePins = withoutPins(capture.registration);
+  if (pins.length === 0) return beforePins;
+  const { overlay } = capture.alignmentSnapshot;
+  // If the pins that are left settle no fit, the old one still holds them.
+  const matrix =
+    fitPins(matrixBeforePins(capture), overlay, pins) ?? matrixInUse(capture);
+  return { matrix, origin: "pins", inUse: true, pins, beforePins };
+}
+
+/** Where Adjust starts: the user's pins even while they are not in use, or else what is shown. */
+export function pinnedOf(capture) {
+  const { origin, pins, matrix } = capture.registration ?? {};
+  return origin === "pins"
+    ? { pins, matrix }
+    : { pins: [], matrix: matrixInUse(capture) };
+}
