@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import { AppState, Linking } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 import phone from "./fakes/phone";
+import { loadSkia } from "./fakes/skia";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("./fakes/asyncStorage"),
@@ -50,6 +51,7 @@ fc.configureGlobal({ seed: 1924, numRuns: 300 });
 Object.defineProperty(AppState, "currentState", { get: () => phone.appState });
 AppState.addEventListener = (_, listener) => phone.listen("appState", listener);
 
+beforeAll(loadSkia);
 beforeEach(() => {
   phone.reset();
   Linking.openSettings = jest.fn(async () => {});

@@ -2,7 +2,7 @@
 // string in a bare engine, and everything that it takes or gives is copied.
 import vm from "node:vm";
 import phone from "./phone";
-import { HostObject, loadSkia } from "./skia";
+import { HostObject } from "./skia";
 
 const { setImmediate } = jest.requireActual("node:timers");
 const engine = vm.createContext({ __DEV__: true, global: {} });
@@ -55,7 +55,6 @@ export const backgroundRuntimes = {
 
   async runOnRuntimeAsync(_, worklet) {
     const run = unpack(worklet);
-    await loadSkia();
     await new Promise((resolve) => setImmediate(resolve));
     phone.step("background");
     return copy(run());

@@ -15,7 +15,7 @@ import { decode, encode, resample, warpWithSkia } from "./skiaDrawing";
 const skia = { Skia, FilterMode, ImageFormat, MipmapMode };
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
-export function decodeGrey({ bytes, maxSide }) {
+export function decodeRgba({ bytes, maxSide }) {
   "worklet";
   const image = decode(skia, bytes);
   const [width, height] = [image.width(), image.height()];
@@ -28,7 +28,12 @@ export function decodeGrey({ bytes, maxSide }) {
     { matrix, size, background: MID_GREY },
     (surface) => surface.getCanvas().readPixels(0, 0, { ...size, ...RGBA }),
   );
-  return greyFromRgba({ data, ...size });
+  return { data, ...size };
+}
+
+export function decodeGrey(input) {
+  "worklet";
+  return greyFromRgba(decodeRgba(input));
 }
 
 export function encodePng({ data, width, height }) {

@@ -2,11 +2,14 @@
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
 import { decodeWithin } from "./canvas.web";
 
-export async function decodeGrey({ bytes, maxSide }) {
+export async function decodeRgba({ bytes, maxSide }) {
   const context = await decodeWithin(new Blob([bytes]), maxSide, MID_GREY);
   const { width, height } = context.canvas;
-  return greyFromRgba(context.getImageData(0, 0, width, height));
+  const { data } = context.getImageData(0, 0, width, height);
+  return { data, width, height };
 }
+
+export const decodeGrey = (input) => decodeRgba(input).then(greyFromRgba);
 
 export async function encodePng({ data, width, height }) {
   const canvas = new OffscreenCanvas(width, height);

@@ -1,7 +1,13 @@
 // Work on a picture's pixels, all of it in the background. A `file` is a stored
 // path or a temp file, and `options` may hold an abort `signal`.
+import { Platform } from "react-native";
+import { PAPER } from "../../utils/compare/pair";
+import { copyColourProfile } from "../../utils/formats/colourProfile";
 import { runInBackground } from "../background/runInBackground";
-import { readBytes, writeTempFile } from "../storage/files";
+import { deleteTempFile, readBytes, writeTempFile } from "../storage/files";
+
+// CanvasKit draws in sRGB. A phone's surface has no colour space, so the values stay the source's.
+const WARP_CONVERTS_COLOUR = Platform.OS === "web";
 
 /** `{ data, width, height }`, one byte a pixel, at most `maxSide` on the long side. */
 export const readGrey = async (file, maxSide, options) =>
@@ -16,15 +22,28 @@ export const writePng = async (pixels, options) =>
   writeTempFile(await runInBackground("encodePng", pixels, options), "png");
 
 /**
- * A temp JPEG of `size`, resampled once. `matrix` carries fractions of the picture
- * to fractions of the result, and `background` shows where it is transparent.
+ * A temp JPEG of `size`, resampled once, with no metadata but its colour profile.
+ * `matrix` carries fractions of the picture to fractions of the result.
  */
-export async function warpToJpeg(file, { matrix, size, background }, options) {
+export async function warpToJpeg({ file, matrix, size }, options) {
   const bytes = await readBytes(file);
   const jpeg = await runInBackground(
     "warp",
-    { bytes, matrix, size, background },
+    { bytes, matrix, size, background: PAPER },
     options,
   );
-  return writeTempFile(jpeg, "jpg");
+  return writeTempFile(
+    WARP_CONVERTS_COLOUR ? jpeg : copyColourProfile(bytes, jpeg),
+    "jpg",
+  );
+}
+
+/** Lends `consume` a JPEG for each of `warps`, as its arguments. */
+export async function withWarped(warps, consume, options) {
+  const warping = warps.map((each) => warpToJpeg(each, options));
+  try {
+    return await consume(...(await Promise.all(warping)));
+  } finally {
+    await Promise.allSettled(warping.map((file) => file.then(deleteTempFile)));
+  }
 }

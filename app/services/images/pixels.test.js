@@ -93,7 +93,7 @@ test.each([
       ].map(([x, y, toX, toY]) => ({ from: { x, y }, to: { x: toX, y: toY } })),
     );
     const warped = await pixelsIn(
-      await warpToJpeg(await dotted(), { matrix, size, background: "#fff" }),
+      await warpToJpeg({ file: await dotted(), matrix, size }),
     );
     expect(warped).toMatchObject(size);
     expectDotAt(warped, transformPoint(matrix, DOT));
@@ -101,10 +101,10 @@ test.each([
 );
 
 test("a warp can mirror", async () => {
-  const warped = await warpToJpeg(tempFile(await oldPhoto()), {
+  const warped = await warpToJpeg({
+    file: tempFile(await oldPhoto()),
     matrix: [-1, 0, 1, 0, 1, 0, 0, 0, 1],
     size: { width: 90, height: 60 },
-    background: "#fff",
   });
   expect(cornersOf(await pixelsIn(warped))).toEqual([
     "green",
@@ -114,9 +114,25 @@ test("a warp can mirror", async () => {
   ]);
 });
 
+test("a wide-gamut shot keeps its colours", async () => {
+  const background = { r: 230, g: 60, b: 40 };
+  const size = { width: 16, height: 16 };
+  const shot = await sharp({ create: { ...size, channels: 3, background } })
+    .withIccProfile("p3")
+    .jpeg()
+    .toBuffer();
+  const { data } = await pixelsIn(
+    await warpToJpeg({ file: tempFile(shot), matrix: IDENTITY, size }),
+  );
+  Object.values(background).forEach((level, channel) =>
+    expect(Math.abs(data[channel] - level)).toBeLessThan(4),
+  );
+});
+
 test("a file that is no picture is refused with its cause", () =>
   expect(
-    warpToJpeg(tempFile(Buffer.from("no picture")), {
+    warpToJpeg({
+      file: tempFile(Buffer.from("no picture")),
       matrix: IDENTITY,
       size: { width: 9, height: 9 },
     }),

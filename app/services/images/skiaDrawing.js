@@ -2,9 +2,9 @@
 // exports, since a browser has them only after a download.
 import { JPEG_QUALITY } from "../../utils/geometry/framing";
 import {
+  areaScaleAt,
   compose,
-  depthAt,
-  determinant,
+  IDENTITY,
   scaling,
 } from "../../utils/geometry/matrix";
 
@@ -28,9 +28,7 @@ export function resample(skia, image, { matrix, size, background }, read) {
   "worklet";
   const { Skia, FilterMode, MipmapMode } = skia;
   const centre = { x: image.width() / 2, y: image.height() / 2 };
-  const scale = Math.sqrt(
-    Math.abs(determinant(matrix) / depthAt(matrix, centre) ** 3),
-  );
+  const scale = Math.sqrt(Math.abs(areaScaleAt(matrix, centre)));
   const surface = Skia.Surface.Make(size.width, size.height);
   try {
     try {
@@ -38,7 +36,9 @@ export function resample(skia, image, { matrix, size, background }, read) {
       const canvas = surface.getCanvas();
       canvas.clear(Skia.Color(background));
       canvas.concat(matrix);
-      if (scale < CUBIC_DOWN_TO)
+      if (matrix.every((value, at) => value === IDENTITY[at]))
+        canvas.drawImage(image, 0, 0);
+      else if (scale < CUBIC_DOWN_TO)
         canvas.drawImageOptions(
           image,
           0,
