@@ -127,12 +127,19 @@ export class File extends Entry {
     const handle = phone.nativeObject({ size: bytes.length, offset: 0 });
     handle.readBytes = (count) =>
       bytes.slice(handle.offset, handle.offset + count);
+    handle.writeBytes = (more) => {
+      if (phone.step("write")) throw diskFullError();
+      phone.files.set(
+        this.path,
+        new Uint8Array(Buffer.concat([this.contents(), more])),
+      );
+    };
     handle.close = handle.release;
     return handle;
   }
 }
 
-export const FileMode = { ReadOnly: "r" };
+export const FileMode = { ReadOnly: "r", Append: "wa" };
 
 export const Paths = {
   join: PathUtilities.join,

@@ -16,6 +16,15 @@ function scratchFile(name) {
   return new File(scratch().uri + encodeURIComponent(name));
 }
 
+function withHandle(source, mode, work) {
+  const handle = fileOf(source).open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
 export function deleteTempFile(tempFile) {
   try {
     if (tempFile) fileOf(tempFile).delete();
@@ -42,6 +51,12 @@ export const writeTempFile = (bytes, extension) =>
   checkedFile(`${uuid()}.${extension}`, bytes.length, (file) =>
     file.write(bytes),
   );
+
+/** The temp file with `bytes` at its end. By a handle, since iOS's appending `write` raises on a full disk. */
+export async function appendToTempFile(tempFile, bytes) {
+  withHandle(tempFile, FileMode.Append, (handle) => handle.writeBytes(bytes));
+  return tempFile;
+}
 
 export function copyToTempFile(source, name = uuid()) {
   const original = fileOf(source);
@@ -95,20 +110,14 @@ export const readBytes = (source) => fileOf(source).bytes();
 
 export const freeBytes = () => Paths.availableDiskSpace;
 
-function readPart(source, count, offsetIn) {
-  const handle = fileOf(source).open(FileMode.ReadOnly);
-  try {
-    handle.offset = offsetIn(handle.size);
-    return handle.readBytes(count);
-  } finally {
-    handle.close();
-  }
-}
-
 export const firstBytes = async (source, count) =>
-  readPart(source, count, () => 0);
+  withHandle(source, FileMode.ReadOnly, (handle) => handle.readBytes(count));
+
 export const lastBytes = (source, count) =>
-  readPart(source, count, (size) => Math.max(0, size - count));
+  withHandle(source, FileMode.ReadOnly, (handle) => {
+    handle.offset = Math.max(0, handle.size - count);
+    return handle.readBytes(count);
+  });
 
 /** Tells `onUri` where views can load the file, until the returned function is called. */
 export function retainFileUri(source, onUri) {

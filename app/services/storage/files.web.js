@@ -19,6 +19,9 @@ export const deleteTempFile = () => {};
 export const writeTempFile = async (bytes, extension) => ({
   blob: new Blob([bytes], { type: mimeTypeOf(extension) }),
 });
+export const appendToTempFile = async ({ blob }, bytes) => ({
+  blob: new Blob([blob, bytes], { type: blob.type }),
+});
 export const copyToTempFile = async (source) => ({
   blob: await blobOf(source),
 });
