@@ -2,6 +2,7 @@
 import { expose } from "comlink";
 import { JPEG_QUALITY, THUMBNAIL_SIDE } from "../../utils/geometry/framing";
 import { decodeWithin, drawWithin } from "./canvas.web";
+import { uprightCanvas } from "./uprightCanvas.web";
 
 const JPEG = "image/jpeg";
 let thumbnail;
@@ -43,9 +44,10 @@ expose({
   encodeSmall: (bitmap, maxSide) =>
     encodeWithin(bitmap, maxSide, JPEG).finally(() => bitmap.close()),
 
-  async uprightCopies(blob, [largest, ...smaller], type) {
+  async uprightCopies(blob, [largest, ...smaller], type, orientation) {
     const context = await decodeWithin(blob, largest);
-    const canvas = canvasFrom(context.canvas.transferToImageBitmap());
+    const upright = uprightCanvas(context.canvas, orientation);
+    const canvas = canvasFrom(upright.transferToImageBitmap());
     return Promise.all([
       encode(canvas, type),
       ...smaller.map((maxSide) => encodeWithin(canvas, maxSide, type)),
