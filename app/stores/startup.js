@@ -4,6 +4,7 @@ import { unlockOrientation } from "../services/camera/screenOrientation";
 import { followStore, loadEntitlement } from "./entitlement";
 import { showError, withErrorDialog } from "./messages";
 import { listOwedCopies, makeOwedCopies } from "./library/galleryCopies";
+import { recoverInterruptedVideos } from "./library/interruptedVideos";
 import { loadRecords, useRecords } from "./library/records";
 import { recoverLibrary } from "./library/recovery";
 import { loadSettings } from "./settings";
@@ -20,15 +21,13 @@ async function loadAll() {
   return unloadedIds;
 }
 
-const finishInterruptedWork = (unloadedIds) =>
-  withErrorDialog(READ_FAILURE, async () => {
-    // Listed at once, before this run's own shots are noted.
-    const [owed] = await Promise.all([
-      listOwedCopies(),
-      recoverLibrary(unloadedIds),
-    ]);
-    await makeOwedCopies(owed);
-  });
+async function finishInterruptedWork(recovering) {
+  // Listed at once, before this run's own shots are noted.
+  const [owed] = await Promise.all([listOwedCopies(), recovering]);
+  // Not awaited: it waits for as long as another tab records.
+  recoverInterruptedVideos();
+  await makeOwedCopies(owed);
+}
 
 /** Resolves once the screens can show. `finishing` is the work that goes on behind them. */
 export async function startUp() {
@@ -39,8 +38,12 @@ export async function startUp() {
   ]);
   followStore();
   onChangeInOtherTab(loadAll);
-  const finishing = finishInterruptedWork(unloadedIds);
+  const recovering = withErrorDialog(READ_FAILURE, () =>
+    recoverLibrary(unloadedIds),
+  );
+  const finishing = finishInterruptedWork(recovering);
   const isEmpty = Object.keys(useRecords.getState().records).length === 0;
-  if (isEmpty || unloadedIds.length > 0) await finishing;
+  // The list must not say "No projects yet" of projects that are coming back.
+  if (isEmpty || unloadedIds.length > 0) await recovering;
   return { finishing };
 }

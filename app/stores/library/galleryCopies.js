@@ -38,7 +38,7 @@ export async function withGalleryCopy(pending, save) {
 }
 
 export const listOwedCopies = async () =>
-  (await listFolder(FOLDER)).map((name) => {
+  (await listFolder(FOLDER).catch(() => [])).map((name) => {
     const [projectId, id] = name.split("_");
     return { projectId, id };
   });
