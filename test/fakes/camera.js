@@ -27,9 +27,10 @@ export const Camera = {
   requestMicrophonePermissionsAsync,
 };
 
-/** The sensor's picture as the screen would show it, uncropped. Zoom is already in it. */
+/** The sensor's picture as the screen would show it, uncropped. Zoom is already in it. A test may set its own `scene`. */
 function onScreen() {
-  const { width, height } = phone.sensor;
+  const { width, height, scene } = phone.sensor;
+  if (scene) return scene;
   return phone.screenDeg % 180
     ? quarters(width, height)
     : quarters(height, width);
