@@ -1,14 +1,14 @@
-import { FlatList, Text, useWindowDimensions, View } from "react-native";
+import { FlatList, useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/shallow";
 import AdBanner from "../components/pro/AdBanner";
 import Button from "../components/ui/Button";
 import EmptyState from "../components/ui/EmptyState";
 import IconButton from "../components/ui/IconButton";
+import LibraryNotices from "../components/projects/LibraryNotices";
 import ProjectCard from "../components/projects/ProjectCard";
 import Screen from "../components/ui/Screen";
 import { hasFreeSlot } from "../stores/library/projects";
 import { useRecords } from "../stores/library/records";
-import { formatCount } from "../utils/text";
 import styles from "./ProjectsScreen.styles";
 
 const CARD_WIDTH = 160;
@@ -20,7 +20,6 @@ const idsNewestFirst = ({ records }) =>
 
 export default function ProjectsScreen({ navigation }) {
   const ids = useRecords(useShallow(idsNewestFirst));
-  const unreadable = useRecords((state) => state.unreadable);
   const columns = Math.max(
     2,
     Math.floor(useWindowDimensions().width / CARD_WIDTH),
@@ -49,12 +48,7 @@ export default function ProjectsScreen({ navigation }) {
         />
       }
     >
-      {unreadable > 0 && (
-        <Text role="alert" style={styles.warning}>
-          {formatCount(unreadable, "project")} could not be read. No photo was
-          deleted.
-        </Text>
-      )}
+      <LibraryNotices />
       <FlatList
         key={columns}
         data={ids}
