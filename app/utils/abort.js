@@ -6,10 +6,13 @@ export function throwIfAborted(signal) {
   if (signal?.aborted) throw abortError();
 }
 
-/** Settles as `promise` does, or rejects as soon as `signal` aborts. */
-export function abortable(promise, signal) {
+/** Settles as `promise` does, or calls `stop` and rejects as soon as `signal` aborts. */
+export function abortable(promise, signal, stop) {
   return new Promise((resolve, reject) => {
-    const onAbort = () => reject(abortError());
+    function onAbort() {
+      stop?.();
+      reject(abortError());
+    }
     signal?.addEventListener("abort", onAbort);
     promise
       .then(resolve, reject)

@@ -44,8 +44,13 @@ function copy(value) {
   );
 }
 
+let runtimes = 0;
+
 export const backgroundRuntimes = {
-  createWorkletRuntime: (options) => options,
+  createWorkletRuntime(options) {
+    if (++runtimes > 1) throw new Error("Two runtimes race in Serializable.h");
+    return options;
+  },
 
   createSynchronizable: (value) =>
     Object.assign(new HostObject(), {

@@ -6,8 +6,9 @@ import {
 import { abortable, throwIfAborted } from "../../utils/abort";
 import jobs from "./jobs";
 
-// A job never waits for another: it takes an idle thread, or a new one.
-const idle = [];
+// One runtime, which takes jobs in turn. Worklets and Skia both keep a cache for
+// other runtimes with no lock (Serializable.h, RuntimeAwareCache.h).
+let runtime;
 
 /**
  * Runs the job of that name off the JavaScript and UI threads. When `signal`
@@ -15,14 +16,16 @@ const idle = [];
  */
 export async function runInBackground(name, input, { signal } = {}) {
   throwIfAborted(signal);
+  runtime ??= createWorkletRuntime({
+    name: "background",
+    enableEventLoop: false,
+  });
   const job = jobs[name];
-  const runtime =
-    idle.pop() ??
-    createWorkletRuntime({ name: "background", enableEventLoop: false });
   const isOver = createSynchronizable(false);
   const running = runOnRuntimeAsync(runtime, () => {
     "worklet";
-    return job(input, () => isOver.getDirty());
-  }).finally(() => idle.push(runtime));
-  return abortable(running, signal).finally(() => isOver.setBlocking(true));
+    const isCancelled = () => isOver.getDirty();
+    return isCancelled() ? null : job(input, isCancelled);
+  });
+  return abortable(running, signal, () => isOver.setBlocking(true));
 }

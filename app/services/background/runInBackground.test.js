@@ -1,33 +1,36 @@
-import phone from "../../../test/fakes/phone";
 import { HostObject } from "../../../test/fakes/skia";
 import jobs from "./jobs";
 import { runInBackground } from "./runInBackground";
 
-test("cancelling rejects at once, and tells the job to stop", async () => {
-  const log = new HostObject();
-  const heard = new Promise((resolve) => (log.write = resolve));
-  jobs.report = (_, isCancelled) => {
-    "worklet";
-    log.write(isCancelled());
-  };
-  const control = new AbortController();
-  const running = runInBackground("report", {}, control);
-  control.abort();
-  await expect(running).rejects.toMatchObject({ name: "AbortError" });
-  expect(phone.steps).toEqual([]);
-  expect(await heard).toBe(true);
+const outside = new HostObject();
+jobs.double = ({ number }, isCancelled) => {
+  "worklet";
+  outside.meanwhile(number);
+  outside.hear(isCancelled());
+  return 2 * number;
+};
+
+beforeEach(() => {
+  Object.assign(outside, { meanwhile: jest.fn(), hear: jest.fn() });
 });
 
-test("a job that is cancelled beforehand never starts", async () => {
-  jobs.double = ({ number }) => {
-    "worklet";
-    return 2 * number;
-  };
+test("cancelling rejects, and tells a running job to stop", async () => {
   const control = new AbortController();
-  control.abort();
+  outside.meanwhile = () => control.abort();
   await expect(
     runInBackground("double", { number: 1 }, control),
-  ).rejects.toThrow("cancelled");
-  expect(await runInBackground("double", { number: 4 })).toBe(8);
-  expect(phone.steps).toEqual(["background"]);
+  ).rejects.toMatchObject({ name: "AbortError" });
+  expect(outside.hear.mock.calls).toEqual([[true]]);
+});
+
+test("jobs take turns, and one that is cancelled before its turn never starts", async () => {
+  const control = new AbortController();
+  const results = Promise.allSettled(
+    [{}, control, {}].map((options, number) =>
+      runInBackground("double", { number }, options),
+    ),
+  );
+  control.abort();
+  expect((await results).map(({ value }) => value)).toEqual([0, undefined, 4]);
+  expect(outside.meanwhile.mock.calls).toEqual([[0], [2]]);
 });
