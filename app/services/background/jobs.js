@@ -1,5 +1,6 @@
 // What `runInBackground` can run. A job takes plain data and `isCancelled`, and
 // gives plain data. For a phone, it and all that it calls must be worklets.
+import { drawOutline } from "../../utils/outline/drawOutline";
 import * as pixelJobs from "../images/pixelJobs";
 
-export default { ...pixelJobs };
+export default { ...pixelJobs, drawOutline };

@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+import { toUserError } from "../../services/storage/diskSpace";
+import { ensureOutline } from "../../stores/library/outlines";
+
+const NOT_READY = { file: null, error: null };
+
+/**
+ * `file` is the overlay's outline, from the time that it is ready. `error` is a
+ * UserError, which lasts while `wanted` does; wanting it again tries again.
+ */
+export default function useOutline({ uri }, wanted) {
+  const [found, setFound] = useState(null);
+  useEffect(() => {
+    if (!wanted) return undefined;
+    let isCurrent = true;
+    const settle = (file, error) =>
+      isCurrent && setFound({ uri, outline: { file, error } });
+    ensureOutline(uri).then(
+      (file) => settle(file, null),
+      (error) =>
+        settle(null, toUserError(error, "The outline could not be drawn")),
+    );
+    return () => {
+      isCurrent = false;
+      setFound((last) => (last?.outline.error ? null : last));
+    };
+  }, [uri, wanted]);
+  return found?.uri === uri ? found.outline : NOT_READY;
+}
