@@ -46,14 +46,8 @@ function touchGesture(
         grip.set(takeGrip(held, event.allTouches, liveAlignment.get()));
         return;
       }
-      const next = applyMotion(
-        target.get(),
-        held.alignment,
-        motion,
-        frame,
-        photo,
-      );
-      if (next === held.alignment && !hasMoved.get()) return;
+      const next = applyMotion(target.get(), held.start, motion, frame, photo);
+      if (next === held.start && !hasMoved.get()) return;
       liveAlignment.set(next);
       scheduleOnRN(followTouch, next, !hasMoved.get());
       hasMoved.set(true);

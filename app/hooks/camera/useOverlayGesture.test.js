@@ -35,7 +35,7 @@ test.each(["overlay", "camera"])(
       );
       const next = run(applyMotion)(
         target,
-        grip.alignment,
+        grip.start,
         run(motionSince)(grip, fingers(10, 110)),
         frame,
         photo,

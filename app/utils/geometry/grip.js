@@ -1,11 +1,11 @@
-// A grip is where the fingers were, and what the alignment was, when the set of
-// fingers last changed. Every move is solved from it, so no error builds up.
+// A grip is where the fingers were, and the `start` of what they move, when the set
+// of fingers last changed. Every move is solved from it, so no error builds up.
 
 // Closer fingers than this give no trustworthy angle or distance.
 const MIN_SPAN = 4;
 
 /** The two oldest fingers steer; a third takes over when one of them lifts. */
-export function takeGrip(previous, touches, alignment) {
+export function takeGrip(previous, touches, start) {
   "worklet";
   const steering = previous ? previous.fingers.map((finger) => finger.id) : [];
   const fingers = touches
@@ -13,7 +13,7 @@ export function takeGrip(previous, touches, alignment) {
     .concat(touches.filter((touch) => !steering.includes(touch.id)))
     .slice(0, 2)
     .map((touch) => ({ id: touch.id, x: touch.x, y: touch.y }));
-  return fingers.length > 0 ? { fingers, alignment } : null;
+  return fingers.length > 0 ? { fingers, start } : null;
 }
 
 function spanOf(fingers) {
