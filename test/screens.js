@@ -93,7 +93,7 @@ export async function overlayStyle() {
   return { ...flat, rotate: parseFloat(flat.rotate) };
 }
 
-const manager = { activate() {}, end() {} };
+const manager = { activate() {}, fail() {}, end() {} };
 const touchesOf = (points) =>
   points.map(([x, y, id], at) => ({ id: id ?? at, x, y }));
 
