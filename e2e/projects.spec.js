@@ -1,13 +1,7 @@
 const fs = require("node:fs/promises");
+const { addProjects } = require("./rig/projects");
 const { dottedPhoto } = require("./rig/targets");
 const { test, expect } = require("./rig/test");
-
-async function addProjects(phone, ...names) {
-  for (const name of names) {
-    await phone.createProject(name, await dottedPhoto());
-    await phone.byId("back").tap();
-  }
-}
 
 test("acceptance 1: a fresh install shows the empty state with a create button", async ({
   launch,
