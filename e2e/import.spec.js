@@ -1,6 +1,7 @@
 const fs = require("node:fs/promises");
 const sharp = require("sharp");
-const { expectedLook, importedLook } = require("./rig/imports");
+const { pngOf, scans, turned } = require("../test/scans");
+const { expectedLook, importedLook, previewLook } = require("./rig/imports");
 const { difference } = require("./rig/pixels");
 const { streetLongAgo } = require("./rig/street");
 const { test, expect } = require("./rig/test");
@@ -39,6 +40,31 @@ test("each format shows upright and right, whatever the file is called", async (
   }
 });
 
+test("scans in less common forms look as they should", async ({ launch }) => {
+  const phone = await launch();
+  const turnedScans = [
+    ["webp", 6],
+    ["webp", 5],
+    ["png", 8],
+    ["png", 2],
+    ["tiff", 7],
+  ].map(([format, orientation]) => [
+    "colour",
+    `${format} in orientation ${orientation}`,
+    () => turned(format, orientation),
+  ]);
+  await phone.byId("new-project").tap();
+  for (const [look, form, make] of [...scans, ...turnedScans]) {
+    const shown = await previewLook(phone, await make());
+    const expected = await expectedLook(await pngOf(look));
+    const name = `${look} ${form}`;
+    expect.soft(shown.size, name).toEqual(expected.size);
+    expect
+      .soft(difference(shown.pixels, expected.pixels).mean, name)
+      .toBeLessThan(2.5);
+  }
+});
+
 test("a file that cannot be used gets a message that names the cause, and the earlier pick stays", async ({
   launch,
 }) => {
@@ -50,7 +76,7 @@ test("a file that cannot be used gets a message that names the cause, and the ea
   for (const [bytes, message] of [
     [Buffer.alloc(0), "empty"],
     [jpeg.subarray(0, 9000), "cut off"],
-    [Buffer.from("%PDF-1.7"), "not a picture"],
+    [Buffer.from("%PDF-1.7"), "cannot read PDF files"],
     [
       Buffer.from("\0\0\0\x10ftypheic\0\0\0\0\0\0\0\x10mdat12345678", "latin1"),
       "Save it as JPEG or PNG",

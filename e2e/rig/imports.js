@@ -1,6 +1,7 @@
 // What the Camera draws for a file, beside what an independent decoder makes of it.
 const sharp = require("sharp");
 const { pixelsOf } = require("./pixels");
+const { clearStorage } = require("./storage");
 
 // On a colour that is in none of the pictures, so that lost transparency shows.
 async function lookOf(upright, size) {
@@ -26,9 +27,28 @@ async function expectedLook(bytes) {
   );
 }
 
+async function lookOfElement(element) {
+  const { size, png } = await element.locator("img").evaluate(async (image) => {
+    await image.decode();
+    const factor = Math.min(1, 1024 / image.naturalWidth);
+    const canvas = Object.assign(document.createElement("canvas"), {
+      width: image.naturalWidth * factor,
+      height: image.naturalHeight * factor,
+    });
+    Object.assign(canvas.getContext("2d"), {
+      imageSmoothingQuality: "high",
+    }).drawImage(image, 0, 0, canvas.width, canvas.height);
+    return {
+      size: [image.naturalWidth, image.naturalHeight],
+      png: canvas.toDataURL().split(",")[1],
+    };
+  });
+  return lookOf(sharp(Buffer.from(png, "base64")), size);
+}
+
 /** Imports the file into an empty app. Gives its look, or the `refusal` shown. */
 async function importedLook(phone, file, name) {
-  await phone.page.evaluate(() => localStorage.clear());
+  await clearStorage(phone.page);
   await phone.page.reload();
   await phone.byId("new-project").tap();
   await phone.byId("project-name").fill("Import");
@@ -41,24 +61,16 @@ async function importedLook(phone, file, name) {
     return { refusal: await phone.byId("form-error").textContent() };
   await phone.byId("save-project").tap();
   await phone.openCamera();
-  const { size, png } = await phone
-    .byId("overlay")
-    .locator("img")
-    .evaluate((image) => {
-      const factor = Math.min(1, 1024 / image.naturalWidth);
-      const canvas = Object.assign(document.createElement("canvas"), {
-        width: image.naturalWidth * factor,
-        height: image.naturalHeight * factor,
-      });
-      Object.assign(canvas.getContext("2d"), {
-        imageSmoothingQuality: "high",
-      }).drawImage(image, 0, 0, canvas.width, canvas.height);
-      return {
-        size: [image.naturalWidth, image.naturalHeight],
-        png: canvas.toDataURL().split(",")[1],
-      };
-    });
-  return lookOf(sharp(Buffer.from(png, "base64")), size);
+  return lookOfElement(phone.byId("overlay"));
 }
 
-module.exports = { expectedLook, importedLook };
+/** Picks the file in the form that is open, and gives the look of its preview. */
+async function previewLook(phone, file) {
+  const preview = phone.byId("overlay-preview");
+  const [earlier] = await preview.elementHandles();
+  await phone.pick(file);
+  await earlier?.waitForElementState("hidden");
+  return lookOfElement(preview);
+}
+
+module.exports = { expectedLook, importedLook, previewLook };

@@ -2,8 +2,9 @@
 // expo-video and react-native-view-shot.
 import { View } from "react-native";
 import sharp from "sharp";
-import { bitmapPixels, edit, quarters, rawOf, turned } from "../pictures";
+import { edit, quarters, rawOf, turned } from "../pictures";
 import phone, { diskFullError, isIOS } from "./phone";
+import { loadSkia, Skia } from "./skia";
 
 export const imageRef = (pixels, more) =>
   phone.nativeObject({
@@ -13,13 +14,25 @@ export const imageRef = (pixels, more) =>
     ...more,
   });
 
+// sharp reads no BMP. Skia, which is Android's decoder, does.
+async function bmpAsPng(bytes) {
+  await loadSkia();
+  const data = Skia.Data.fromBytes(new Uint8Array(bytes));
+  return Buffer.from(Skia.Image.MakeImageFromEncoded(data).encodeToBytes());
+}
+
 async function decode(uri, limit) {
   phone.step("decode");
   const bytes = Buffer.from(phone.read(uri));
-  if (bytes.toString("latin1", 0, 2) === "BM") return bitmapPixels(bytes);
-  const file = sharp(bytes).autoOrient();
+  const start = bytes.toString("latin1", 0, 2);
+  // A phone paints what is missing from a JPEG grey, and says nothing.
+  const file = sharp(start === "BM" ? await bmpAsPng(bytes) : bytes, {
+    failOn: start === "\xff\xd8" ? "none" : "warning",
+  });
   const { format } = await file.metadata();
   if (format === "tiff" && !isIOS) throw new Error("Could not load the image");
+  // Phones differ in whether they heed the EXIF of a PNG or WebP, so one here does not.
+  if (isIOS || format === "jpeg") file.autoOrient();
   const pixels = await rawOf(
     limit ? file.resize(limit, limit, { fit: "inside" }) : file,
   );
@@ -54,6 +67,13 @@ function manipulate(source) {
     edits.push((pixels) => make(pixels, argument));
   return phone.nativeObject({
     rotate: adding(turned),
+    flip: adding((pixels, way) =>
+      rawOf(
+        edit(pixels)
+          .flop(way === "horizontal")
+          .flip(way === "vertical"),
+      ),
+    ),
     resize: adding((pixels, size) =>
       rawOf(edit(pixels).resize({ ...size, fit: "fill" })),
     ),
@@ -76,6 +96,7 @@ function manipulate(source) {
 
 export const manipulator = {
   ImageManipulator: { manipulate },
+  FlipType: { Horizontal: "horizontal", Vertical: "vertical" },
   SaveFormat: { JPEG: "jpeg", PNG: "png" },
 };
 

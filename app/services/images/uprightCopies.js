@@ -1,27 +1,35 @@
 import { Image } from "expo-image";
+import { FlipType } from "expo-image-manipulator";
 import { Platform } from "react-native";
+import { uprightTurn } from "../../utils/formats/orientation";
 import { deleteTempFile } from "../storage/files";
 import { encodeWithin, withRendered } from "./manipulator";
 
 export const SYSTEM_READS_TIFF = Platform.OS === "ios";
 
-/** Upright copies of a picture, one within each of `limits`, largest first. */
-export async function uprightCopies(tempFile, info, limits, extension) {
+function turnUpright(context, orientation) {
+  const { isMirrored, degrees } = uprightTurn(orientation);
+  if (isMirrored) context.flip(FlipType.Horizontal);
+  if (degrees) context.rotate(degrees);
+}
+
+/** Upright copies of a source (see decodableSource.js), one within each of `limits`, largest first. */
+export async function uprightCopies(source, limits, extension) {
   // The manipulator decodes at full size; expo-image can decode smaller, but
   // gives a GIF in a form that the manipulator refuses on Android.
   const isLarge =
-    Math.max(info.width, info.height) > limits[0] && info.type !== "gif";
+    Math.max(source.width, source.height) > limits[0] && source.type !== "gif";
   const reduced =
     isLarge &&
-    (await Image.loadAsync(tempFile.uri, {
+    (await Image.loadAsync(source.file.uri, {
       maxWidth: limits[0],
       maxHeight: limits[0],
     }));
   const copies = [];
   try {
     await withRendered(
-      reduced || tempFile.uri,
-      () => {},
+      reduced || source.file.uri,
+      (context) => turnUpright(context, source.orientation),
       async (image) => {
         for (const limit of limits)
           copies.push(await encodeWithin(image, limit, extension));

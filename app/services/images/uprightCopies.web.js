@@ -3,5 +3,11 @@ import worker from "./encoderWorker.web";
 
 export const SYSTEM_READS_TIFF = false;
 
-export const uprightCopies = (tempFile, info, limits, extension) =>
-  worker.call("uprightCopies", tempFile.blob, limits, mimeTypeOf(extension));
+export const uprightCopies = ({ file, orientation }, limits, extension) =>
+  worker.call(
+    "uprightCopies",
+    file.blob,
+    limits,
+    mimeTypeOf(extension),
+    orientation,
+  );

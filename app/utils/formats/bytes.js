@@ -22,3 +22,9 @@ export function concatBytes(parts) {
   }
   return joined;
 }
+
+/** Views of at most `size` bytes. The default takes a phone a few milliseconds to go through. */
+export const piecesOf = (bytes, size = 65535) =>
+  Array.from({ length: Math.ceil(bytes.length / size) }, (_, piece) =>
+    bytes.subarray(piece * size, (piece + 1) * size),
+  );

@@ -1,12 +1,18 @@
 // What can be told of a picked file before any pixel is decoded.
 import { imageMeta } from "image-meta";
-import { UserError } from "../errors";
+import { hasBmpProfile, isWholeBmp } from "./bmp";
 import { textAt, viewOf } from "./bytes";
-import { isWholeJpeg } from "./jpeg";
+import { endsInLastScan, isWholeJpeg, rareJpegCoding } from "./jpeg";
 import { pngChunks } from "./png";
-
-const MAX_BYTES = 50 * 1024 * 1024;
-const MAX_MEGAPIXELS = 200;
+import {
+  checkPixelCount,
+  damagedFileError,
+  notAPictureError,
+  truncatedFileError,
+  unsupportedError,
+} from "./refusals";
+import { readPage } from "./tiff/page";
+import { unsupportedFeature } from "./tiff/support";
 
 // Only the first frame is used, so only that has to be there.
 function hasWholeGifFrame(bytes) {
@@ -42,7 +48,11 @@ const HEIF = {
 };
 
 const FORMATS = {
-  jpg: { signature: /^\xff\xd8/, isWhole: isWholeJpeg, mayHaveAlpha: never },
+  jpg: {
+    signature: /^\xff\xd8/,
+    isWhole: (bytes) => isWholeJpeg(bytes) || endsInLastScan(bytes),
+    mayHaveAlpha: never,
+  },
   png: {
     signature: /^\x89PNG/,
     isWhole: (bytes) => pngChunks(bytes).has("IEND"),
@@ -59,67 +69,80 @@ const FORMATS = {
     isWhole: (bytes) => viewOf(bytes).getUint32(4, true) + 8 <= bytes.length,
     mayHaveAlpha: (bytes) => textAt(bytes, 12, 4) !== "VP8 ",
   },
+  bmp: {
+    signature: /^BM.{13}\0{3}/s,
+    isWhole: isWholeBmp,
+    mayHaveAlpha: (bytes) => [16, 32].includes(bytes[28]),
+  },
   avif: { ...HEIF, signature: /^.{4}ftypavi/s, mayHaveAlpha: always },
   heic: HEIF,
 };
 
-export const truncatedFileError = () =>
-  new UserError(
-    "The file is cut off",
-    "Part of this picture is missing or damaged. Download or copy it again.",
-  );
+const TIFF_SIGNATURE = /^(II\*\0|MM\0\*)/;
 
-export const undecodableError = (kind) =>
-  new UserError(
-    "This picture cannot be opened",
-    `This device cannot decode this ${kind} file. Save it as JPEG or PNG in a photo app, then choose that copy.`,
-  );
+const EXPORT_THE_PAGE =
+  "Export the page as JPEG or PNG, or take a screenshot of the photo, then choose that.";
+// What archives hand out besides.
+const REFUSED = [
+  [/^(.{4}jP {2}|\xff\x4f\xff\x51)/s, "JPEG 2000 files"],
+  [/^(.{4}JXL |\xff\n)/s, "JPEG XL files"],
+  [/^(II\+\0|MM\0\+)/, "BigTIFF files"],
+  [/^8BPS/, "Photoshop files"],
+  [/%PDF-/, "PDF files", EXPORT_THE_PAGE],
+  [/^AT&TFORM/, "DjVu files", EXPORT_THE_PAGE],
+];
 
-export function checkFileSize(size) {
-  if (size === 0)
-    throw new UserError(
-      "The file is empty",
-      "Download or copy it again, or choose another.",
-    );
-  if (size > MAX_BYTES)
-    throw new UserError(
-      "The file is too large",
-      "Overlay images can be at most 50 MB. Choose a smaller copy.",
-    );
+function unknownFormatError(head) {
+  const [, what, advice] =
+    REFUSED.find(([signature]) => signature.test(head)) ?? [];
+  return what ? unsupportedError(what, advice) : notAPictureError();
 }
 
-export function checkPixelCount({ width, height }) {
-  if (width * height > MAX_MEGAPIXELS * 1e6)
-    throw new UserError(
-      "The picture has too many pixels",
-      `It is ${width} × ${height}, and the limit is ${MAX_MEGAPIXELS} megapixels. Choose a smaller copy.`,
-    );
+/** Why a file cannot be decoded. If it is in a form that every system reads, it is damaged. */
+export function undecodableError({ type, page }, bytes) {
+  const feature = page && unsupportedFeature(page);
+  if (feature) return unsupportedError(`a TIFF with ${feature}`);
+  const name =
+    { jpg: "JPEG", tif: "TIFF", webp: "WebP" }[type] ?? type.toUpperCase();
+  if (type === "heic" || type === "avif")
+    return unsupportedError(`this ${name} file on this device`);
+  const coding = type === "jpg" && rareJpegCoding(bytes);
+  return coding
+    ? unsupportedError(`${coding} JPEG files on this device`)
+    : damagedFileError(name);
 }
 
-export const isTiff = (bytes) =>
-  /^(II[*+]\0|MM\0[*+])/.test(textAt(bytes, 0, 4));
+function inspectTiff(bytes) {
+  const page = readPage(bytes);
+  const { width, height, orientation, alphaAt } = page;
+  return {
+    type: "tif",
+    width,
+    height,
+    orientation,
+    mayHaveAlpha: alphaAt !== null,
+    page,
+  };
+}
 
-/** Judges by content, never by name. TIFF has its own module. */
+/** Judges by content, never by name. */
 export function inspectImage(bytes) {
-  const head = textAt(bytes, 0, 12);
+  const head = textAt(bytes, 0, 18);
+  if (TIFF_SIGNATURE.test(head)) return inspectTiff(bytes);
   const type = Object.keys(FORMATS).find((name) =>
     FORMATS[name].signature.test(head),
   );
-  if (!type)
-    throw new UserError(
-      "This is not a picture that the app can read",
-      "Choose a JPEG, PNG, TIFF, WebP, GIF or HEIC image.",
-    );
+  if (!type) throw unknownFormatError(head);
+  if (!FORMATS[type].isWhole(bytes)) throw truncatedFileError();
+  if (type === "bmp" && hasBmpProfile(bytes))
+    throw unsupportedError("a BMP with a colour profile");
   let meta;
   try {
     meta = imageMeta(bytes);
   } catch {
-    throw FORMATS[type].isWhole(bytes)
-      ? undecodableError(type.toUpperCase())
-      : truncatedFileError();
+    throw undecodableError({ type }, bytes);
   }
   checkPixelCount(meta);
-  if (!FORMATS[type].isWhole(bytes)) throw truncatedFileError();
   const { width, height, orientation = 1 } = meta;
   return {
     type,

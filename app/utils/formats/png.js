@@ -1,5 +1,10 @@
+import CRC32 from "crc-32";
 import { inflate } from "pako";
-import { textAt, viewOf } from "./bytes";
+import { concatBytes, piecesOf, textAt, viewOf } from "./bytes";
+
+// Decoders skip any other chunk whose checksum is wrong.
+const CRITICAL = ["IHDR", "PLTE", "IDAT"];
+const METADATA = ["eXIf", "iTXt", "tEXt", "zTXt"];
 
 export const isPng = (bytes) => textAt(bytes, 0, 4) === "\x89PNG";
 
@@ -32,3 +37,27 @@ export function pngProfile(bytes) {
     ? inflate(chunk.subarray(chunk.indexOf(0) + 2))
     : new Uint8Array();
 }
+
+/** Some decoders show a damaged PNG as far as they get, and say nothing. */
+export async function isIntactPng(bytes, pause) {
+  const chunks = listPngChunks(bytes);
+  if (chunks.at(-1)?.name !== "IEND") return false;
+  for (const { name, start, end } of chunks) {
+    if (!CRITICAL.includes(name)) continue;
+    let checksum = 0;
+    for (const piece of piecesOf(bytes.subarray(start - 4, end))) {
+      checksum = CRC32.buf(piece, checksum);
+      await pause?.();
+    }
+    if (checksum !== viewOf(bytes).getInt32(end)) return false;
+  }
+  return true;
+}
+
+export const pngWithoutMetadata = (bytes) =>
+  concatBytes([
+    bytes.subarray(0, 8),
+    ...listPngChunks(bytes)
+      .filter(({ name }) => !METADATA.includes(name))
+      .map(({ start, end }) => bytes.subarray(start - 8, end + 4)),
+  ]);
