@@ -31,7 +31,9 @@ export default function ProjectsScreen({ navigation }) {
       icon="add"
       label="New project"
       onPress={() =>
-        navigation.navigate(hasFreeSlot() ? "ProjectForm" : "Upgrade")
+        hasFreeSlot()
+          ? navigation.navigate("ProjectForm")
+          : navigation.navigate("Upgrade", { reason: "projects" })
       }
     />
   );

@@ -1,6 +1,8 @@
 import { ScrollView, Text, View } from "react-native";
+import Button from "../components/ui/Button";
 import Pills from "../components/ui/Pills";
 import RestoreButton from "../components/pro/RestoreButton";
+import StoreMessage from "../components/pro/StoreMessage";
 import Screen from "../components/ui/Screen";
 import ToggleRow from "../components/ui/ToggleRow";
 import usePurchase from "../hooks/usePurchase";
@@ -32,7 +34,7 @@ const change = (changes) =>
     await saveSettings(changes);
   });
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const { defaultGrid, embedLocation, saveToGallery } = useSettings();
   const purchase = usePurchase();
   const isPro = useIsPro();
@@ -63,7 +65,15 @@ export default function SettingsScreen() {
         <Text role="heading" style={styles.section}>
           {isPro ? "Pro version" : "Free version"}
         </Text>
+        {!isPro && (
+          <Button
+            kind="primary"
+            label="Upgrade to Pro"
+            onPress={() => navigation.navigate("Upgrade")}
+          />
+        )}
         <RestoreButton purchase={purchase} />
+        {purchase.message && <StoreMessage text={purchase.message} />}
         <Text role="heading" style={styles.section}>
           Privacy
         </Text>

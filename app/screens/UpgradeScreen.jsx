@@ -4,6 +4,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import Button from "../components/ui/Button";
 import Icon from "../components/ui/Icon";
 import RestoreButton from "../components/pro/RestoreButton";
+import StoreMessage from "../components/pro/StoreMessage";
 import HeaderBackButton from "../components/ui/HeaderBackButton";
 import useAsyncValue from "../hooks/useAsyncValue";
 import usePurchase from "../hooks/usePurchase";
@@ -12,18 +13,24 @@ import { colors } from "../theme";
 import { FREE_PROJECT_LIMIT } from "../utils/library/projectRules";
 import styles from "./UpgradeScreen.styles";
 
+const REASONS = {
+  projects: `The free version holds ${FREE_PROJECT_LIMIT} projects. Another one needs Pro.`,
+  video: "The free version takes photos only. Video needs Pro.",
+  none: "You have the free version. Pro adds:",
+};
+
 const BENEFITS = {
-  "albums-outline": `Unlimited projects, not just ${FREE_PROJECT_LIMIT}`,
+  "albums-outline": "Unlimited projects",
   "videocam-outline": "Video recording",
   "ban-outline": "No ads",
 };
 
 function priceLine({ value, error }) {
-  if (error) return `The price could not be fetched. ${error.title}.`;
+  if (error) return "The store gave no price";
   return value ? `${value.price}, paid once` : "Fetching the price…";
 }
 
-export default function UpgradeScreen({ navigation }) {
+export default function UpgradeScreen({ navigation, route }) {
   const product = useAsyncValue(fetchProduct);
   const purchase = usePurchase();
   const isPro = useIsPro();
@@ -40,23 +47,37 @@ export default function UpgradeScreen({ navigation }) {
           </Text>
           <HeaderBackButton icon="close" label="Close" />
         </View>
-        <ScrollView contentContainerStyle={styles.content}>
+        {/* A new message starts the text from its top. */}
+        <ScrollView
+          key={purchase.message}
+          contentContainerStyle={styles.content}
+        >
+          {purchase.message ? (
+            <StoreMessage text={purchase.message} />
+          ) : (
+            <Text style={styles.reason}>
+              {REASONS[route.params?.reason ?? "none"]}
+            </Text>
+          )}
           {Object.entries(BENEFITS).map(([icon, text]) => (
             <View key={icon} style={styles.benefit}>
               <Icon name={icon} color={colors.accent} />
               <Text style={styles.text}>{text}</Text>
             </View>
           ))}
-          <Text style={styles.price}>{priceLine(product)}</Text>
+        </ScrollView>
+        <Text style={styles.price}>{priceLine(product)}</Text>
+        <View style={styles.actions}>
           <Button
             testID="buy"
             kind="primary"
             label="Buy"
             busy={purchase.running === "buy"}
+            style={styles.action}
             onPress={purchase.buy}
           />
-          <RestoreButton purchase={purchase} />
-        </ScrollView>
+          <RestoreButton purchase={purchase} style={styles.action} />
+        </View>
       </View>
     </SafeAreaView>
   );

@@ -3,6 +3,7 @@ import phone from "../../test/fakes/phone";
 import { addProject, relaunch } from "../../test/library";
 import {
   launch,
+  openCamera,
   pass,
   seeText,
   tap,
@@ -17,6 +18,8 @@ import Billing, {
 import { saveEntitlement, useEntitlement } from "../stores/entitlement";
 
 const isPro = () => useEntitlement.getState().isPro;
+const storedEntitlement = () =>
+  JSON.parse(phone.records.get("rephotography:entitlement"));
 const never = () => new Promise(() => {});
 
 afterEach(() => {
@@ -44,7 +47,7 @@ async function buy(outcome) {
 
 test("a purchase is stored, closes the sheet and removes the ad", async () => {
   await buy("active");
-  expect(JSON.parse(phone.records.get("rephotography:entitlement"))).toEqual({
+  expect(storedEntitlement()).toEqual({
     format: 1,
     isPro: true,
     productId: "pro",
@@ -98,6 +101,106 @@ test.each([
     expect(isPro()).toBe(true);
   },
 );
+
+/** Makes the store's next answer to `call` wait for the returned function. */
+function delayAnswer(call) {
+  let answer;
+  jest
+    .spyOn(Billing, call)
+    .mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  return (value) => act(async () => answer(value));
+}
+
+const PAID = { productId: "pro", purchaseToken: "late", state: "active" };
+const storeMessages = () =>
+  screen.queryAllByRole("alert").map(({ props }) => props.children);
+
+test.each([
+  ["buy", PAID],
+  ["restore", [PAID]],
+])(
+  "a %s that is confirmed long after the user has left still counts",
+  async (call, confirmation) => {
+    const answer = delayAnswer(call);
+    await launchWith(0);
+    await tapLabel("Settings");
+    await tapLabel("Upgrade to Pro");
+    await tapId(call);
+    await pass(61000);
+    expect(storeMessages()).toEqual([expect.stringMatching(/did not answer/)]);
+    expect(screen.getByTestId(call)).not.toBeBusy();
+    await tapLabel("Close");
+    await answer(confirmation);
+    expect(storeMessages()).toEqual(["Pro is active. Thank you!"]);
+    expect(storedEntitlement()).toMatchObject({ isPro: true, ...PAID });
+  },
+);
+
+test("a slow refusal does not overrule a newer answer", async () => {
+  const answer = delayAnswer("restore");
+  setLocalOutcome("pending");
+  await launchWith(3);
+  await tapId("new-project");
+  await tapId("restore");
+  await pass(61000);
+  await tapId("buy");
+  await pass(1000);
+  await answer([]);
+  expect(storeMessages()).toEqual([expect.stringMatching(/is pending/)]);
+});
+
+test("a purchase on a full disk unlocks Pro, and says how to keep it", async () => {
+  await launchWith(0);
+  phone.freeBytes = 0;
+  await act(async () => announceLocalPurchase("active"));
+  await seeText(/Not enough space. Use Restore purchase/);
+  expect(isPro()).toBe(true);
+});
+
+test("each of the store's messages replaces the last, and Pending ends when it owns nothing", async () => {
+  await launchWith(0);
+  await tapLabel("Settings");
+  for (const [outcome, message, state] of [
+    ["pending", /is pending/, "pending"],
+    ["failed", /refused/, "pending"],
+    ["cancelled", /no purchase/, "none"],
+    ["active", /Pro is active/, "active"],
+    ["failed", /refused/, "active"],
+    ["revoked", /revoked/, "revoked"],
+  ]) {
+    setLocalOutcome(outcome);
+    await tapId("restore");
+    await pass(1000);
+    expect([storedEntitlement().state, ...storeMessages()]).toEqual([
+      state,
+      expect.stringMatching(message),
+    ]);
+  }
+});
+
+test.each([
+  ["cancelled", "none"],
+  ["active", "active"],
+  ["failed", "pending"],
+])(
+  "at launch, a pending purchase whose store now answers %s becomes %s",
+  async (outcome, state) => {
+    setLocalOutcome(outcome);
+    await launchWith(0, { state: "pending" });
+    await pass(1000);
+    expect(storedEntitlement().state).toBe(state);
+  },
+);
+
+test("the sheet says why it opened", async () => {
+  await openCamera();
+  await tapId("mode-video");
+  await seeText(/Video needs Pro/);
+  screen.unmount();
+  await launchWith(2);
+  await tapId("new-project");
+  await seeText(/holds 3 projects/);
+});
 
 test("with Pro revoked, all four projects stay usable and no new one can be made", async () => {
   await launchWith(4, { isPro: true, state: "active" });

@@ -39,7 +39,7 @@ export default {
   },
 };
 
-/** How the local store answers from now on: "active", "pending", "failed" or "cancelled". */
+/** How the local store answers from now on: "active", "pending", "revoked", "failed" or "cancelled". */
 export function setLocalOutcome(next) {
   outcome = next;
 }

@@ -1,74 +1,120 @@
+import pLimit from "p-limit";
+import { create } from "zustand";
 import Billing from "../services/Billing";
-import { UserError } from "../utils/errors";
+import { toUserError } from "../services/storage/diskSpace";
 import { withTimeout } from "../utils/timeout";
-import { withErrorDialog, showNotice } from "./messages";
+import { hideNotice, showDialog, showNotice } from "./messages";
 import { createStoredState } from "./storedState";
 
 const STORE_TIMEOUT_MS = 60000;
+const NO_PURCHASE = { productId: "", purchaseToken: "", state: "none" };
+const THANKS = "Pro is active. Thank you!";
 
 export const [useEntitlement, loadEntitlement, saveEntitlement] =
   createStoredState(
     "entitlement",
-    {
-      isPro: false,
-      productId: "",
-      purchaseToken: "",
-      verifiedAt: null,
-      state: "none",
-    },
+    { ...NO_PURCHASE, isPro: false, verifiedAt: null },
     (entitlement) => typeof entitlement.isPro === "boolean",
   );
 
 export const useIsPro = () =>
   useEntitlement((entitlement) => entitlement.isPro);
 
-async function applyPurchase({ productId, purchaseToken, state }) {
-  if (state === "pending" && useEntitlement.getState().isPro) return;
-  const isPro = state === "active";
-  await saveEntitlement({
-    isPro,
+export const isPending = (entitlement) => entitlement.state === "pending";
+
+/** The store's latest answer, or null where the entitlement says it all. */
+export const useStoreMessage = create(() => ({ message: null }));
+
+export const clearStoreMessage = () =>
+  useStoreMessage.setState({ message: null });
+
+function replaceStoreMessage(message) {
+  hideNotice(THANKS);
+  useStoreMessage.setState({ message });
+}
+
+/** What was paid for counts even when it cannot be written down. */
+async function setEntitlement({ productId, purchaseToken, state }) {
+  const entitlement = {
+    isPro: state === "active",
     productId,
     purchaseToken,
     state,
     verifiedAt: new Date().toISOString(),
-  });
-  if (isPro) showNotice("Pro is active. Thank you!");
+  };
+  try {
+    await saveEntitlement(entitlement);
+  } catch (error) {
+    useEntitlement.setState(entitlement);
+    showDialog({
+      title: "The store's answer could not be saved",
+      message: `${toUserError(error, error.message).title}. Use Restore purchase after you next start the app.`,
+    });
+  }
 }
 
-function fromStore(request) {
-  return withTimeout(
-    STORE_TIMEOUT_MS,
-    request,
-    new Error("It did not answer in time."),
-  ).catch((error) => {
-    throw new UserError(
-      "The store could not be reached",
-      `${error.message} Nothing has changed in the app.`,
+let turns = 0;
+
+/** Each request and purchase outdates the requests before it. Gives `isLatest()`. */
+function newTurn() {
+  const turn = ++turns;
+  return () => turn === turns;
+}
+
+const inOrder = pLimit(1);
+
+const applyPurchase = (purchase) =>
+  inOrder(async () => {
+    const isFinal = ["active", "revoked"].includes(purchase.state);
+    if (!isFinal && useEntitlement.getState().isPro) return;
+    newTurn();
+    await setEntitlement(purchase);
+    replaceStoreMessage(
+      purchase.state === "revoked"
+        ? "The store has revoked the purchase."
+        : null,
     );
+    if (purchase.state === "active") showNotice(THANKS);
   });
+
+async function buy(isLatest) {
+  const purchase = await Billing.buy();
+  if (purchase) await applyPurchase(purchase);
+  else if (isLatest()) replaceStoreMessage("The purchase was cancelled.");
 }
 
-export const fetchProduct = () => fromStore(Billing.getProduct());
-
-// Each resolves to a line for the user, or to null when the entitlement says it all.
-export async function buyPro() {
-  const purchase = await fromStore(Billing.buy());
-  if (!purchase) return "The purchase was cancelled.";
-  await applyPurchase(purchase);
-  return null;
-}
-
-export async function restorePro() {
-  const owned = await fromStore(Billing.restore());
+async function restore(isLatest) {
+  const owned = await Billing.restore();
   const purchase = owned.find(({ state }) => state === "active") ?? owned[0];
-  if (!purchase) return "The store has no purchase to restore.";
-  await applyPurchase(purchase);
-  return null;
+  if (purchase) return applyPurchase(purchase);
+  if (!isLatest()) return;
+  if (isPending(useEntitlement.getState())) await applyPurchase(NO_PURCHASE);
+  replaceStoreMessage("The store has no purchase to restore.");
 }
 
-export const followStore = () =>
-  Billing.onUpdate((purchase) =>
-    withErrorDialog("Your purchase could not be saved", () =>
-      applyPurchase(purchase),
+/** The wait has an end, but the request has none: its answer counts whenever it comes. */
+function askStore(request) {
+  replaceStoreMessage(null);
+  const isLatest = newTurn();
+  const report = (message) => isLatest() && replaceStoreMessage(message);
+  const answering = request(isLatest).catch((error) =>
+    report(`The store could not be reached. ${error.message}`),
+  );
+  return withTimeout(STORE_TIMEOUT_MS, answering).catch(() =>
+    report(
+      "The store did not answer in time. If it confirms a purchase later, that still counts.",
     ),
   );
+}
+
+export const buyPro = () => askStore(buy);
+export const restorePro = () => askStore(restore);
+
+export const fetchProduct = () =>
+  withTimeout(STORE_TIMEOUT_MS, Billing.getProduct(), new Error("No answer."));
+
+export function followStore() {
+  Billing.onUpdate(applyPurchase);
+  // It may have ended while the app was closed. Offline, it stays pending.
+  if (isPending(useEntitlement.getState())) restore(newTurn()).catch(() => {});
+}

@@ -45,11 +45,13 @@ export async function withErrorDialog(title, work) {
 
 let noticeTimer;
 
+export function hideNotice(notice) {
+  if (useMessages.getState().notice === notice)
+    useMessages.setState({ notice: null });
+}
+
 export function showNotice(notice) {
   clearTimeout(noticeTimer);
   useMessages.setState({ notice });
-  noticeTimer = setTimeout(
-    () => useMessages.setState({ notice: null }),
-    NOTICE_MS,
-  );
+  noticeTimer = setTimeout(() => hideNotice(notice), NOTICE_MS);
 }

@@ -3,7 +3,7 @@ import styles from "./Button.styles";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** `kind` is "plain", "primary" or "danger". */
+/** `kind` is "plain", "primary" or "danger". A `busy` button keeps its size. */
 export default function Button({
   label,
   icon,
@@ -20,9 +20,9 @@ export default function Button({
       style={[styles.button, kind === "primary" && styles.primary, style]}
       {...props}
     >
-      {busy && <ActivityIndicator color={text.color} />}
-      {icon && !busy && <Icon name={icon} size={20} color={text.color} />}
-      <Text style={[styles.text, text]}>{label}</Text>
+      {icon && <Icon name={icon} size={20} color={text.color} />}
+      <Text style={[styles.text, text, busy && styles.hidden]}>{label}</Text>
+      {busy && <ActivityIndicator color={text.color} style={styles.spinner} />}
     </Touchable>
   );
 }
