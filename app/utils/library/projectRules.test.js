@@ -1,4 +1,4 @@
-import { validateDetails } from "./projectRules";
+import { normalizeDetails, validateDetails } from "./projectRules";
 import { formatTenths } from "../text";
 
 test.each([
@@ -10,6 +10,33 @@ test.each([
   ["القاهرة ١٩٢٠", "", []],
 ])("name and note rules, case %#", (name, note, fields) => {
   expect(Object.keys(validateDetails({ name, note }))).toEqual(fields);
+});
+
+test.each([
+  "\u200b",
+  "\u200c \u200d\u2060\ufeff",
+  "\u200e\u202e\u00ad",
+  "\u3164\u115f\uffa0",
+  "\ufe0f\u034f\u{e0041}",
+  "\u2800\ufffc\u0007\u3000",
+])("text that cannot be seen is no name and no note, case %#", (text) => {
+  const details = { name: text, note: text };
+  expect(validateDetails(details)).toEqual({
+    name: "Give the project a name.",
+  });
+  expect(normalizeDetails(details).note).toBeNull();
+});
+
+test.each([
+  "👨\u200d👩\u200d👧 🏛\ufe0f",
+  "خانه\u200cها",
+  "ශ්\u200dරී ලංකා",
+  "അവന്\u200d",
+  "大\ufa10",
+  "Cafe\u0301",
+  "?",
+])("the name %s stays as typed", (name) => {
+  expect(normalizeDetails({ name: ` ${name} `, note: "" }).name).toBe(name);
 });
 
 test("a readout never says -0.0", () => {
