@@ -21,6 +21,9 @@ export const TOUCH = 44;
 /** Text in rows of fixed height grows this far with the system's text size. */
 export const TIGHT_TEXT_GROWTH = 1.15;
 
+/** The title bar never scrolls away, so its text must leave room for the screen. */
+export const TITLE_TEXT_GROWTH = 1.5;
+
 const regular = { fontFamily: "Inter-Regular", color: colors.text };
 const strong = { fontFamily: "Inter-SemiBold", color: colors.text };
 
@@ -35,6 +38,7 @@ export const type = {
     color: colors.secondary,
   },
   caption: { ...regular, fontSize: 13, color: colors.secondary },
+  warning: { ...regular, fontSize: 13, color: colors.accent },
   small: { ...strong, fontSize: 11 },
   number: { ...strong, fontSize: 13, fontVariant: ["tabular-nums"] },
 };

@@ -96,6 +96,8 @@ test("the form says what is wrong with each field, and keeps any script as it is
   await expect(phone.byId("form-error")).toHaveText("Give the project a name.");
   await phone.byId("project-name").fill("x".repeat(61));
   await expect(phone.byId("form-error")).toContainText("60 characters");
+  await phone.byId("project-name").fill("\u200b\u200d\u3164");
+  await expect(phone.byId("form-error")).toHaveText("Give the project a name.");
   await phone.byId("project-name").fill(name);
   await phone.byLabel("Note (optional)").fill("x".repeat(501));
   await expect(phone.byId("form-error")).toContainText("500 characters");

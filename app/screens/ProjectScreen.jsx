@@ -6,15 +6,14 @@ import EmptyState from "../components/ui/EmptyState";
 import IconButton from "../components/ui/IconButton";
 import OverlaySummary from "../components/projects/OverlaySummary";
 import Screen from "../components/ui/Screen";
+import useDeferredRecord from "../hooks/projects/useDeferredRecord";
 import useFileUri from "../hooks/useFileUri";
-import { useRecords } from "../stores/library/records";
 import { orientationOf } from "../utils/geometry/alignment";
 import styles from "./ProjectScreen.styles";
 
 export default function ProjectScreen({ navigation, route }) {
   const { projectId } = route.params;
-  const project = useRecords(({ records }) => records[projectId]?.project);
-  const captures = useRecords(({ records }) => records[projectId]?.captures);
+  const { project, captures } = useDeferredRecord(projectId) ?? {};
   const isWide = orientationOf(useWindowDimensions()) === "landscape";
   // Held here, so that each visit to the Camera finds the overlay decoded.
   useFileUri(project?.overlayUri);
@@ -43,8 +42,12 @@ export default function ProjectScreen({ navigation, route }) {
             data={captures}
             initialNumToRender={6}
             windowSize={5}
-            renderItem={({ item }) => (
-              <CaptureRow project={project} capture={item} />
+            renderItem={({ item, index }) => (
+              <CaptureRow
+                project={project}
+                capture={item}
+                take={captures.length - index}
+              />
             )}
             contentContainerStyle={styles.list}
             ListHeaderComponent={isWide ? null : summary}

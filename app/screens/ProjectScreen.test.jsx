@@ -82,6 +82,42 @@ describe("the form", () => {
   });
 });
 
+test("saving a project with no change keeps its date", async () => {
+  const id = await openProject();
+  const { project } = recordOf(id);
+  await pass(60000);
+  await tapLabel("Edit project");
+  fireEvent.changeText(screen.getByTestId("project-name"), "Chapel ");
+  await tapId("save-project");
+  await seeText("Take your first matching shot");
+  expect(recordOf(id).project).toEqual(project);
+});
+
+test("takes from one second can be told apart", async () => {
+  await openProject((id) => addShot(id).then(() => addShot(id)));
+  const [newer, older] = screen.getAllByTestId("capture-item");
+  expect(newer).toHaveTextContent(/^Take 2.*, \d\d:\d\d:\d\d.*Compare/);
+  expect(older).toHaveTextContent(/^Take 1/);
+});
+
+test("missing files are shown as missing, and such a capture can only be deleted", async () => {
+  const id = await openProject(async (projectId) => {
+    await addShot(projectId);
+    const { project, captures } = recordOf(projectId);
+    for (const path of [project.overlayUri, captures[0].fileUri])
+      phone.files.delete(`${phone.container}/Documents/${path}`);
+  });
+  await seeText("File missing");
+  await seeText(/^The old photo is missing/);
+  expect(screen.queryByLabelText(/^(Compare|Share|Set cover)$/)).toBeNull();
+  await tapLabel("Delete");
+  await tapLabel("Delete photo");
+  await seeText("Take your first matching shot");
+  expect(recordOf(id).captures).toEqual([]);
+  await tapId("back");
+  await seeText("Old photo missing");
+});
+
 test("a capture is shared under the project's own name", async () => {
   const id = await openProject(async (projectId) => {
     await editProject(projectId, { name: "Tér [1936] #2 100% a/b", note: "" });

@@ -12,6 +12,19 @@ import { useRecords } from "../stores/library/records";
 import styles from "./ProjectsScreen.styles";
 
 const CARD_WIDTH = 160;
+const CARD_TEXT_WIDTH = 105;
+const COVER_ASPECT = 1.2;
+
+/** Large text gets fewer columns, and a low window flatter covers, so that names stay in view. */
+function gridFor({ width, height, fontScale }) {
+  const cardWidth = Math.max(CARD_WIDTH, CARD_TEXT_WIDTH * fontScale);
+  const columns = Math.max(1, Math.floor(width / cardWidth));
+  const tallestCover = height / 3;
+  return {
+    columns,
+    coverAspect: Math.max(COVER_ASPECT, width / columns / tallestCover),
+  };
+}
 
 const idsNewestFirst = ({ records }) =>
   Object.keys(records).sort((a, b) =>
@@ -20,10 +33,7 @@ const idsNewestFirst = ({ records }) =>
 
 export default function ProjectsScreen({ navigation }) {
   const ids = useRecords(useShallow(idsNewestFirst));
-  const columns = Math.max(
-    2,
-    Math.floor(useWindowDimensions().width / CARD_WIDTH),
-  );
+  const { columns, coverAspect } = gridFor(useWindowDimensions());
   const newProject = (
     <Button
       testID="new-project"
@@ -50,7 +60,6 @@ export default function ProjectsScreen({ navigation }) {
         />
       }
     >
-      <LibraryNotices />
       <FlatList
         key={columns}
         data={ids}
@@ -59,9 +68,15 @@ export default function ProjectsScreen({ navigation }) {
         windowSize={5}
         keyExtractor={(id) => id}
         renderItem={({ item }) => (
-          <ProjectCard projectId={item} width={`${100 / columns}%`} />
+          <ProjectCard
+            projectId={item}
+            coverAspect={coverAspect}
+            width={`${100 / columns}%`}
+          />
         )}
         contentContainerStyle={styles.grid}
+        ListHeaderComponent={LibraryNotices}
+        ListHeaderComponentStyle={styles.notices}
         ListEmptyComponent={
           <EmptyState
             icon="images-outline"

@@ -44,6 +44,7 @@ export default function SettingsScreen({ navigation }) {
         <View style={styles.panel}>
           <Text style={styles.label}>Default grid, for new projects</Text>
           <Pills
+            wraps
             label="Default grid"
             choices={GRID_CHOICES}
             value={defaultGrid}

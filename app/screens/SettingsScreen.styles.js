@@ -8,6 +8,7 @@ export default StyleSheet.create({
     ...layout.row,
     flexWrap: "wrap",
     justifyContent: "space-between",
+    rowGap: space.xs,
     columnGap: space.m,
   },
   label: type.strong,

@@ -9,7 +9,7 @@ import HeaderBackButton from "../components/ui/HeaderBackButton";
 import useAsyncValue from "../hooks/useAsyncValue";
 import usePurchase from "../hooks/usePurchase";
 import { fetchProduct, useIsPro } from "../stores/entitlement";
-import { colors } from "../theme";
+import { colors, TITLE_TEXT_GROWTH } from "../theme";
 import { FREE_PROJECT_LIMIT } from "../utils/library/projectRules";
 import styles from "./UpgradeScreen.styles";
 
@@ -42,7 +42,11 @@ export default function UpgradeScreen({ navigation, route }) {
     <SafeAreaView style={styles.screen}>
       <View testID="upgrade-sheet" style={styles.sheet}>
         <View style={styles.bar}>
-          <Text role="heading" style={styles.title}>
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={TITLE_TEXT_GROWTH}
+            style={styles.title}
+          >
             Upgrade to Pro
           </Text>
           <HeaderBackButton icon="close" label="Close" />

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 
 export const formatDate = (iso) => format(new Date(iso), "d MMM yyyy");
 export const formatDateTime = (iso) =>
-  format(new Date(iso), "d MMM yyyy, HH:mm");
+  format(new Date(iso), "d MMM yyyy, HH:mm:ss");
 export const formatCount = (count, noun) =>
   `${count} ${noun}${count === 1 ? "" : "s"}`;
 

@@ -1,5 +1,7 @@
 import { Text, View } from "react-native";
 import useOpenCapture from "../../hooks/projects/useOpenCapture";
+import useExclusiveTask from "../../hooks/useExclusiveTask";
+import useIsFileMissing from "../../hooks/useIsFileMissing";
 import { shareFile } from "../../services/sharing/share";
 import { withErrorDialog, showDialog } from "../../stores/messages";
 import { deleteCapture } from "../../stores/library/projects";
@@ -8,29 +10,46 @@ import { captureFileName } from "../../utils/fileNames";
 import { formatDuration, formatDateTime } from "../../utils/text";
 import styles from "./CaptureRow.styles";
 import CoverButton from "./CoverButton";
+import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Touchable from "../ui/Touchable";
 import CaptureThumbnail from "./CaptureThumbnail";
 
-export default function CaptureRow({ project, capture }) {
-  const open = useOpenCapture(capture);
-  const { id, kind, fileUri, takenAt, width, height, durationMs, lat } =
-    capture;
-  const isPhoto = kind === "photo";
-  const facts = [
-    `${width} × ${height}`,
-    !isPhoto && formatDuration(durationMs),
+const OPEN_BUTTONS = {
+  photo: { testID: "capture-compare", label: "Compare" },
+  video: { label: "Play" },
+};
+
+/** A recovered video may lack its size and length. */
+const factsOf = ({ width, height, durationMs, lat }) =>
+  [
+    width !== null && `${width} × ${height}`,
+    durationMs !== null && formatDuration(durationMs),
     lat !== null && "GPS",
-  ];
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+/** `take` is the capture's place in its project, counted from the oldest. */
+export default function CaptureRow({ project, capture, take }) {
+  const { id, kind, fileUri } = capture;
+  const open = useOpenCapture(capture);
+  const isMissing = useIsFileMissing(fileUri);
+  const [sharing, startSharing] = useExclusiveTask();
+  const moment = formatDateTime(capture.takenAt);
 
   const share = () =>
-    withErrorDialog(`The ${kind} could not be shared`, () =>
-      shareFile(fileUri, captureFileName(project.name, capture)),
+    startSharing("share", () =>
+      withErrorDialog(`The ${kind} could not be shared`, () =>
+        shareFile(fileUri, captureFileName(project.name, capture)),
+      ),
     );
   const askToDelete = () =>
     showDialog({
       title: `Delete this ${kind}?`,
-      message: "It will be removed from this device. This cannot be undone.",
+      message: isMissing
+        ? "Its file is no longer on this device."
+        : "It will be removed from this device. This cannot be undone.",
       actions: [
         {
           label: `Delete ${kind}`,
@@ -46,39 +65,39 @@ export default function CaptureRow({ project, capture }) {
   return (
     <View testID="capture-item" style={styles.row}>
       <Touchable
-        label={`Open the ${kind} of ${formatDateTime(takenAt)}`}
-        onPress={open}
+        label={`Take ${take}, ${isMissing ? "missing " : ""}${kind} of ${moment}`}
+        style={styles.summary}
+        onPress={isMissing ? askToDelete : open}
       >
         <CaptureThumbnail capture={capture} style={styles.thumbnail} />
-      </Touchable>
-      <View style={styles.body}>
-        <Text style={styles.moment}>{formatDateTime(takenAt)}</Text>
-        <Text style={styles.facts}>{facts.filter(Boolean).join(" · ")}</Text>
-        <View style={styles.actions}>
-          {isPhoto ? (
-            <IconButton
-              testID="capture-compare"
-              icon="git-compare-outline"
-              size={22}
-              label="Compare"
-              onPress={open}
-            />
+        <View style={styles.words}>
+          <Text style={styles.take}>Take {take}</Text>
+          <Text style={styles.facts}>{moment}</Text>
+          {isMissing ? (
+            <Text style={styles.missing}>File missing</Text>
           ) : (
-            <IconButton
-              icon="play-outline"
-              size={22}
-              label="Play"
-              onPress={open}
-            />
+            <Text style={styles.facts}>{factsOf(capture)}</Text>
           )}
-          <IconButton
-            testID="capture-share"
-            icon="share-outline"
-            size={22}
-            label="Share"
-            onPress={share}
-          />
-          <CoverButton project={project} captureId={id} />
+        </View>
+      </Touchable>
+      <View style={styles.actions}>
+        {!isMissing && (
+          <Button {...OPEN_BUTTONS[kind]} style={styles.open} onPress={open} />
+        )}
+        <View style={styles.icons}>
+          {!isMissing && (
+            <>
+              <IconButton
+                testID="capture-share"
+                icon="share-outline"
+                size={22}
+                label="Share"
+                disabled={sharing !== null}
+                onPress={share}
+              />
+              <CoverButton project={project} captureId={id} />
+            </>
+          )}
           <IconButton
             icon="trash-outline"
             size={22}
@@ -86,7 +105,7 @@ export default function CaptureRow({ project, capture }) {
             label="Delete"
             onPress={askToDelete}
           />
-        </View>
+        </View>{" "}
       </View>
     </View>
   );

@@ -1,11 +1,31 @@
 import { StyleSheet } from "react-native";
-import { layout, radius, space, type } from "../../theme";
+import { layout, radius, space, TOUCH, type } from "../../theme";
 
 export default StyleSheet.create({
-  row: { ...layout.panel, ...layout.row, gap: space.xs, padding: space.s },
-  thumbnail: { width: 88, height: 88, borderRadius: radius.thumbnail },
-  body: { flex: 1 },
-  moment: { ...type.strong, marginLeft: 10, marginTop: space.xs },
-  facts: { ...type.caption, marginLeft: 10 },
-  actions: { ...layout.row, justifyContent: "space-between", maxWidth: 260 },
+  // The actions stand beside the summary where there is room, and else below it.
+  row: {
+    ...layout.panel,
+    ...layout.row,
+    flexWrap: "wrap",
+    gap: space.s,
+    padding: space.s,
+  },
+  summary: { ...layout.row, flexGrow: 100, maxWidth: "100%", gap: space.m },
+  thumbnail: { width: 80, height: 80, borderRadius: radius.thumbnail },
+  words: { flexShrink: 1, gap: 2 },
+  take: type.strong,
+  facts: { ...type.caption, fontVariant: ["tabular-nums"] },
+  missing: type.warning,
+  actions: {
+    ...layout.row,
+    flexGrow: 1,
+    flexWrap: "wrap",
+    maxWidth: "100%",
+  },
+  icons: { ...layout.row, marginLeft: "auto" },
+  open: {
+    minWidth: 112,
+    minHeight: TOUCH,
+    paddingHorizontal: space.m,
+  },
 });

@@ -5,13 +5,14 @@ export default StyleSheet.create({
   stage: {
     ...layout.centred,
     gap: space.s,
-    height: 160,
+    minHeight: 160,
+    padding: space.s,
     overflow: "hidden",
     borderRadius: radius.thumbnail,
     backgroundColor: colors.row,
   },
   picture: layout.fill,
   hint: { ...type.secondary, textAlign: "center" },
-  sources: { ...layout.row, gap: space.m },
-  source: { flex: 1 },
+  sources: { ...layout.row, flexWrap: "wrap", gap: space.m },
+  source: { flexGrow: 1, minWidth: "45%" },
 });

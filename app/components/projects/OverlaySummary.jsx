@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text, View } from "react-native";
+import useIsFileMissing from "../../hooks/useIsFileMissing";
 import { overlayThumbnail } from "../../utils/library/paths";
 import Button from "../ui/Button";
 import CoverButton from "./CoverButton";
@@ -9,6 +10,7 @@ import StoredImage from "../ui/StoredImage";
 /** The head of Project detail: the old photo, its actions and the note. */
 export default function OverlaySummary({ project }) {
   const navigation = useNavigation();
+  const isMissing = useIsFileMissing(project.overlayUri);
   return (
     <View style={styles.box}>
       <StoredImage
@@ -17,10 +19,16 @@ export default function OverlaySummary({ project }) {
         contentFit="contain"
         style={styles.picture}
       />
+      {isMissing && (
+        <Text style={styles.missing}>
+          The old photo is missing. Choose it again with Replace overlay.
+        </Text>
+      )}
       <View style={styles.actions}>
         <Button
           label="Replace overlay"
           icon="image-outline"
+          style={styles.replace}
           onPress={() =>
             navigation.navigate("ProjectForm", { projectId: project.id })
           }

@@ -8,6 +8,8 @@ export default StyleSheet.create({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.row,
   },
-  actions: { ...layout.row, flexWrap: "wrap", justifyContent: "space-between" },
+  actions: { ...layout.row, justifyContent: "space-between" },
+  replace: { flexShrink: 1 },
+  missing: type.warning,
   note: type.secondary,
 });

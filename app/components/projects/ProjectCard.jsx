@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text, View } from "react-native";
+import useDeferredRecord from "../../hooks/projects/useDeferredRecord";
+import useIsFileMissing from "../../hooks/useIsFileMissing";
 import { withErrorDialog, showDialog } from "../../stores/messages";
 import { deleteProject } from "../../stores/library/projects";
-import { useRecords } from "../../stores/library/records";
 import { coverOf } from "../../utils/library/projectRecord";
 import { formatCount, formatDate } from "../../utils/text";
 import IconButton from "../ui/IconButton";
@@ -27,9 +28,14 @@ function askToDelete({ project, captures }) {
   });
 }
 
-export default function ProjectCard({ projectId, width }) {
+function MissingOverlay({ project }) {
+  const isMissing = useIsFileMissing(project.overlayUri);
+  return isMissing && <Text style={styles.missing}>Old photo missing</Text>;
+}
+
+export default function ProjectCard({ projectId, width, coverAspect }) {
   const navigation = useNavigation();
-  const record = useRecords(({ records }) => records[projectId]);
+  const record = useDeferredRecord(projectId);
   if (!record) return null;
   const { name, updatedAt } = record.project;
   const count = formatCount(record.captures.length, "capture");
@@ -54,10 +60,12 @@ export default function ProjectCard({ projectId, width }) {
         onPress={() => navigation.navigate("Project", { projectId })}
         onLongPress={showOptions}
       >
-        <StoredImage file={coverOf(record)} style={styles.cover} />
-        <Text numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
+        <StoredImage
+          file={coverOf(record)}
+          style={[styles.cover, { aspectRatio: coverAspect }]}
+        />
+        <Text style={styles.name}>{name}</Text>
+        <MissingOverlay project={record.project} />
         <Text style={styles.facts}>{count}</Text>
         <Text style={styles.facts}>{formatDate(updatedAt)}</Text>
       </Touchable>

@@ -4,7 +4,6 @@ import { colors, radius, space, TOUCH, type } from "../../theme";
 export default StyleSheet.create({
   cell: { alignSelf: "flex-start", padding: 6, marginBottom: space.xs },
   cover: {
-    aspectRatio: 1.2,
     borderRadius: radius.thumbnail,
     backgroundColor: colors.raised,
   },
@@ -19,5 +18,6 @@ export default StyleSheet.create({
     marginLeft: space.xs,
     marginRight: TOUCH - space.s,
   },
+  missing: { ...type.warning, marginLeft: space.xs },
   options: { position: "absolute", right: 0, bottom: 0 },
 });

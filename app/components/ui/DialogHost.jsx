@@ -1,14 +1,22 @@
-import { Modal, ScrollView, Text, View } from "react-native";
+import {
+  Modal,
+  ScrollView,
+  Text,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { closeDialog, useMessages } from "../../stores/messages";
 import Button from "./Button";
 import styles from "./DialogHost.styles";
 import DoubleTapGuard from "./DoubleTapGuard";
 
+const CARD_WIDTH = 360;
 const ORIENTATIONS = ["portrait", "landscape"];
 
 /** Shows the oldest dialog. `Alert` would do nothing in the browser. */
 export default function DialogHost() {
   const dialog = useMessages((messages) => messages.dialogs[0]);
+  const { fontScale } = useWindowDimensions();
   if (!dialog) return null;
   return (
     <Modal
@@ -17,8 +25,12 @@ export default function DialogHost() {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={closeDialog}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-        <View style={styles.card}>
+      <ScrollView
+        key={dialog.title}
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
+        <View style={[styles.card, { maxWidth: CARD_WIDTH * fontScale }]}>
           <Text role="heading" style={styles.title}>
             {dialog.title}
           </Text>

@@ -6,7 +6,6 @@ export default StyleSheet.create({
   centre: { ...layout.centred, flexGrow: 1, padding: space.l },
   card: {
     width: "100%",
-    maxWidth: 360,
     gap: space.m,
     padding: space.xl,
     borderRadius: radius.thumbnail,

@@ -62,6 +62,14 @@ test("a double tap on Share shares once", async () => {
   expect(phone.shared).toHaveLength(1);
 });
 
+test("a later tap on Share does not share again while the file is still being copied", async () => {
+  await openProject(addShot);
+  const share = screen.getByLabelText("Share");
+  await act(async () => [fireEvent.press(share), fireEvent.press(share)]);
+  await pass(200);
+  expect(phone.shared).toHaveLength(1);
+});
+
 test("the shutter stays free for quick presses, until a dialog comes over it", async () => {
   const projectId = await openCamera();
   for (let count = 0; count < 2; count++) {

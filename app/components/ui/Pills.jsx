@@ -4,10 +4,14 @@ import { TIGHT_TEXT_GROWTH } from "../../theme";
 import styles from "./Pills.styles";
 import Touchable from "./Touchable";
 
-/** One of several `choices`, each `{ value, label, testID }`. */
-export default function Pills({ label, choices, value, onChange }) {
+/** One of several `choices`, each `{ value, label, testID }`. It `wraps` where its room can grow with the text. */
+export default function Pills({ label, choices, value, onChange, wraps }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, wraps && styles.wrapping]}
+    >
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (
@@ -24,7 +28,7 @@ export default function Pills({ label, choices, value, onChange }) {
               <Text
                 style={[styles.text, isChosen && styles.chosenText]}
                 numberOfLines={1}
-                maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
+                maxFontSizeMultiplier={wraps ? undefined : TIGHT_TEXT_GROWTH}
               >
                 {choice.label}
               </Text>

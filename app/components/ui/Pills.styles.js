@@ -3,11 +3,13 @@ import { colors, layout, radius, space, type } from "../../theme";
 
 export default StyleSheet.create({
   row: { ...layout.row, justifyContent: "center", gap: space.xs },
+  wrapping: { flexShrink: 1, flexWrap: "wrap", justifyContent: "flex-start" },
   target: { justifyContent: "center" },
   pill: {
     ...layout.centred,
     minWidth: 64,
-    height: 34,
+    minHeight: 34,
+    paddingVertical: space.xs,
     paddingHorizontal: space.m,
     borderRadius: radius.pill,
     borderWidth: 1.5,

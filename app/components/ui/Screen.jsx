@@ -1,6 +1,7 @@
 import { Text, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import useNotice from "../../hooks/ui/useNotice";
+import { TITLE_TEXT_GROWTH } from "../../theme";
 import styles from "./Screen.styles";
 import HeaderBackButton from "./HeaderBackButton";
 
@@ -17,12 +18,23 @@ export default function Screen({
       <View style={styles.bar}>
         <View style={styles.side}>{left}</View>
         <Text
-          role={notice ? "alert" : "heading"}
-          numberOfLines={notice ? 3 : 1}
-          style={[styles.title, notice && styles.notice]}
+          role="heading"
+          maxFontSizeMultiplier={TITLE_TEXT_GROWTH}
+          style={[styles.title, notice && styles.covered]}
         >
-          {notice ?? title}
+          {title}
         </Text>
+        {notice && (
+          <View style={styles.noticeBox}>
+            <Text
+              role="alert"
+              maxFontSizeMultiplier={TITLE_TEXT_GROWTH}
+              style={styles.notice}
+            >
+              {notice}
+            </Text>
+          </View>
+        )}
         <View style={styles.side}>{right}</View>
       </View>
       {children}
