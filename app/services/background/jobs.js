@@ -1,6 +1,7 @@
 // What `runInBackground` can run. A job takes plain data and `isCancelled`, and
 // gives plain data. For a phone, it and all that it calls must be worklets.
+import { findMatch } from "../../utils/matching/findMatch";
 import { drawOutline } from "../../utils/outline/drawOutline";
 import * as pixelJobs from "../images/pixelJobs";
 
-export default { ...pixelJobs, drawOutline };
+export default { ...pixelJobs, drawOutline, findMatch };

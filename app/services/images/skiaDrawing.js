@@ -13,7 +13,9 @@ const CUBIC_DOWN_TO = 0.6;
 
 export function decode({ Skia }, bytes) {
   "worklet";
-  const data = Skia.Data.fromBytes(bytes);
+  // A phone's Skia takes the whole buffer, whatever part of it `bytes` is.
+  const isWhole = bytes.length === bytes.buffer.byteLength;
+  const data = Skia.Data.fromBytes(isWhole ? bytes : bytes.slice());
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) throw new Error("The picture could not be decoded.");

@@ -106,7 +106,7 @@ export function similarity({ from, to, factor = 1, turnDeg = 0 }) {
 }
 
 /** Gauss-Jordan elimination on augmented rows. Null if they are singular. */
-function solve(rows) {
+export function solve(rows) {
   "worklet";
   const size = rows.length;
   for (let column = 0; column < size; column++) {
