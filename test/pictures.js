@@ -40,16 +40,6 @@ export const turned = (picture, degrees) =>
 /** The pixels as stored, with no heed to an orientation tag. */
 export const storedPixels = (bytes) => rawOf(sharp(Buffer.from(bytes)));
 
-/** The pixels of a 32-bit BMP, by its header. sharp reads none. */
-export function bitmapPixels(bytes) {
-  const file = Buffer.from(bytes);
-  return {
-    data: file.subarray(file.readUInt32LE(10)),
-    width: file.readInt32LE(18),
-    height: -file.readInt32LE(22),
-  };
-}
-
 export function cornersOf({ data, width, height }) {
   return [
     [0.1, 0.1],
