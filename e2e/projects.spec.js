@@ -84,6 +84,34 @@ test("acceptance 11: Restore on a fresh install makes Pro active", async ({
   await expect(phone.byId("ad-banner")).toHaveCount(0);
 });
 
+test("a slow store moves neither Buy nor Restore, and its late confirmation counts", async ({
+  launch,
+}) => {
+  const { page, byId, byLabel, byText } = await launch();
+  await byLabel("Settings").tap();
+  await byLabel("Upgrade to Pro").tap();
+  await byId("buy").tap({ trial: true });
+  const boxes = () =>
+    Promise.all(["buy", "restore"].map((id) => byId(id).boundingBox()));
+  const before = await boxes();
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(100000);
+  // The app's minute of waiting ends before the local store answers.
+  await page.evaluate(() => {
+    const wait = setTimeout;
+    window.setTimeout = (run, ms) => wait(run, ms >= 60000 ? 10 : ms);
+  });
+  await byId("buy").tap();
+  await expect(byId("buy")).toHaveAttribute("aria-busy", "true");
+  expect(await boxes()).toEqual(before);
+  await page.clock.runFor(10);
+  await expect(byText("did not answer in time")).toBeVisible();
+  expect(await boxes()).toEqual(before);
+  await page.clock.resume();
+  await expect(byText("Pro version")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveText("Pro is active. Thank you!");
+});
+
 test("the form says what is wrong with each field, and keeps any script as it is", async ({
   launch,
 }) => {
