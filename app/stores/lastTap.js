@@ -9,7 +9,9 @@ export const DOUBLE_TAP_SLOP = 40;
 /** `tap` is `{ x, y, repeatable }` while a second one may follow, else null. */
 export const useLastTap = create(() => ({ tap: null }));
 
-export const forgetTap = () => useLastTap.setState({ tap: null });
+export function forgetTap(tap) {
+  if (useLastTap.getState().tap === tap) useLastTap.setState({ tap: null });
+}
 
 /** Notes a press at a point of the page, and says whether it counts. */
 export function acceptPress({ pageX: x, pageY: y } = {}, repeatable) {

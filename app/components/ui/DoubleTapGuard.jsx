@@ -13,7 +13,7 @@ export default function DoubleTapGuard({ inDialog = false }) {
   // Timed from the render, so that a slow screen does not use the time up.
   useEffect(() => {
     if (!tap) return undefined;
-    const timer = setTimeout(forgetTap, DOUBLE_TAP_MS);
+    const timer = setTimeout(() => forgetTap(tap), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [tap]);
 

@@ -11,7 +11,7 @@ import {
   tapLabel,
   until,
 } from "../../../test/screens";
-import { forgetTap } from "../../stores/lastTap";
+import { useLastTap } from "../../stores/lastTap";
 import { showDialog } from "../../stores/messages";
 
 const tapAt = (label, pageX = 200, pageY = 400) =>
@@ -26,7 +26,7 @@ const topGuard = () =>
     .queryAllByTestId("double-tap-guard", { includeHiddenElements: true })
     .at(-1) ?? null;
 
-beforeEach(forgetTap);
+beforeEach(() => useLastTap.setState({ tap: null }));
 
 test.each([120, 250])(
   "a second tap %i ms after Delete leaves the question open, and a later one answers it",
