@@ -66,6 +66,8 @@ export default function SettingsScreen({ navigation }) {
         <Text role="heading" style={styles.section}>
           {isPro ? "Pro version" : "Free version"}
         </Text>
+        <RestoreButton purchase={purchase} />
+        {purchase.message && <StoreMessage text={purchase.message} />}
         {!isPro && (
           <Button
             kind="primary"
@@ -73,8 +75,6 @@ export default function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate("Upgrade")}
           />
         )}
-        <RestoreButton purchase={purchase} />
-        {purchase.message && <StoreMessage text={purchase.message} />}
         <Text role="heading" style={styles.section}>
           Privacy
         </Text>
