@@ -36,14 +36,16 @@ for (const [width, height, scale] of [
     );
     await expectWhole(byText("No projects yet"));
     await byId("new-project").tap();
-    await expectErrorInView("Choose an old photo");
+    await expectWhole(byText("Choose the old photo"));
     await phone.pick(await dottedPhoto());
     await byId("overlay-preview").waitFor();
-    await expectErrorInView("a name");
-    await byId("project-name").fill(`${LONG_NAME} 36`);
+    await byId("project-name").fill("Chapel");
     await byLabel("Note (optional)").fill("x".repeat(501));
     await expectErrorInView("500 characters");
     await byLabel("Note (optional)").fill("From the bridge");
+    await byId("project-name").fill("");
+    await expectErrorInView("a name");
+    await byId("project-name").fill(`${LONG_NAME} 36`);
     await byId("save-project").tap();
     await expectWhole(byText("Take your first matching shot"));
 

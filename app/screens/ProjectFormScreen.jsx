@@ -5,7 +5,7 @@ import Button from "../components/ui/Button";
 import TextField from "../components/ui/TextField";
 import OverlayPicker from "../components/projects/OverlayPicker";
 import Screen from "../components/ui/Screen";
-import useScrollToFocusedField from "../hooks/ui/useScrollToFocusedField";
+import useFormScroll from "../hooks/ui/useFormScroll";
 import useOverlayDraft from "../hooks/projects/useOverlayDraft";
 import useExclusiveTask from "../hooks/useExclusiveTask";
 import { withErrorDialog, showDialog } from "../stores/messages";
@@ -19,11 +19,11 @@ export default function ProjectFormScreen({ navigation, route }) {
   const [project] = useState(() => recordOf(route.params?.projectId)?.project);
   const initial = { name: project?.name ?? "", note: project?.note ?? "" };
   const [details, setDetails] = useState(initial);
-  const [wasSubmitted, setSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const { draft, isImporting, error: importError, choose } = useOverlayDraft();
   const [saving, start] = useExclusiveTask();
   const scroller = useRef(null);
-  const inView = useScrollToFocusedField(scroller);
+  const inView = useFormScroll(scroller);
   const isSaved = useRef(false);
 
   useEffect(() => {
@@ -38,7 +38,7 @@ export default function ProjectFormScreen({ navigation, route }) {
     ...validateDetails(details),
   };
   const shown = {
-    ...(wasSubmitted && problems),
+    ...(submitCount > 0 && problems),
     ...(importError && {
       overlay: `${importError.title}. ${importError.message}`,
     }),
@@ -47,6 +47,8 @@ export default function ProjectFormScreen({ navigation, route }) {
   const errorOf = (field) =>
     shown[field] && (
       <Text
+        key={`${field} ${submitCount}`}
+        {...(field !== "overlay" && field === firstShown && inView.error)}
         testID={field === firstShown ? "form-error" : undefined}
         role="alert"
         style={styles.error}
@@ -77,9 +79,9 @@ export default function ProjectFormScreen({ navigation, route }) {
   });
 
   function save() {
-    setSubmitted(true);
+    setSubmitCount(submitCount + 1);
     if (problems.overlay) scroller.current.scrollTo({ y: 0 });
-    else if (problems.name || problems.note) scroller.current.scrollToEnd();
+    else if (problems.name || problems.note) inView.revealError();
     else if (!isSaved.current)
       start("save", () =>
         withErrorDialog("The project could not be saved", async () => {
