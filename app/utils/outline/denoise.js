@@ -1,44 +1,51 @@
-// Blurs a print just enough to lose its grain or its halftone screen.
+// Blurs a print just enough to lose its grain, its paper or its halftone screen.
 "worklet";
-import { boxBlur } from "../matching/greyImage";
+import { boxBlur, gradients, resize } from "../matching/greyImage";
 
-// Each box blurs what the one before left, which comes close to a Gaussian.
-const FURTHER_RADII = [1, 2, 3, 4];
-// A prime, so that the samples fall in step with no screen.
-const SAMPLE_STEP = 37;
-// A blur leaves more than this of a scene's roughness, and less of grain or dots.
-const SCENE_SURVIVAL = [0.72, 0.6, 0.6, 0.6];
-// Roughness below this share of the contrast makes no lines.
+// Each box blurs what the one before left. More than `survival` of a scene's
+// roughness outlasts it, so where less does, it has wiped out a texture.
+const FURTHER_BLURS = [
+  { radius: 1, survival: 0.72 },
+  { radius: 2, survival: 0.6 },
+  { radius: 3, survival: 0.6 },
+  { radius: 4, survival: 0.6 },
+];
+// Roughness below this share of the contrast hides no edge.
 const HARMLESS_ROUGHNESS = 0.012;
-// In grey levels. A flatter picture is blank, and is not stretched until its steps show.
-const MIN_CONTRAST = 30;
+// In grey levels. A flatter picture is not stretched until its steps show.
+const MIN_CONTRAST = 20;
+// The share of each side that may be a mount or a border, and is not measured.
+const MOUNT = 0.15;
+const SAMPLES = 4000;
+// Samples stepped by this fall in step with no screen.
+const GOLDEN_RATIO = 1.618034;
+// The slopes of noise follow Rayleigh's distribution.
+const RAYLEIGH_FIRST_DECILE = 0.46;
 
-function sortedSamples({ data, width }, measure) {
-  const samples = [];
-  for (let at = 0; at + width < data.length; at += SAMPLE_STEP)
-    samples.push(measure(data[at], data[at + 1], data[at + width]));
-  return samples.sort((a, b) => a - b);
+function sortedSamples({ data, width, height }, measure) {
+  const within = (share, length) =>
+    Math.floor((MOUNT + (1 - 2 * MOUNT) * share) * (length - 1));
+  return Float32Array.from({ length: SAMPLES }, (_, index) => {
+    const at =
+      within(index / SAMPLES, height) * width +
+      within((index * GOLDEN_RATIO) % 1, width);
+    return measure(data[at], data[at + 1], data[at + width]);
+  }).sort();
 }
 
-function quantile(sorted, share) {
-  return sorted[Math.floor(share * sorted.length)] ?? 0;
-}
-
-/** The usual step from a pixel to its neighbours. */
+/** The median step from a pixel to its neighbours. */
 function roughnessOf(image) {
-  const steps = sortedSamples(
+  return sortedSamples(
     image,
     (level, right, below) => Math.abs(right - level) + Math.abs(below - level),
-  );
-  return quantile(steps, 0.5);
+  )[SAMPLES / 2];
 }
 
+/** The range of grey levels, without the darkest and the lightest hundredth. */
 function contrastOf(image) {
   const levels = sortedSamples(image, (level) => level);
-  return Math.max(
-    MIN_CONTRAST,
-    quantile(levels, 0.99) - quantile(levels, 0.01),
-  );
+  const tail = SAMPLES / 100;
+  return Math.max(MIN_CONTRAST, levels[SAMPLES - 1 - tail] - levels[tail]);
 }
 
 function blurFurther({ image, sigma }, radius) {
@@ -48,17 +55,47 @@ function blurFurther({ image, sigma }, radius) {
   };
 }
 
-/** The blurred `image`, the blur's `sigma` in pixels, and the print's `contrast` in grey levels. */
+/** The slope that grain gives, judged where the print is flattest. */
+function grainOf({ magnitude, width, height }) {
+  const slopes = sortedSamples(
+    { data: magnitude, width, height },
+    (slope) => slope,
+  );
+  return slopes[SAMPLES / 10] / RAYLEIGH_FIRST_DECILE;
+}
+
+function asPrint({ image, sigma }, contrast) {
+  const slopes = gradients(image);
+  return { image, slopes, sigma, contrast, grain: grainOf(slopes) };
+}
+
+/**
+ * A print: the blurred `image`, its `slopes`, the blur's `sigma` in pixels, its
+ * `contrast` in grey levels, and the slope of what `grain` is left.
+ */
 export function denoise(grey) {
   let current = blurFurther(blurFurther({ image: grey, sigma: 0 }, 1), 1);
-  let roughness = roughnessOf(current.image);
   let chosen = current;
+  let roughness = roughnessOf(current.image);
   const harmless = HARMLESS_ROUGHNESS * contrastOf(current.image);
-  for (let at = 0; at < 4 && roughness > harmless; at++) {
-    current = blurFurther(current, FURTHER_RADII[at]);
-    const left = roughnessOf(current.image);
-    if (left < SCENE_SURVIVAL[at] * roughness) chosen = current;
-    roughness = left;
+  for (const { radius, survival } of FURTHER_BLURS) {
+    if (roughness <= harmless) break;
+    current = blurFurther(current, radius);
+    const remaining = roughnessOf(current.image);
+    if (remaining < survival * roughness) chosen = current;
+    roughness = remaining;
   }
-  return { ...chosen, contrast: contrastOf(chosen.image) };
+  return asPrint(chosen, contrastOf(chosen.image));
+}
+
+/** The denoised print at half its size, where leaves and crags blur into one shape. */
+export function coarsened({ image, sigma, contrast }) {
+  const half = resize(
+    image,
+    Math.ceil(image.width / 2),
+    Math.ceil(image.height / 2),
+  );
+  // Halving blurs by about a pixel.
+  const halved = { image: half, sigma: Math.sqrt(sigma * sigma + 1) / 2 };
+  return asPrint(blurFurther(blurFurther(halved, 1), 1), contrast);
 }

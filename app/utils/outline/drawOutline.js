@@ -1,47 +1,59 @@
-// From an old photo's grey pixels to a clear picture of its lines.
+// From an old photo's grey pixels to a transparent picture of its lines.
 "worklet";
-import { gradients } from "../matching/greyImage";
+import { resize } from "../matching/greyImage";
 import { denoise } from "./denoise";
-import { traceEdges } from "./edges";
-import { chooseLines } from "./salience";
+import { findLines } from "./findLines";
 import { paintLines } from "./strokes";
+import { thinOut } from "./thinOut";
 
-/** The long side at which to read the photo. */
+/** The long side at which to read the photo: about two pixels to a viewfinder's point. */
 export const OUTLINE_SOURCE_SIDE = 720;
+// A smaller photo is enlarged, or its windows would be too short to count as lines.
+const MIN_SOURCE_SIDE = 400;
+// Beyond this an edge becomes an even ramp, which has no crest.
+const MAX_ENLARGEMENT = 4;
 const OUTLINE_SIDE = 1440;
 
-const MIN_SLOPE = 0.008;
-const MIN_LEVEL_SLOPE = 0.5;
+function scaledToward({ width, height }, longSide, maxScale) {
+  const scale = Math.min(maxScale, longSide / Math.max(width, height));
+  return {
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
+}
 
-/** Every second point, averaged with its neighbours. */
-function polyline(points, scaleX, scaleY) {
+function enlargedIfSmall(grey) {
+  const { width, height } = scaledToward(
+    grey,
+    MIN_SOURCE_SIDE,
+    MAX_ENLARGEMENT,
+  );
+  return width > grey.width ? resize(grey, width, height) : grey;
+}
+
+/** Every second point, averaged with its neighbours, and scaled. */
+function smoothed(points, scaleX, scaleY) {
   const line = [points[0]];
-  for (let at = 2; at < points.length - 1; at += 2) {
-    const [a, b, c] = [points[at - 1], points[at], points[at + 1]];
-    line.push({ x: (a.x + b.x + c.x) / 3, y: (a.y + b.y + c.y) / 3 });
-  }
+  for (let at = 2; at < points.length - 1; at += 2)
+    line.push({
+      x: (points[at - 1].x + points[at].x + points[at + 1].x) / 3,
+      y: (points[at - 1].y + points[at].y + points[at + 1].y) / 3,
+    });
   line.push(points[points.length - 1]);
   return line.map(({ x, y }) => ({ x: x * scaleX, y: y * scaleY }));
 }
 
-/** RGBA pixels of the photo's shape, or null once cancelled. */
+/** RGBA `{ data, width, height }` of the photo's shape. Null if it has no lines, or once cancelled. */
 export function drawOutline(grey, isCancelled) {
-  const print = denoise(grey);
+  const print = denoise(enlargedIfSmall(grey));
   if (isCancelled()) return null;
-  const slopes = gradients(print.image);
-  const minSlope =
-    Math.max(MIN_LEVEL_SLOPE, MIN_SLOPE * print.contrast) / print.sigma;
-  const curves = traceEdges(slopes, minSlope);
-  if (isCancelled()) return null;
-  const lines = chooseLines(curves, slopes, print);
-  if (isCancelled()) return null;
-  const scale = OUTLINE_SIDE / Math.max(grey.width, grey.height);
-  const width = Math.round(grey.width * scale);
-  const height = Math.round(grey.height * scale);
+  const lines = thinOut(findLines(print), print.image);
+  if (lines.length === 0 || isCancelled()) return null;
+  const { width, height } = scaledToward(grey, OUTLINE_SIDE, Infinity);
+  const scaleX = width / print.image.width;
+  const scaleY = height / print.image.height;
   return paintLines(
-    lines.map((line) =>
-      polyline(line, width / grey.width, height / grey.height),
-    ),
+    lines.map((line) => smoothed(line, scaleX, scaleY)),
     width,
     height,
   );

@@ -2,15 +2,18 @@
 "worklet";
 
 // The cosine of the most that a curve turns from one point to the next.
-const MIN_AGREEMENT = 0.7;
-// A curve may jump a pixel, so its next point lies at most this far off.
-const REACH = 2;
+const MIN_AGREEMENT = 0.55;
+// How many pixels a wider blur can push an edge aside.
+const MAX_DRIFT = 3;
 
 /** The crests of the slope, each at the top of a parabola through three pixels. */
-function findEdgePoints({ dx, dy, magnitude, width, height }, minSlope) {
+function findEdgePoints(
+  { dx, dy, magnitude, width, height },
+  { minSlope, margin },
+) {
   const points = [];
-  for (let y = REACH; y < height - REACH; y++)
-    for (let x = REACH, at = y * width + x; x < width - REACH; x++, at++) {
+  for (let y = margin; y < height - margin; y++)
+    for (let x = margin, at = y * width + x; x < width - margin; x++, at++) {
       const slope = magnitude[at];
       if (slope < minSlope) continue;
       const across = dx[at];
@@ -79,8 +82,8 @@ function follow(field, start, way) {
 }
 
 /** Curves, as lists of `{ x, y, normalX, normalY, slope }`. */
-export function traceEdges(slopes, minSlope) {
-  const points = findEdgePoints(slopes, minSlope);
+export function traceEdges(slopes, limits) {
+  const points = findEdgePoints(slopes, limits);
   // For each pixel, the number from 1 of its point while no curve has it.
   const free = new Int32Array(slopes.magnitude.length);
   points.forEach((point, index) => (free[point.at] = index + 1));
@@ -88,7 +91,8 @@ export function traceEdges(slopes, minSlope) {
     points,
     free,
     nearRing: ringOffsets(1, slopes.width),
-    farRing: ringOffsets(REACH, slopes.width),
+    // A curve may jump a pixel.
+    farRing: ringOffsets(2, slopes.width),
   };
   const curves = [];
   for (const point of points)
@@ -99,4 +103,19 @@ export function traceEdges(slopes, minSlope) {
           .concat(point, follow(field, point, 1)),
       );
   return curves;
+}
+
+/** A point found under a wider blur, moved along its normal to where `slopes` are steepest. */
+export function ontoEdge({ dx, dy, width }, { x, y, normalX, normalY }) {
+  let total = 0;
+  let moment = 0;
+  for (let away = -MAX_DRIFT; away <= MAX_DRIFT; away++) {
+    const at = ((y + normalY * away) | 0) * width + ((x + normalX * away) | 0);
+    const slope = Math.max(0, dx[at] * normalX + dy[at] * normalY);
+    const weight = slope * slope * slope;
+    total += weight;
+    moment += weight * away;
+  }
+  const shift = total > 0 ? moment / total : 0;
+  return { x: x + normalX * shift, y: y + normalY * shift };
 }

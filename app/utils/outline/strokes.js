@@ -3,10 +3,11 @@
 import { clamp } from "../numbers";
 
 // In pixels from a line's middle. Each fades over the pixel around its rim.
-const CORE_RADIUS = 1.9;
-const EDGE_RADIUS = 4.2;
+const CORE_RADIUS = 2.1;
+const EDGE_RADIUS = 4.6;
 const REACH = EDGE_RADIUS + 0.5;
-const CORE_RGB = [255, 240, 60];
+// Nearly as bright as white, which would pass for the scene's own window frames.
+const CORE_RGB = [255, 245, 70];
 
 /** Nearness is a byte that falls with the square of the distance, to 0 at `REACH`. */
 const NEARNESS_FALL = 255 / (REACH * REACH);
