@@ -15,7 +15,7 @@ export default function useOutline({ uri }, wanted) {
     let isCurrent = true;
     const settle = (file, error) =>
       isCurrent && setFound({ uri, outline: { file, error } });
-    ensureOutline(uri).then(
+    ensureOutline(uri, () => settle(null, null)).then(
       (file) => settle(file, null),
       (error) =>
         settle(null, toUserError(error, "The outline could not be drawn")),

@@ -1,6 +1,7 @@
 import { act, renderHook } from "@testing-library/react-native";
 import phone from "../../../test/fakes/phone";
 import { addProject, relaunch } from "../../../test/library";
+import { remove } from "../../services/storage/files";
 import { ensureOutline } from "../../stores/library/outlines";
 import { recordOf } from "../../stores/library/records";
 import { overlayOutline } from "../../utils/library/paths";
@@ -42,6 +43,21 @@ test("one overlay's outline is never given for another", async () => {
   rerender([other, true]);
   await settled(overlay);
   expect(result.current).toEqual(ready(other));
+});
+
+test("a file lost while the screen is open is withheld until it is back", async () => {
+  const files = [];
+  const { rerender } = renderHook(
+    (wanted) => files.push(useOutline(overlay, wanted).file),
+    { initialProps: true },
+  );
+  await settled(overlay);
+  rerender(false);
+  await remove(overlayOutline(overlay.uri));
+  rerender(true);
+  await act(async () => {});
+  await settled(overlay);
+  expect(files.slice(-2)).toEqual([null, overlayOutline(overlay.uri)]);
 });
 
 test.each([

@@ -5,9 +5,9 @@ import {
   deleteTempFile,
   moveToStorage,
   readBytes,
-  remove,
 } from "../../services/storage/files";
-import { inspectImage } from "../../utils/formats/imageFile";
+import { UserError } from "../../utils/errors";
+import { isIntactPng, isPng } from "../../utils/formats/png";
 import { overlayOutline } from "../../utils/library/paths";
 import { OUTLINE_SOURCE_SIDE } from "../../utils/outline/drawOutline";
 import { betweenShots } from "./betweenShots";
@@ -15,7 +15,7 @@ import { whileOverlayExists } from "./records";
 
 const isIntact = (path) =>
   readBytes(path)
-    .then(inspectImage)
+    .then((bytes) => isPng(bytes) && isIntactPng(bytes))
     .catch(() => false);
 
 async function draw(overlayUri) {
@@ -26,28 +26,35 @@ async function draw(overlayUri) {
   const pixels = await betweenShots((options) =>
     runInBackground("drawOutline", grey, options),
   );
+  if (!pixels)
+    throw new UserError(
+      "This photo has no outline",
+      "No clear edges were found in it. Line it up with the opacity ruler instead.",
+    );
   return betweenShots((options) => writePng(pixels, options));
 }
 
-async function findOrDraw(overlayUri) {
+async function findOrDraw(overlayUri, onMissing) {
   const path = overlayOutline(overlayUri);
   if (await isIntact(path)) return path;
+  onMissing?.();
   const drawn = await draw(overlayUri);
-  await whileOverlayExists(overlayUri, async () => {
-    await remove(path);
-    await moveToStorage(drawn, path);
-  }).finally(() => deleteTempFile(drawn));
+  await whileOverlayExists(overlayUri, () => moveToStorage(drawn, path));
+  // Still there only if the overlay went meanwhile.
+  deleteTempFile(drawn);
   return path;
 }
 
 const underWay = new Map();
 
-/** The path of the overlay's outline, which is drawn if it is missing or damaged. */
-export function ensureOutline(overlayUri) {
+/** The path of the overlay's outline. If it is missing or damaged, `onMissing` is told and it is drawn. */
+export function ensureOutline(overlayUri, onMissing) {
   if (!underWay.has(overlayUri))
     underWay.set(
       overlayUri,
-      findOrDraw(overlayUri).finally(() => underWay.delete(overlayUri)),
+      findOrDraw(overlayUri, onMissing).finally(() =>
+        underWay.delete(overlayUri),
+      ),
     );
   return underWay.get(overlayUri);
 }
