@@ -198,6 +198,15 @@ export function nudgeOverlay(
   return moveOverlay(alignment, { from, to, factor, turnDeg }, frame, photo);
 }
 
+/** Mirrors the overlay along the screen's axis, "flipH" or "flipV", however it is turned. */
+export function flipOverlay(alignment, axis) {
+  return {
+    ...alignment,
+    [axis]: !alignment[axis],
+    rotationDeg: 0 - alignment.rotationDeg,
+  };
+}
+
 /** The upright box of the frame that the overlay covers. */
 export function coveredRegion(alignment, photo, orientation) {
   const frame = frameOf(orientation, 1);

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import {
   clampOpacity,
   coveredRegion,
+  flipOverlay,
   frameOf,
   DEFAULT_PLACEMENT,
   inOrientation,
@@ -15,6 +16,7 @@ import {
 } from "./alignment";
 import { motionSince, takeGrip } from "./grip";
 import { transformPoint } from "./matrix";
+import { glideStep, snapOverlay } from "./snap";
 
 const between = (min, max) =>
   fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
@@ -182,6 +184,56 @@ test("turning the phone keeps every point on the scene, in short sides from the 
   );
 });
 
+test.each([
+  ["flipH", "x"],
+  ["flipV", "y"],
+])(
+  "%s mirrors the screen's %s, however the overlay is turned",
+  (flip, axis) => {
+    fc.assert(
+      fc.property(
+        anyAlignment,
+        anyFrame,
+        anyPhoto,
+        anyPoint(0.5),
+        (alignment, frame, photo, point) => {
+          const centre = drawnAt({ x: 0, y: 0 }, alignment, frame, photo);
+          const before = drawnAt(point, alignment, frame, photo);
+          expect(
+            drawnAt(point, flipOverlay(alignment, flip), frame, photo),
+          ).toEqual(
+            near({ ...before, [axis]: 2 * centre[axis] - before[axis] }),
+          );
+        },
+      ),
+    );
+  },
+);
+
+test("Snap reaches any place that moving, scaling and turning can, flipped or not", () => {
+  fc.assert(
+    fc.property(
+      anyAlignment,
+      anyAlignment,
+      anyFrame,
+      anyPhoto,
+      anyPoint(0.5),
+      (start, other, frame, photo, point) => {
+        const goal = { ...other, flipH: start.flipH, flipV: start.flipV };
+        const snapped = snapOverlay(
+          start,
+          overlayMatrix(goal, photo, orientationOf(frame)),
+          frame,
+          photo,
+        );
+        expect(drawnAt(point, snapped, frame, photo)).toEqual(
+          near(drawnAt(point, goal, frame, photo)),
+        );
+      },
+    ),
+  );
+});
+
 const PHOTO = { width: 1500, height: 1000 };
 const FRAME = { width: 400, height: 300 };
 const START = { ...DEFAULT_PLACEMENT, orientation: "landscape" };
@@ -221,6 +273,14 @@ test("fine steps are 1 px, 0.1° and 0.1%, and each changes nothing else", () =>
   after({ dx: 1 }, { offsetX: 0.2525 });
   after({ turnDeg: 0.1 }, { rotationDeg: -179.95 });
   after({ dScale: 0.001 }, { scale: 2.001 });
+});
+
+test("a glide turns the short way round", () => {
+  const [from, to] = [178, -178].map((rotationDeg) => ({
+    ...START,
+    rotationDeg,
+  }));
+  expect(glideStep(from, to, 0.5).rotationDeg).toBe(-180);
 });
 
 test("two fingers on one spot only drag", () => {

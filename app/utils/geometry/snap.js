@@ -1,0 +1,37 @@
+import { wrapDegrees } from "../numbers";
+import { moveOverlay, orientationOf, overlayMatrix } from "./alignment";
+import { motionSince, takeGrip } from "./grip";
+import { compose, scaling, transformPoint } from "./matrix";
+
+/** Puts the overlay where `matrix` says, as two fingers on opposite corners would. */
+export function snapOverlay(alignment, matrix, frame, photo) {
+  const cornersUnder = (toFrame) =>
+    [0, 1].map((id) => ({
+      id,
+      ...transformPoint(compose(toFrame, scaling(frame.width, frame.height)), {
+        x: id,
+        y: id,
+      }),
+    }));
+  const now = overlayMatrix(alignment, photo, orientationOf(frame));
+  const motion = motionSince(
+    takeGrip(null, cornersUnder(now)),
+    cornersUnder(matrix),
+  );
+  return moveOverlay(alignment, motion, frame, photo);
+}
+
+/** The alignment at `progress`, 0 to 1, of a glide. Both ends have the same orientation. */
+export function glideStep(from, to, progress) {
+  "worklet";
+  if (progress === 1) return to;
+  const left = 1 - progress;
+  return {
+    ...to,
+    scale: to.scale + (from.scale - to.scale) * left,
+    offsetX: to.offsetX + (from.offsetX - to.offsetX) * left,
+    offsetY: to.offsetY + (from.offsetY - to.offsetY) * left,
+    rotationDeg:
+      to.rotationDeg + wrapDegrees(from.rotationDeg - to.rotationDeg) * left,
+  };
+}
