@@ -243,6 +243,66 @@ test("a mouse drags, and its wheel scales, turns and zooms about the pointer", a
     .toBeGreaterThan(20);
 });
 
+test("while a finger holds the overlay, another works the buttons, the ruler and the shutter, once each", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera();
+  const { fingers } = phone;
+  const home = await phone.pointOn("overlay");
+  const resting = [{ x: 120, y: 300 }];
+  await fingers.down([{ x: 100, y: 300 }]);
+  await fingers.glide([{ x: 100, y: 300 }], resting);
+  await fingers.tapBeside(resting, await phone.pointOn("opacity-up"));
+  await expect(phone.byId("opacity-value")).toHaveText("51%");
+
+  const [from, to] = [
+    await phone.pointOn("opacity-slider"),
+    await phone.pointOn("opacity-slider", 1),
+  ];
+  const drifted = [{ x: 128, y: 300 }];
+  await fingers.down([...resting, from]);
+  await fingers.glide([...resting, from], [...resting, to]);
+  await fingers.glide([...resting, to], [...drifted, { ...to, x: to.x + 8 }]);
+  await expect(phone.byId("opacity-value")).toHaveText("100%");
+  await fingers.up([{ id: 1, ...to }]);
+
+  await fingers.tapBeside(drifted, await phone.pointOn("shutter"));
+  await phone.byId("capture-toast").waitFor();
+  const moved = [{ x: 140, y: 300 }];
+  await fingers.glide(drifted, moved);
+  const eye = await phone.byLabel("Hide overlay").boundingBox();
+  await fingers.tapBeside(moved, { x: eye.x + 22, y: eye.y + 22 }, () =>
+    expect(phone.byId("overlay")).toHaveCSS("opacity", "0"),
+  );
+  await expect(phone.byId("overlay")).toHaveCSS("opacity", "1");
+  await fingers.up();
+  await phone.painted();
+  expectAt(
+    "slip",
+    await phone.pointOn("overlay"),
+    { ...home, x: home.x + 40 },
+    0.1,
+  );
+  await phone.byId("opacity-down").tap();
+  await expect(phone.byId("opacity-value")).toHaveText("99%");
+  await phone.byId("back").tap();
+  await expect(phone.byId("capture-item")).toHaveCount(1);
+});
+
+test("zoom is shown, with a warning in either mode while it leaves a small photo", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera();
+  await phone.byId("mode-camera").tap();
+  await phone.byId("viewfinder").hover();
+  await phone.page.mouse.wheel(0, -9000);
+  await expect(phone.byId("mode-camera")).toContainText("8.0×");
+  await phone.byId("mode-overlay").tap();
+  await expect(phone.byId("camera-status")).toContainText("only 111×148 px");
+  await phone.byId("reset-alignment").tap();
+  await expect(phone.byText(/×/)).toHaveCount(0);
+});
+
 test("an enlarged overlay stays sharp", async ({ launchCamera }) => {
   const stripes = await svg(
     4096,

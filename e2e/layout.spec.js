@@ -1,3 +1,4 @@
+const { setTextScale, textFaults } = require("./rig/largeText");
 const { streetLongAgo } = require("./rig/street");
 const { test, expect } = require("./rig/test");
 
@@ -10,6 +11,16 @@ const SCREENS = [
   [812, 375, { top: 0, right: 50, bottom: 21, left: 50 }],
   [820, 1180, NO_NOTCH],
   [1180, 820, NO_NOTCH],
+];
+
+const CAMERA_WINDOWS = [
+  [320, 568],
+  [568, 320],
+  [430, 932],
+  [932, 430],
+  [640, 280],
+  [667, 300],
+  [844, 260],
 ];
 
 /** What is wrong with the controls in view: unlabelled, small, out of the safe area or, if `fixed`, overlapping. */
@@ -96,6 +107,42 @@ for (const [width, height, insets] of SCREENS)
     await expectTidy("project-card");
     await phone.byLabel("Settings").tap();
     await expectTidy("restore");
+  });
+
+for (const textScale of [1, 2])
+  test(`the Camera's controls and words are whole in small and short windows, with text at ${textScale * 100}%`, async ({
+    launch,
+  }) => {
+    const phone = await launch({ permissions: ["camera"] });
+    await setTextScale(phone.page, textScale);
+    await phone.createProject("Chapel", await streetLongAgo());
+    await phone.openCamera();
+    async function expectWhole() {
+      for (const [width, height] of CAMERA_WINDOWS) {
+        await phone.page.setViewportSize({ width, height });
+        await phone.painted();
+        await expect
+          .poll(
+            async () => [
+              ...(await layoutFaults(phone.page, NO_NOTCH, true)),
+              ...(await textFaults(phone.page)),
+            ],
+            `${width} × ${height}`,
+          )
+          .toEqual([]);
+      }
+    }
+    await expectWhole();
+    await phone.byLabel("Fine adjust").tap();
+    await phone.shoot();
+    await expect(phone.byText("Saved without location")).toBeVisible();
+    await expect(phone.byLabel("Make larger")).toBeVisible();
+    await expectWhole();
+
+    // Here there is no room for a second column of tools, so they close up.
+    await phone.page.setViewportSize({ width: 568, height: 260 });
+    for (const id of ["back", "reset-alignment", "opacity-slider", "shutter"])
+      await expect(phone.byId(id)).toBeInViewport({ ratio: 1 });
   });
 
 test("the focused field stays in view when a keyboard takes half of the screen", async ({

@@ -92,7 +92,76 @@ test("it changes during the drag, by keyboard, and while a step button is held",
   await expect(slider).toHaveAttribute("aria-valuenow", released);
 });
 
-test("hiding keeps the value, a hold hides only while held, and what is unseen does not move", async ({
+test("mouse drags past the ruler's ends select nothing, and each arrives", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera();
+  const { mouse } = phone.page;
+  for (const [x, y, text] of [
+    [388, 20, "100%"],
+    [2, 840, "0%"],
+    [388, 600, "100%"],
+  ]) {
+    const middle = await phone.pointOn("opacity-slider");
+    await mouse.move(middle.x, middle.y);
+    await mouse.down();
+    await mouse.move(x, y, { steps: 12 });
+    await mouse.up();
+    await expect(phone.byId("opacity-value")).toHaveText(text);
+    expect(await phone.page.evaluate(() => String(getSelection()))).toBe("");
+  }
+});
+
+test("the thumb agrees with the number and the finger after a cancelled touch and a change of insets", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera({ viewport: LANDSCAPE });
+  const slider = phone.byId("opacity-slider");
+  const thumbPercent = () =>
+    slider.evaluate((ruler) => {
+      const track = ruler.getBoundingClientRect();
+      const thumb = [...ruler.querySelectorAll("div")]
+        .find(
+          (part) =>
+            getComputedStyle(part).backgroundColor === "rgb(255, 170, 0)",
+        )
+        .getBoundingClientRect();
+      return Math.round(
+        (100 * (thumb.x - track.x)) / (track.width - thumb.width),
+      );
+    });
+  async function expectBothAt(percent) {
+    await expect(phone.byId("opacity-value")).toHaveText(`${percent}%`);
+    await expect.poll(thumbPercent).toBe(percent);
+  }
+  async function dragToEnd() {
+    const from = [await phone.pointOn("opacity-slider")];
+    await phone.fingers.down(from);
+    await phone.fingers.glide(from, [await phone.pointOn("opacity-slider", 1)]);
+  }
+  await dragToEnd();
+  await phone.fingers.cancel();
+  await slider.press("PageDown");
+  await expectBothAt(90);
+
+  const devtools = await phone.page.context().newCDPSession(phone.page);
+  for (const insets of [
+    { left: 60, right: 0 },
+    { left: 0, right: 60 },
+  ]) {
+    const { x } = await slider.boundingBox();
+    await dragToEnd();
+    await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await expect.poll(async () => (await slider.boundingBox()).x).not.toBe(x);
+    await phone.fingers.cancel();
+    await slider.press("PageDown");
+    await expectBothAt(90);
+    await slider.tap();
+    await expectBothAt(50);
+  }
+});
+
+test("hiding keeps the value, a hold hides only while held, a slow tap shows, and what is unseen does not move", async ({
   launchCamera,
 }) => {
   const phone = await launchCamera();
@@ -108,6 +177,13 @@ test("hiding keeps the value, a hold hides only while held, and what is unseen d
   await expect(overlay).toHaveCSS("opacity", "0");
   await phone.fingers.up();
   await phone.page.waitForTimeout(200);
+  await expect(overlay).toHaveCSS("opacity", "0.5");
+
+  await phone.byLabel("Hide overlay").tap();
+  await phone.fingers.down([{ x: eye.x + 22, y: eye.y + 22 }]);
+  await phone.page.waitForTimeout(380);
+  await phone.fingers.up();
+  await phone.painted();
   await expect(overlay).toHaveCSS("opacity", "0.5");
 
   await phone.byLabel("Hide overlay").tap();

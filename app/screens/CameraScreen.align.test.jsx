@@ -1,6 +1,7 @@
 import Slider from "@react-native-community/slider";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import phone, { isIOS } from "../../test/fakes/phone";
 import {
   cameraReady,
@@ -10,6 +11,7 @@ import {
   overlayStyle,
   pass,
   seeText,
+  storedCaptures,
   tapId,
   tapLabel,
   touch,
@@ -19,7 +21,7 @@ import {
 
 const slider = (event, value) =>
   act(async () => screen.UNSAFE_getByType(Slider).props[event](value));
-const shownOpacity = () =>
+const spokenOpacity = () =>
   screen.getByTestId("opacity-slider").props["aria-valuetext"];
 const storedAlignment = (id) =>
   JSON.parse(phone.records.get(`rephotography:project:${id}`)).alignment;
@@ -53,11 +55,13 @@ describe("opacity", () => {
     await slider("onSlidingStart", 50);
     for (let value = 0; value <= 100; value++) {
       await slider("onValueChange", value);
-      expect([(await overlayStyle()).opacity, shownOpacity()]).toEqual([
-        value / 100,
-        `${value}%`,
-      ]);
+      expect((await overlayStyle()).opacity).toBe(value / 100);
+      expect(
+        screen.getByTestId("opacity-value", { includeHiddenElements: true }),
+      ).toHaveTextContent(`${value}%`);
     }
+    await slider("onSlidingComplete", 100);
+    expect(spokenOpacity()).toBe("100%");
     expect(phone.camera.renders).toBe(renders);
     expect(phone.haptics).toEqual([
       "heavy",
@@ -69,18 +73,18 @@ describe("opacity", () => {
   test("− and + step by one, repeat when held and stop at the ends; a screen reader can step too", async () => {
     await openCamera();
     await tapId("opacity-down");
-    expect(shownOpacity()).toBe("49%");
+    expect(spokenOpacity()).toBe("49%");
     fireEvent(screen.getByLabelText("Overlay opacity"), "accessibilityAction", {
       nativeEvent: { actionName: "decrement" },
     });
-    expect(shownOpacity()).toBe("48%");
+    expect(spokenOpacity()).toBe("48%");
     fireEvent(screen.getByTestId("opacity-up"), "longPress");
     await pass(5000);
     fireEvent(screen.getByTestId("opacity-up"), "pressOut");
-    expect(shownOpacity()).toBe("100%");
+    expect(spokenOpacity()).toBe("100%");
     await tapId("opacity-down");
     await pass(500);
-    expect(shownOpacity()).toBe("99%");
+    expect(spokenOpacity()).toBe("99%");
   });
 
   test("a hidden overlay keeps its value, says where it is, ignores touches, and returns with the slider", async () => {
@@ -92,6 +96,20 @@ describe("opacity", () => {
     await seeText(/Overlay hidden/);
     await slider("onSlidingStart", 50);
     expect(await overlayStyle()).toEqual(before);
+  });
+
+  test("a hold on the eye peeks and goes back to how it was, but shows a hidden overlay", async () => {
+    await openCamera();
+    const eye = () => screen.getByLabelText("Hide overlay");
+    await tapLabel("Blink");
+    fireEvent(eye(), "longPress");
+    expect((await overlayStyle()).opacity).toBe(0);
+    fireEvent(eye(), "pressOut");
+    expect(screen.getByLabelText("Blink")).toBeChecked();
+    await tapLabel("Hide overlay");
+    fireEvent(eye(), "longPress");
+    fireEvent(eye(), "pressOut");
+    expect((await overlayStyle()).opacity).toBe(0.5);
   });
 
   test("Blink swings between 0 and 100, leaves the stored value alone, and stops at the slider", async () => {
@@ -142,6 +160,9 @@ describe("alignment", () => {
       await gesture(...PINCH);
       const { zoom } = nativeCamera().props;
       expect(isIOS ? 100 ** zoom : 10 * zoom).toBeCloseTo(magnification);
+      expect(screen.getByTestId("mode-camera")).toHaveTextContent(
+        `Camera+${Math.round(zoom * 100)}%`,
+      );
     }
     expect(await overlayStyle()).toEqual(before);
   });
@@ -274,6 +295,71 @@ describe("alignment", () => {
     await act(async () => phone.setAppState("background"));
     expect(storedAlignment(id).opacity).toBe(51);
   });
+
+  test("a save that failed is told beside Fine adjust, and tried again on leaving", async () => {
+    const id = await openCamera();
+    const { freeBytes } = phone;
+    phone.freeBytes = 0;
+    await tapLabel("Fine adjust");
+    await tapLabel("Make larger");
+    await pass(1000);
+    await seeText(/Alignment not saved/);
+    expect(screen.getByLabelText("Make larger")).toBeEnabled();
+    phone.freeBytes = freeBytes;
+    await tapId("back");
+    await until(() => expect(storedAlignment(id).scale).toBeCloseTo(1.001, 6));
+  });
+});
+
+describe("with a finger on the viewfinder", () => {
+  const secondFinger = (id, ...events) =>
+    act(async () =>
+      events.forEach((name) =>
+        getByGestureTestId(id).handlers[name]({
+          changedTouches: [{ absoluteX: 195, absoluteY: 790 }],
+        }),
+      ),
+    );
+  const TAP = ["onTouchesDown", "onTouchesUp", "onFinalize"];
+
+  test("its gesture never activates, which would cancel every other touch", async () => {
+    await openCamera();
+    const manager = { activate: jest.fn(), end: jest.fn(), fail: jest.fn() };
+    const touches = [{ id: 0, x: 9, y: 9 }];
+    for (const kind of ["Down", "Move", "Up"])
+      await act(async () =>
+        getByGestureTestId("viewfinder").handlers[`onTouches${kind}`](
+          { allTouches: touches, changedTouches: touches },
+          manager,
+        ),
+      );
+    expect(Object.values(manager).map(({ mock }) => mock.calls.length)).toEqual(
+      [0, 0, 1],
+    );
+  });
+
+  test("a second finger shoots once, with the overlay where the first holds it", async () => {
+    const id = await openCamera();
+    // A lone finger is the Pressable's, and one that slides off presses nothing.
+    await secondFinger("shutter", ...TAP);
+    await touch("Down", [[100, 100]]);
+    await touch("Move", [[196, 100]]);
+    await secondFinger("shutter", "onTouchesDown", "onFinalize");
+    expect(phone.camera.exposures).toBeUndefined();
+    await secondFinger("shutter", ...TAP);
+    const [shot] = await storedCaptures(id, 1);
+    expect(shot.alignmentSnapshot.offsetX).toBeCloseTo(0.25);
+  });
+
+  test("a second finger can hold a button too", async () => {
+    await openCamera();
+    await touch("Down", [[100, 100]]);
+    await secondFinger("opacity-up", "onTouchesDown");
+    await pass(480);
+    await secondFinger("opacity-up", "onTouchesUp", "onFinalize");
+    await pass(480);
+    expect(spokenOpacity()).toBe("53%");
+  });
 });
 
 describe("the camera's life", () => {
@@ -302,17 +388,40 @@ describe("the camera's life", () => {
     expect(phone.prompts).toEqual(["camera", "location"]);
   });
 
-  test("denied: it explains and opens settings, and works on the return", async () => {
+  test("denied: it explains, leaves no idle control live, opens settings, and works on the return", async () => {
     phone.answers.camera = false;
     await openProject();
     await tapId("open-camera");
     await tapLabel("Open settings");
     expect(Linking.openSettings).toHaveBeenCalled();
-    expect(screen.getByTestId("shutter")).toBeDisabled();
+    const liveControls = screen
+      .getAllByRole(/button|switch|radio|adjustable/, { disabled: false })
+      .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
+    expect(liveControls).toEqual([
+      "Back",
+      "Open settings",
+      "Try again",
+      "Video, needs Pro",
+    ]);
+    expect(screen.getByTestId("camera-status")).toHaveTextContent(
+      "The camera is off",
+    );
     await act(async () => phone.setAppState("background"));
     phone.grants.camera = true;
     await act(async () => phone.setAppState("active"));
     await cameraReady();
+  });
+
+  test("it says that it is starting", async () => {
+    phone.grants.camera = true;
+    phone.camera = { neverReady: true };
+    await openProject();
+    await tapId("open-camera");
+    await pass(1000);
+    expect(screen.getByTestId("camera-status")).toHaveTextContent(
+      "Starting the camera…",
+    );
+    expect(screen.getByTestId("snap")).toBeDisabled();
   });
 
   test.each([

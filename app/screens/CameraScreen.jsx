@@ -7,10 +7,10 @@ import ToolStrip from "../components/camera/ToolStrip";
 import Viewfinder from "../components/camera/Viewfinder";
 import useAlignSession from "../hooks/camera/useAlignSession";
 import useCamera from "../hooks/camera/useCamera";
+import useOverlayPicture from "../hooks/camera/useOverlayPicture";
 import { sensorOrientation } from "../services/camera/screenOrientation";
 import { recordOf } from "../stores/library/records";
-import { orientationOf } from "../utils/geometry/alignment";
-import { viewfinderFrame } from "../utils/geometry/layout";
+import { cameraLayout } from "../utils/geometry/layout";
 import { overlayOf } from "../utils/library/projectRecord";
 import styles from "./CameraScreen.styles";
 
@@ -29,13 +29,13 @@ export default function CameraScreen({ route }) {
   const width = screen.width - left - right;
   const height = screen.height - top - bottom;
   const orientation = sensorOrientation(screen);
-  const frame = useMemo(
-    () => viewfinderFrame({ width, height }, orientation),
+  const { frame, isBeside, columns, panel } = useMemo(
+    () => cameraLayout({ width, height }, orientation),
     [width, height, orientation],
   );
-  const isWide = orientationOf({ width, height }) === "landscape";
 
   const camera = useCamera(session, orientation);
+  const picture = useOverlayPicture(session, overlay);
   const scene = { session, frame, overlay };
   const safeArea = {
     paddingTop: top,
@@ -46,18 +46,26 @@ export default function CameraScreen({ route }) {
 
   // One tree for both orientations, so that turning the phone keeps the camera running.
   return (
-    <View style={[styles.screen, safeArea, isWide && styles.wide]}>
+    <View style={[styles.screen, safeArea, isBeside && styles.wide]}>
       {camera.feed.status === "ready" && <StayAwake />}
-      <ToolStrip session={session} upright={isWide} />
-      <View style={styles.finder}>
-        <Viewfinder camera={camera} {...scene} />
-      </View>
-      <CameraControls
-        projectId={projectId}
-        camera={camera}
-        beside={isWide}
-        {...scene}
+      <ToolStrip
+        session={session}
+        columns={columns}
+        disabled={camera.feed.isStopped}
       />
+      <View style={styles.centred}>
+        <Viewfinder camera={camera} overlayFile={picture.file} {...scene} />
+      </View>
+      <View style={[styles.centred, !isBeside && styles.rest]}>
+        <CameraControls
+          projectId={projectId}
+          camera={camera}
+          panel={panel}
+          disabled={camera.feed.isStopped}
+          isDrawingOutline={picture.isDrawingOutline}
+          {...scene}
+        />
+      </View>
     </View>
   );
 }

@@ -2,5 +2,5 @@
 export const watchWheel = () => () => {};
 
 /** A phone's gestures keep their touches to themselves. */
-export const preventFling = undefined;
+export const keepToSlider = undefined;
 export const keepTouches = undefined;

@@ -17,14 +17,21 @@ export function watchWheel(view, onWheel) {
   return () => view.removeEventListener("wheel", listener);
 }
 
-const onTouchMove = (listener) => (view) =>
-  view?.addEventListener("touchmove", listener, { passive: false });
+// Chromium takes a quick drag for a fling, and drops the tap after it.
+const withoutFling = (isForReact) => (view) =>
+  view?.addEventListener(
+    "touchmove",
+    (event) => {
+      event.preventDefault();
+      if (!isForReact(event, view)) event.stopPropagation();
+    },
+    { passive: false },
+  );
 
-/** A ref for a view that is dragged. Chromium takes a quick drag for a fling, and drops the tap after it. */
-export const preventFling = onTouchMove((event) => event.preventDefault());
+/** A ref for a view with a gesture, whose moves React need not hear of at all. */
+export const keepTouches = withoutFling(() => false);
 
-/** The same for a view with a gesture, whose moves React need not hear of at all. */
-export const keepTouches = onTouchMove((event) => {
-  event.preventDefault();
-  event.stopPropagation();
-});
+/** A ref for a view around a slider, which would take any finger that moves for its own. */
+export const keepToSlider = withoutFling((event, view) =>
+  view.contains(event.changedTouches[0].target),
+);

@@ -28,6 +28,13 @@ async function fingersOn(page) {
     up: (fingers) => send("touchEnd", fingers),
     cancel: () => send("touchCancel"),
     glide,
+    /** Taps with one more finger while those `resting` stay down, and runs `meanwhile` before it lifts. */
+    async tapBeside(resting, point, meanwhile) {
+      const finger = { id: resting.length, ...point };
+      await send("touchStart", [...resting, finger]);
+      await meanwhile?.();
+      await send("touchEnd", [finger]);
+    },
     async gesture(from, to, steps) {
       await send("touchStart", from);
       await glide(from, to, steps);

@@ -1,96 +1,87 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
-import useLastShot from "../../hooks/camera/useLastShot";
-import { stepOpacity } from "../../stores/camera/opacity";
+import useSnap from "../../hooks/camera/useSnap";
 import styles from "./CameraControls.styles";
-import { FineMove } from "./FineAdjust";
-import LastShot, { ShotToast } from "./LastShot";
-import OpacityRuler, { OpacityValue } from "./OpacityRuler";
-import { BlinkSwitch, HideSwitch } from "./OverlaySwitches";
-import Pills from "../ui/Pills";
-import RecordingTime from "./RecordingTime";
-import ShutterButton from "./ShutterButton";
+import { FineMove, FineScale, FineTurn } from "./FineAdjust";
+import ModeSwitch from "./ModeSwitch";
+import OpacityControl from "./OpacityControl";
+import OverlayAids from "./OverlayAids";
+import ShutterRow from "./ShutterRow";
 import StatusLine from "./StatusLine";
-import StepButton from "../ui/StepButton";
-import VideoSwitch from "./VideoSwitch";
 
-const MODES = [
-  { value: "overlay", label: "Overlay", testID: "mode-overlay" },
-  { value: "camera", label: "Camera", testID: "mode-camera" },
-];
-
-function ModeOrArrows(scene) {
-  const mode = useStore(scene.session, (state) => state.mode);
-  const isFine = useStore(scene.session, (state) => state.fine);
-  if (isFine) return <FineMove {...scene} />;
+function Pair({ left, right, isEven }) {
   return (
-    <Pills
-      label="What gestures move"
-      choices={MODES}
-      value={mode}
-      onChange={scene.session.getInitialState().setMode}
-    />
+    <View style={styles.pair}>
+      <View style={styles.share}>{left}</View>
+      <View style={isEven ? styles.share : styles.aside}>{right}</View>
+    </View>
   );
 }
 
-/** The controls below the viewfinder, or `beside` it. Their room is fixed, so the frame never shifts. */
+/** The panel below or beside the viewfinder. Its room is fixed, so the frame never shifts. */
 export default function CameraControls({
   projectId,
   camera,
-  beside,
+  panel,
+  disabled,
+  isDrawingOutline,
   ...scene
 }) {
   const { session } = scene;
-  const { capture, isNew } = useLastShot(projectId);
-  const toast = isNew && <ShotToast key={capture.id} capture={capture} />;
-  const lastShot = capture && <LastShot capture={capture} />;
-  const less = (
-    <StepButton
-      testID="opacity-down"
-      icon="remove"
-      label="Less opaque"
-      onStep={() => stepOpacity(session, -1)}
+  const { isNarrow } = panel;
+  const snap = useSnap(scene, camera);
+  const isFine = useStore(session, (state) => state.fine);
+  const control = { session, disabled };
+
+  const status = (
+    <StatusLine
+      camera={camera}
+      snapStatus={snap.status}
+      isDrawingOutline={isDrawingOutline}
+      isCentred={isNarrow}
+      {...scene}
     />
   );
-  const more = (
-    <StepButton
-      testID="opacity-up"
-      icon="add"
-      label="More opaque"
-      onStep={() => stepOpacity(session, 1)}
-    />
-  );
+  const mode = <ModeSwitch zoomInfo={camera.zoomInfo} {...control} />;
+  const turn = <FineTurn disabled={disabled} {...scene} />;
+  const scale = <FineScale disabled={disabled} {...scene} />;
+  const move = <FineMove disabled={disabled} {...scene} />;
+
+  function pressShutter() {
+    snap.cancel();
+    camera.press();
+  }
 
   return (
-    <View style={beside ? styles.beside : styles.below}>
-      {beside && <View style={styles.toastSlot}>{toast}</View>}
-      <StatusLine {...scene} />
-      <View>
-        <OpacityValue session={session} />
-        <View style={styles.row}>
-          {!beside && less}
-          <OpacityRuler session={session} />
-          {!beside && more}
+    <View
+      style={[
+        styles.panel,
+        { width: panel.width, paddingHorizontal: panel.margin },
+      ]}
+    >
+      {isNarrow ? (
+        <View>
+          {status}
+          {isFine ? <Pair isEven left={turn} right={scale} /> : mode}
+          {isFine && move}
         </View>
-      </View>
-      <View style={styles.row}>
-        <HideSwitch session={session} />
-        {beside ? less : <ModeOrArrows {...scene} />}
-        {beside && more}
-        <BlinkSwitch session={session} />
-      </View>
-      {beside && <ModeOrArrows {...scene} />}
-      <View style={styles.shutterRow}>
-        <View style={styles.wing}>{(!beside && toast) || lastShot}</View>
-        <ShutterButton camera={camera} />
-        <View style={styles.wing}>
-          {camera.recordingSince === null ? (
-            <VideoSwitch camera={camera} />
-          ) : (
-            <RecordingTime since={camera.recordingSince} />
-          )}
+      ) : (
+        <View>
+          <Pair left={status} right={isFine ? turn : mode} />
+          {isFine && <Pair left={move} right={scale} />}
         </View>
-      </View>
+      )}
+      {(!isFine || panel.hasSpareRow) && (
+        <OverlayAids snap={snap} isNarrow={isNarrow} {...control} />
+      )}
+      <OpacityControl isStacked={panel.stacksRuler} {...control} />
+      <ShutterRow
+        session={session}
+        projectId={projectId}
+        camera={camera}
+        panel={panel}
+        onShutter={pressShutter}
+      />
     </View>
   );
 }

@@ -28,7 +28,7 @@ export default function CameraProblem({ feed }) {
           {retry}
         </EmptyState>
       ) : (
-        <EmptyState title="The camera did not start" text={feed.message}>
+        <EmptyState title="The camera is not available" text={feed.message}>
           {retry}
         </EmptyState>
       )}

@@ -1,27 +1,34 @@
 import { Text, View } from "react-native";
 import { useStore } from "zustand";
-import { isOverlaySeen } from "../../stores/camera/alignSession";
+import { isOverlaySeen } from "../../stores/camera/overlayDisplay";
 import { nudgeOverlay } from "../../utils/geometry/alignment";
 import { formatTenths } from "../../utils/text";
 import styles from "./FineAdjust.styles";
-import StepButton from "../ui/StepButton";
+import StepButton from "./StepButton";
 
-function Nudge({ session, frame, overlay, by, ...props }) {
+function Nudge({ session, frame, overlay, by, disabled, ...props }) {
   const isSeen = useStore(session, isOverlaySeen);
   const step = (isFirst) =>
-    session
-      .getState()
-      .edit(
-        (alignment) => nudgeOverlay(alignment, by, frame, overlay),
-        isFirst,
-      );
-  return <StepButton disabled={!isSeen} onStep={step} {...props} />;
+    session.edit(
+      (alignment) => nudgeOverlay(alignment, by, frame, overlay),
+      isFirst,
+    );
+  return (
+    <StepButton
+      session={session}
+      slotStyle={styles.slot}
+      disabled={disabled || !isSeen}
+      onStep={step}
+      {...props}
+    />
+  );
 }
 
 function Stepper({ read, less, more, ...scene }) {
   const text = useStore(scene.session, (state) => read(state.alignment));
   return (
-    <View style={styles.stepper}>
+    <View style={styles.group}>
+      <View style={styles.well} />
       <Nudge size={17} style={styles.less} {...less} {...scene} />
       <Nudge size={17} style={styles.more} {...more} {...scene} />
       <View style={styles.readout}>
@@ -35,7 +42,8 @@ function Stepper({ read, less, more, ...scene }) {
 
 export function FineMove(scene) {
   return (
-    <View style={styles.arrows}>
+    <View style={styles.group}>
+      <View style={styles.well} />
       <Nudge
         icon="arrow-back-outline"
         label="Move left"
@@ -64,30 +72,33 @@ export function FineMove(scene) {
   );
 }
 
-export function FineTurnAndScale(scene) {
+export function FineTurn(scene) {
   return (
-    <View style={styles.steppers}>
-      <Stepper
-        read={({ rotationDeg }) => `${formatTenths(rotationDeg)}°`}
-        less={{
-          icon: "reload-outline",
-          style: styles.anticlockwise,
-          label: "Turn anticlockwise",
-          by: { turnDeg: -0.1 },
-        }}
-        more={{
-          icon: "reload-outline",
-          label: "Turn clockwise",
-          by: { turnDeg: 0.1 },
-        }}
-        {...scene}
-      />
-      <Stepper
-        read={({ scale }) => `${formatTenths(scale * 100)}%`}
-        less={{ icon: "remove", label: "Make smaller", by: { dScale: -0.001 } }}
-        more={{ icon: "add", label: "Make larger", by: { dScale: 0.001 } }}
-        {...scene}
-      />
-    </View>
+    <Stepper
+      read={({ rotationDeg }) => `${formatTenths(rotationDeg)}°`}
+      less={{
+        icon: "reload-outline",
+        style: styles.anticlockwise,
+        label: "Turn anticlockwise",
+        by: { turnDeg: -0.1 },
+      }}
+      more={{
+        icon: "reload-outline",
+        label: "Turn clockwise",
+        by: { turnDeg: 0.1 },
+      }}
+      {...scene}
+    />
+  );
+}
+
+export function FineScale(scene) {
+  return (
+    <Stepper
+      read={({ scale }) => `${formatTenths(scale * 100)}%`}
+      less={{ icon: "remove", label: "Make smaller", by: { dScale: -0.001 } }}
+      more={{ icon: "add", label: "Make larger", by: { dScale: 0.001 } }}
+      {...scene}
+    />
   );
 }

@@ -1,19 +1,21 @@
 import { StyleSheet } from "react-native";
 import { colors, layout, radius, type } from "../../theme";
 
-const more = { flex: 1, alignItems: "flex-end", paddingRight: "4%" };
+const more = { alignItems: "flex-end", paddingRight: "12%" };
 
 export default StyleSheet.create({
-  arrows: { ...layout.row, justifyContent: "center" },
-  steppers: { ...layout.row, justifyContent: "center", gap: 2 },
-  stepper: {
-    ...layout.row,
-    flex: 1,
-    maxWidth: 150,
+  group: layout.row,
+  well: {
+    ...layout.fill,
+    top: 2,
+    bottom: 2,
+    left: 1,
+    right: 1,
     borderRadius: radius.row,
-    backgroundColor: colors.row,
+    backgroundColor: colors.raised,
   },
-  less: { flex: 1, alignItems: "flex-start", paddingLeft: "4%" },
+  slot: { flex: 1 },
+  less: { alignItems: "flex-start", paddingLeft: "12%" },
   more,
   anticlockwise: { ...more, transform: [{ scaleX: -1 }] },
   readout: { ...layout.fill, ...layout.centred, pointerEvents: "none" },

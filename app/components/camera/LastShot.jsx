@@ -1,21 +1,26 @@
 import { Text, View } from "react-native";
 import useOpenCapture from "../../hooks/projects/useOpenCapture";
-import styles from "./LastShot.styles";
-import Touchable from "../ui/Touchable";
 import CaptureThumbnail from "../projects/CaptureThumbnail";
+import CameraButton from "./CameraButton";
+import styles from "./LastShot.styles";
 
-export function ShotToast({ capture }) {
+export function ShotToast({ session, capture, isNarrow }) {
   const action = capture.kind === "photo" ? "Compare" : "Play";
   return (
-    <Touchable
+    <CameraButton
+      session={session}
       testID="capture-toast"
       label={`Saved. ${action}`}
       aria-live="polite"
-      style={styles.toast}
+      repeatable={false}
+      style={[styles.toast, isNarrow ? styles.stacked : styles.abreast]}
       onPress={useOpenCapture(capture)}
     >
-      <CaptureThumbnail capture={capture} style={styles.small} />
-      <View>
+      <CaptureThumbnail
+        capture={capture}
+        style={isNarrow ? styles.strip : styles.small}
+      />
+      <View style={isNarrow && styles.centred}>
         <Text style={styles.saved} allowFontScaling={false}>
           Saved
         </Text>
@@ -23,17 +28,19 @@ export function ShotToast({ capture }) {
           {action}
         </Text>
       </View>
-    </Touchable>
+    </CameraButton>
   );
 }
 
-export default function LastShot({ capture }) {
+export default function LastShot({ session, capture }) {
   return (
-    <Touchable
+    <CameraButton
+      session={session}
       label={`Open the last ${capture.kind}`}
+      repeatable={false}
       onPress={useOpenCapture(capture)}
     >
       <CaptureThumbnail capture={capture} style={styles.thumbnail} />
-    </Touchable>
+    </CameraButton>
   );
 }

@@ -1,19 +1,18 @@
 import Slider from "@react-native-community/slider";
 import { useState } from "react";
-import { Platform, Text, View } from "react-native";
+import { Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
-import { preventFling } from "../../services/pointer";
+import { keepToSlider } from "../../services/pointer";
 import { changeOpacity, stepOpacity } from "../../stores/camera/opacity";
-import { colors, TIGHT_TEXT_GROWTH } from "../../theme";
+import { colors } from "../../theme";
 import AccessibleSlider from "../ui/AccessibleSlider";
 import styles from "./OpacityRuler.styles";
 
 const THUMB = 20;
 // How far the thumb's centre stops short of each end.
 const INSET = Platform.select({ android: 16, default: THUMB / 2 });
-const useOpacity = (session) =>
-  useStore(session, (state) => state.alignment.opacity);
 
 const ticks = (every, reach) =>
   Array.from(
@@ -43,63 +42,59 @@ function Ticks() {
   );
 }
 
-function Thumb({ session }) {
+export default function OpacityRuler({ session, disabled }) {
   const [grabbedAt, setGrabbedAt] = useState(null);
   // A value sent back during the drag would arrive late and tug at the thumb.
   const value = useStore(
     session,
     (state) => grabbedAt ?? state.alignment.opacity,
   );
-  return (
-    <Slider
-      maximumValue={100}
-      step={1}
-      value={value}
-      tapToSeek
-      thumbSize={THUMB}
-      thumbTintColor={colors.accent}
-      minimumTrackTintColor="transparent"
-      maximumTrackTintColor="transparent"
-      style={styles.slider}
-      onSlidingStart={() => {
-        setGrabbedAt(value);
-        session.getState().showSteady();
-      }}
-      onValueChange={(opacity) => changeOpacity(session, opacity)}
-      onSlidingComplete={(opacity) => {
-        changeOpacity(session, opacity);
-        setGrabbedAt(null);
-      }}
-    />
-  );
-}
+  const release = () => setGrabbedAt(null);
 
-export function OpacityValue({ session }) {
-  return (
-    <Text
-      testID="opacity-value"
-      aria-hidden
-      style={styles.value}
-      maxFontSizeMultiplier={TIGHT_TEXT_GROWTH}
-    >
-      {useOpacity(session)}%
-    </Text>
-  );
-}
+  // The browser's slider keeps its first position when insets move it, so it is mounted anew.
+  const { left, right } = useSafeAreaInsets();
+  const [place, setPlace] = useState(`${left} ${right}`);
+  if (place !== `${left} ${right}`) {
+    setPlace(`${left} ${right}`);
+    release();
+  }
 
-export default function OpacityRuler({ session }) {
   return (
     <AccessibleSlider
       testID="opacity-slider"
       label="Overlay opacity"
-      percent={useOpacity(session)}
+      percent={value}
       spokenStep={1}
-      onStep={(steps) => stepOpacity(session, steps)}
+      aria-disabled={disabled}
+      onStep={(steps) => disabled || stepOpacity(session, steps)}
       style={styles.ruler}
     >
       <Ticks />
-      <View ref={preventFling} aria-hidden>
-        <Thumb session={session} />
+      <View ref={keepToSlider} aria-hidden>
+        <Slider
+          key={place}
+          maximumValue={100}
+          step={1}
+          value={value}
+          disabled={disabled}
+          tapToSeek
+          thumbSize={THUMB}
+          thumbTintColor={colors.accent}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          style={styles.slider}
+          onSlidingStart={() => {
+            setGrabbedAt(value);
+            session.changeDisplay("steady");
+          }}
+          onValueChange={(opacity) => changeOpacity(session, opacity)}
+          onSlidingComplete={(opacity) => {
+            changeOpacity(session, opacity);
+            release();
+          }}
+          // In the browser a cancelled touch never completes.
+          onResponderTerminate={release}
+        />
       </View>
     </AccessibleSlider>
   );

@@ -1,23 +1,8 @@
 import { StyleSheet } from "react-native";
-import { colors, layout, space, TOUCH, type } from "../../theme";
+import { layout, TOUCH } from "../../theme";
 
 export default StyleSheet.create({
-  ruler: {
-    flex: 1,
-    height: TOUCH,
-    justifyContent: "center",
-    borderRadius: space.s,
-    backgroundColor: colors.row,
-    touchAction: "none",
-  },
+  ruler: { height: TOUCH, justifyContent: "center", touchAction: "none" },
   ticks: { ...layout.fill, pointerEvents: "none" },
   slider: { height: TOUCH },
-  value: {
-    ...type.number,
-    fontSize: 15,
-    lineHeight: 20,
-    color: colors.accent,
-    textAlign: "center",
-    userSelect: "none",
-  },
 });

@@ -5,6 +5,7 @@ import {
   overlayTransform,
   shortSide,
 } from "../../utils/geometry/alignment";
+import { glideStep } from "../../utils/geometry/snap";
 import styles from "./OverlayImage.styles";
 import StoredImage from "../ui/StoredImage";
 
@@ -17,8 +18,10 @@ const wholePixels = (length) =>
  */
 export default function OverlayImage({
   overlay,
+  file = overlay.uri,
   frame,
   liveAlignment,
+  glide,
   opacity,
   ...events
 }) {
@@ -27,15 +30,20 @@ export default function OverlayImage({
     width: wholePixels(fitted.width * shortSide(frame)),
     height: wholePixels(fitted.height * shortSide(frame)),
   };
-  const placed = useAnimatedStyle(() => ({
+  const placed = useAnimatedStyle(() => {
+    const shown = glide
+      ? glideStep(glide.from.get(), liveAlignment.get(), glide.progress.get())
+      : liveAlignment.get();
+    return { transform: overlayTransform(shown, frame, overlay, box) };
+  });
+  const faded = useAnimatedStyle(() => ({
     opacity: opacity ? opacity.get() : 1,
-    transform: overlayTransform(liveAlignment.get(), frame, overlay, box),
   }));
   return (
-    <Animated.View testID="overlay" style={[styles.origin, box, placed]}>
+    <Animated.View testID="overlay" style={[styles.origin, box, placed, faded]}>
       {/* Decoded in full, so that it stays sharp when enlarged. */}
       <StoredImage
-        file={overlay.uri}
+        file={file}
         contentFit="fill"
         allowDownscaling={false}
         style={box}

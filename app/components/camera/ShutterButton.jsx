@@ -1,22 +1,22 @@
 import { View } from "react-native";
+import CameraButton from "./CameraButton";
 import styles from "./ShutterButton.styles";
-import Touchable from "../ui/Touchable";
 
-export default function ShutterButton({ camera }) {
+export default function ShutterButton({ camera, isSmall, ...props }) {
   const isRecording = camera.recordingSince !== null;
   const videoLabel = isRecording ? "Stop recording" : "Start recording";
   return (
-    <Touchable
+    <CameraButton
       testID="shutter"
       label={camera.video ? videoLabel : "Take photo"}
       disabled={!camera.canPress}
       repeatable={!camera.video}
-      style={styles.shutter}
-      onPress={camera.press}
+      style={[styles.shutter, isSmall && styles.small]}
+      {...props}
     >
       {camera.video && (
         <View style={[styles.dot, isRecording && styles.stop]} />
       )}
-    </Touchable>
+    </CameraButton>
   );
 }

@@ -12,6 +12,7 @@ export default StyleSheet.create({
     backgroundColor: colors.ground,
     boxShadow: `0 0 14px ${colors.accent}b3`,
   },
+  small: { width: 58, height: 58, borderRadius: 22 },
   dot: {
     width: 30,
     height: 30,

@@ -1,13 +1,16 @@
 import { StyleSheet } from "react-native";
-import { colors, TOUCH, type } from "../../theme";
+import { colors, space, type } from "../../theme";
+
+const LINE = 16;
 
 export default StyleSheet.create({
-  slot: { height: TOUCH, justifyContent: "center" },
+  slot: { height: 3 * LINE, justifyContent: "center" },
   text: {
     ...type.caption,
-    lineHeight: 14,
-    textAlign: "center",
-    userSelect: "none",
+    fontSize: 12,
+    lineHeight: LINE,
+    paddingHorizontal: space.xs,
   },
+  centred: { textAlign: "center" },
   alert: { color: colors.accent },
 });

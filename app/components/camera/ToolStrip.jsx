@@ -1,65 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/shallow";
 import { withHaptic } from "../../services/haptics";
-import { colors } from "../../theme";
+import { colors, TOUCH } from "../../theme";
 import IconButton from "../ui/IconButton";
+import CameraButton from "./CameraButton";
+import ControlText from "./ControlText";
 import styles from "./ToolStrip.styles";
-import HeaderBackButton from "../ui/HeaderBackButton";
 
-export default function ToolStrip({ session, upright }) {
-  const [grid, flipH, flipV, fine, canUndo] = useStore(
-    session,
-    useShallow(({ alignment, fine, history }) => [
-      alignment.grid,
-      alignment.flipH,
-      alignment.flipV,
-      fine,
-      history.length > 0,
-    ]),
-  );
-  const { nextGrid, flip, toggleFine, undo, reset } = session.getInitialState();
+/** The tools for now and then: a row above the viewfinder, or `columns` beside it. */
+export default function ToolStrip({ session, columns, disabled }) {
+  const navigation = useNavigation();
+  const grid = useStore(session, (state) => state.alignment.grid);
+  const flipH = useStore(session, (state) => state.alignment.flipH);
+  const flipV = useStore(session, (state) => state.alignment.flipV);
+  const isFine = useStore(session, (state) => state.fine);
+  const canUndo = useStore(session, (state) => state.history.length > 0);
+  const height = columns && {
+    minHeight: Math.min(columns.buttonHeight, 2 * TOUCH),
+  };
+  const tool = { as: IconButton, session, disabled, size: 22, style: height };
+
   return (
-    <View style={upright ? styles.column : styles.row}>
-      <HeaderBackButton />
-      <IconButton
+    <View
+      style={columns ? [styles.columns, { width: columns.width }] : styles.row}
+    >
+      <CameraButton
+        {...tool}
+        testID="back"
+        icon="chevron-back"
+        label="Back"
+        disabled={false}
+        repeatable={false}
+        onPress={() => navigation.goBack()}
+      />
+      <CameraButton
+        {...tool}
         icon={grid === "fine" ? "apps-outline" : "grid-outline"}
         color={grid === "off" ? colors.text : colors.accent}
         label={`Grid: ${grid}`}
-        repeatable
-        onPress={withHaptic(nextGrid)}
+        onPress={withHaptic(session.nextGrid)}
       />
-      <IconButton
+      <CameraButton
+        {...tool}
         icon="swap-horizontal-outline"
         label="Flip horizontal"
         on={flipH}
-        onPress={withHaptic(() => flip("flipH"))}
+        onPress={withHaptic(() => session.flip("flipH"))}
       />
-      <IconButton
+      <CameraButton
+        {...tool}
         icon="swap-vertical-outline"
         label="Flip vertical"
         on={flipV}
-        onPress={withHaptic(() => flip("flipV"))}
+        onPress={withHaptic(() => session.flip("flipV"))}
       />
-      <IconButton
+      <CameraButton
+        {...tool}
         icon="move-outline"
         label="Fine adjust"
-        on={fine}
-        onPress={withHaptic(toggleFine)}
+        on={isFine}
+        onPress={withHaptic(session.toggleFine)}
       />
-      <IconButton
+      <CameraButton
+        {...tool}
         icon="arrow-undo-outline"
         label="Undo"
-        disabled={!canUndo}
-        repeatable
-        onPress={withHaptic(undo)}
+        disabled={disabled || !canUndo}
+        onPress={withHaptic(session.undo)}
       />
-      <IconButton
+      <CameraButton
+        session={session}
         testID="reset-alignment"
-        icon="refresh-outline"
         label="Reset alignment"
-        onPress={withHaptic(reset)}
-      />
+        disabled={disabled}
+        style={[styles.reset, height]}
+        onPress={withHaptic(session.reset)}
+      >
+        <ControlText style={styles.word}>Reset</ControlText>
+      </CameraButton>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { layout } from "../../theme";
+import { layout, type } from "../../theme";
 import { CAMERA_CONTROLS } from "../../utils/geometry/layout";
 
 export default StyleSheet.create({
@@ -8,5 +8,7 @@ export default StyleSheet.create({
     justifyContent: "space-around",
     height: CAMERA_CONTROLS.tools,
   },
-  column: { justifyContent: "space-around", width: CAMERA_CONTROLS.tools },
+  columns: { flexWrap: "wrap", alignSelf: "center", maxHeight: "100%" },
+  reset: layout.centred,
+  word: { ...type.strong, fontSize: 13 },
 });

@@ -2,19 +2,23 @@ import { useNavigation } from "@react-navigation/native";
 import { Text } from "react-native";
 import { withHaptic } from "../../services/haptics";
 import { useIsPro } from "../../stores/entitlement";
-import Touchable from "../ui/Touchable";
+import { colors } from "../../theme";
+import Icon from "../ui/Icon";
+import CameraButton from "./CameraButton";
 import styles from "./VideoSwitch.styles";
 
-export default function VideoSwitch({ camera }) {
+export default function VideoSwitch({ session, camera }) {
   const navigation = useNavigation();
   const isLocked = !useIsPro();
+  const isSilent = camera.video && camera.muted;
   const word = (text, style) => (
     <Text style={[styles.word, style]} allowFontScaling={false}>
       {text}
     </Text>
   );
   return (
-    <Touchable
+    <CameraButton
+      session={session}
       testID="mode-video"
       role="switch"
       label={isLocked ? "Video, needs Pro" : "Video"}
@@ -30,6 +34,9 @@ export default function VideoSwitch({ camera }) {
       {word("Photo", !camera.video && styles.chosen)}
       {word("Video", camera.video && styles.chosen)}
       {isLocked && word("PRO", styles.badge)}
-    </Touchable>
+      {isSilent && (
+        <Icon name="mic-off-outline" size={15} color={colors.secondary} />
+      )}
+    </CameraButton>
   );
 }

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useStore } from "zustand";
 import useOverlayOpacity from "../../hooks/camera/useOverlayOpacity";
 import useOverlayGesture from "../../hooks/camera/useOverlayGesture";
+import useOverlayGlide from "../../hooks/camera/useOverlayGlide";
 import useOverlayWheel from "../../hooks/camera/useOverlayWheel";
 import CameraFeed from "../../services/camera/CameraFeed";
 import { keepTouches } from "../../services/pointer";
@@ -22,9 +23,17 @@ function ZoomedFeed({ session, ...props }) {
   return <CameraFeed zoom={zoom} {...props} />;
 }
 
-export default function Viewfinder({ session, frame, overlay, camera }) {
-  const { feed, feedRef, flash, video, muted } = camera;
+export default function Viewfinder({
+  session,
+  frame,
+  overlay,
+  overlayFile,
+  camera,
+}) {
+  const { feed, feedProps, flash } = camera;
   const view = useRef(null);
+  // Before the gesture, so that a glide has begun by the time that its end is set.
+  const glide = useOverlayGlide(session);
   const { gesture, liveAlignment } = useOverlayGesture(session, frame, overlay);
   const opacity = useOverlayOpacity(session);
   useOverlayWheel(view, session, frame, overlay);
@@ -43,20 +52,18 @@ export default function Viewfinder({ session, frame, overlay, camera }) {
             <View testID={`camera-${feed.status}`} style={styles.layer}>
               <ZoomedFeed
                 key={feed.feedKey}
-                ref={feedRef}
                 session={session}
                 frame={frame}
-                video={video}
-                muted={muted}
-                onReady={feed.onReady}
-                onFail={feed.onFail}
+                {...feedProps}
               />
             </View>
           )}
           <OverlayImage
             overlay={overlay}
+            file={overlayFile}
             frame={frame}
             liveAlignment={liveAlignment}
+            glide={glide}
             opacity={opacity}
             onError={tellOverlayIsMissing}
           />
@@ -64,9 +71,7 @@ export default function Viewfinder({ session, frame, overlay, camera }) {
           <Animated.View style={[styles.layer, styles.flash, flashStyle]} />
         </View>
       </GestureDetector>
-      {(feed.status === "denied" || feed.status === "failed") && (
-        <CameraProblem feed={feed} />
-      )}
+      {feed.isStopped && <CameraProblem feed={feed} />}
     </View>
   );
 }

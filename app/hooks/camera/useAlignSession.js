@@ -10,19 +10,23 @@ const SAVE_AFTER_MS = 500;
 
 function keepSaved(session, projectId) {
   let timer = null;
+  let isUnsaved = false;
   function flush() {
-    if (timer === null) return;
     clearTimeout(timer);
     timer = null;
-    saveAlignment(projectId, session.getState().alignment).catch((error) =>
+    if (!isUnsaved) return;
+    isUnsaved = false;
+    saveAlignment(projectId, session.getState().alignment).catch((error) => {
+      isUnsaved = true;
       showNotice(
         `Alignment not saved. ${toUserError(error, error.message).title}`,
-      ),
-    );
+      );
+    });
   }
   const unsubscribe = session.subscribe((now, before) => {
-    if (now.alignment !== before.alignment)
-      timer ??= setTimeout(flush, SAVE_AFTER_MS);
+    if (now.alignment === before.alignment) return;
+    isUnsaved = true;
+    timer ??= setTimeout(flush, SAVE_AFTER_MS);
   });
   const appState = AppState.addEventListener("change", flush);
   return () => {

@@ -58,6 +58,7 @@ export default function useCameraStatus(wanted, setup) {
 
   return {
     ...state,
+    isStopped,
     retry,
     // iOS reports ready even after it has failed.
     onReady: () =>

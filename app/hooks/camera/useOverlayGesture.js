@@ -3,7 +3,7 @@ import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { ZOOM_CURVE } from "../../services/camera/capabilities";
-import { isOverlaySeen } from "../../stores/camera/alignSession";
+import { isOverlaySeen } from "../../stores/camera/overlayDisplay";
 import { moveOverlay } from "../../utils/geometry/alignment";
 import { motionSince, takeGrip } from "../../utils/geometry/grip";
 import { zoomCamera } from "../../utils/geometry/cameraZoom";
@@ -22,19 +22,20 @@ export function applyMotion(target, alignment, motion, frame, photo) {
 }
 
 // One manual gesture, since the stock pinch and rotation have dead zones and slip.
+// It listens and then fails: one that activates cancels every other touch.
 function touchGesture(
   { liveAlignment, grip, target, hasMoved },
   frame,
   photo,
-  followTouch,
+  { followTouch, setTouched },
 ) {
   return Gesture.Manual()
     .withTestId("viewfinder")
-    .onTouchesDown((event, manager) => {
+    .onTouchesDown((event) => {
       "worklet";
       if (event.allTouches.length === event.changedTouches.length) {
         hasMoved.set(false);
-        manager.activate();
+        scheduleOnRN(setTouched, true);
       }
       grip.set(takeGrip(grip.get(), event.allTouches, liveAlignment.get()));
     })
@@ -60,12 +61,15 @@ function touchGesture(
           !event.changedTouches.some((lifted) => lifted.id === touch.id),
       );
       grip.set(takeGrip(grip.get(), staying, liveAlignment.get()));
-      if (staying.length === 0) manager.end();
+      if (staying.length > 0) return;
+      scheduleOnRN(setTouched, false);
+      manager.fail();
     })
     .onTouchesCancelled((event, manager) => {
       "worklet";
       grip.set(null);
-      manager.end();
+      scheduleOnRN(setTouched, false);
+      manager.fail();
     });
 }
 
@@ -80,9 +84,9 @@ export default function useOverlayGesture(session, frame, photo) {
     // A grip is void once anything else changes under the fingers.
     grip.set(null);
     return session.subscribe((now, before) => {
-      if (now.edits === before.edits && targetOf(now) === targetOf(before))
-        return;
-      if (now.edits !== before.edits) liveAlignment.set(now.alignment);
+      const isEdited = now.lastEdit !== before.lastEdit;
+      if (!isEdited && targetOf(now) === targetOf(before)) return;
+      if (isEdited) liveAlignment.set(now.alignment);
       target.set(targetOf(now));
       grip.set(null);
       hasMoved.set(false);
@@ -95,7 +99,7 @@ export default function useOverlayGesture(session, frame, photo) {
         { liveAlignment, grip, target, hasMoved },
         frame,
         photo,
-        session.getState().followTouch,
+        session,
       ),
     [session, frame, photo, liveAlignment, grip, target, hasMoved],
   );

@@ -1,10 +1,11 @@
 import { useEffect } from "react";
 import { useSharedValue } from "react-native-reanimated";
+import { isBlinking, isHidden } from "../../stores/camera/overlayDisplay";
 import { withBlink } from "../ui/useBlink";
 
-function levelOf({ alignment, hidden, held, blinking }) {
-  if (hidden || held) return 0;
-  return blinking ? "blink" : alignment.opacity / 100;
+function levelOf(state) {
+  if (isHidden(state)) return 0;
+  return isBlinking(state) ? "blink" : state.alignment.opacity / 100;
 }
 
 /** The overlay's opacity on screen, from 0 to 1, as a shared value. */

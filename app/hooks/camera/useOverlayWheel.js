@@ -13,16 +13,15 @@ export default function useOverlayWheel(viewRef, session, frame, photo) {
   useEffect(() => {
     let lastAt = 0;
     return watchWheel(viewRef.current, ({ at, pixels, turning }) => {
-      const state = session.getState();
+      const target = targetOf(session.getState());
       const motion = {
         from: at,
         to: at,
         factor: turning ? 1 : Math.exp(-pixels * SCALE_PER_PIXEL),
         turnDeg: turning ? pixels * DEGREES_PER_PIXEL : 0,
       };
-      state.edit(
-        (alignment) =>
-          applyMotion(targetOf(state), alignment, motion, frame, photo),
+      session.edit(
+        (alignment) => applyMotion(target, alignment, motion, frame, photo),
         Date.now() - lastAt > PAUSE_MS,
       );
       lastAt = Date.now();

@@ -3,74 +3,80 @@ import { createStore } from "zustand";
 import { shallow } from "zustand/shallow";
 import {
   clampOpacity,
-  GRIDS,
   DEFAULT_PLACEMENT,
+  flipOverlay,
+  GRIDS,
 } from "../../utils/geometry/alignment";
+import { displayAfter } from "./overlayDisplay";
 
 const UNDO_STEPS = 100;
 
-/** What gestures change and Undo restores; opacity and grid are left alone. */
-const placementOf = ({ projectId, opacity, grid, ...placement }) => placement;
+/** What gestures change and Undo restores; opacity, grid and outline are left alone. */
+const placementOf = ({ projectId, opacity, grid, outline, ...placement }) =>
+  placement;
 
-export const isOverlaySeen = ({ alignment, hidden, held, blinking }) =>
-  !hidden && !held && (blinking || alignment.opacity > 0);
-
+/** A store of the visit's state, with its actions as methods. */
 export function createAlignSession(alignment) {
-  return createStore((set, get) => {
-    const align = (fields, more) =>
-      set({ alignment: { ...get().alignment, ...fields }, ...more });
+  const store = createStore(() => ({
+    alignment,
+    history: [],
+    // The gesture owns the placement while fingers move. Any other change makes a new `lastEdit`.
+    lastEdit: null,
+    isTouched: false,
+    mode: "overlay",
+    fine: false,
+    display: "shown",
+  }));
+  const { getState: get, setState: set } = store;
 
-    function place(next, isNewStep, more) {
-      const { alignment: current, history } = get();
-      const before = placementOf(current);
-      const after = { ...before, ...placementOf(next) };
-      const remembers = isNewStep && !shallow(before, after);
-      align(after, {
-        history: remembers
-          ? [...history.slice(1 - UNDO_STEPS), before]
-          : history,
-        ...more,
-      });
-    }
-
-    // The touch handler owns the placement while fingers move; `edits` tells it of any other change.
-    const edited = () => ({ edits: get().edits + 1, hidden: false });
-
-    return {
-      alignment,
-      history: [],
-      edits: 0,
-      mode: "overlay",
-      fine: false,
-      hidden: false,
-      held: false,
-      blinking: false,
-
-      followTouch: (next, isNewStep) => place(next, isNewStep),
-      edit: (change, isNewStep = true) =>
-        place(change(get().alignment), isNewStep, { edits: get().edits + 1 }),
-      flip: (axis) => place({ [axis]: !get().alignment[axis] }, true, edited()),
-      reset: () => place(DEFAULT_PLACEMENT, true, edited()),
-      undo() {
-        const { history } = get();
-        align(history.at(-1), { history: history.slice(0, -1), ...edited() });
-      },
-
-      setOpacity: (opacity) =>
-        align(
-          { opacity: clampOpacity(opacity) },
-          { hidden: false, blinking: false },
-        ),
-      showSteady: () => set({ hidden: false, blinking: false }),
-      nextGrid: () =>
-        align({
-          grid: GRIDS[(GRIDS.indexOf(get().alignment.grid) + 1) % GRIDS.length],
-        }),
-      toggleHidden: () => set({ hidden: !get().hidden, blinking: false }),
-      hold: (held) => set({ held }),
-      toggleBlink: () => set({ blinking: !get().blinking, hidden: false }),
-      setMode: (mode) => set({ mode }),
-      toggleFine: () => set({ fine: !get().fine, mode: "overlay" }),
-    };
+  const align = (fields, more) =>
+    set({ alignment: { ...get().alignment, ...fields }, ...more });
+  const shownAfter = (event) => ({
+    display: displayAfter(get().display, event),
   });
+  const edited = (glides = false) => ({
+    lastEdit: { glides },
+    ...shownAfter("reveal"),
+  });
+
+  function place(next, isNewStep, more) {
+    const { alignment: current, history } = get();
+    const before = placementOf(current);
+    const after = { ...before, ...placementOf(next) };
+    const remembers = isNewStep && !shallow(before, after);
+    align(after, {
+      history: remembers ? [...history.slice(1 - UNDO_STEPS), before] : history,
+      ...more,
+    });
+  }
+
+  return {
+    ...store,
+
+    setTouched: (isTouched) => set({ isTouched }),
+    followTouch: (next, isNewStep) => place(next, isNewStep),
+    edit: (change, isNewStep) =>
+      place(change(get().alignment), isNewStep, {
+        lastEdit: { glides: false },
+      }),
+    glideTo: (next) => place(next, true, edited(true)),
+    flip: (axis) => place(flipOverlay(get().alignment, axis), true, edited()),
+    reset: () => place(DEFAULT_PLACEMENT, true, edited()),
+    undo() {
+      const { history } = get();
+      align(history.at(-1), { history: history.slice(0, -1), ...edited() });
+    },
+
+    changeDisplay: (event) => set(shownAfter(event)),
+    setOpacity: (opacity) =>
+      align({ opacity: clampOpacity(opacity) }, shownAfter("steady")),
+    setOutline: (outline) => align({ outline }, shownAfter("reveal")),
+    nextGrid: () =>
+      align({
+        grid: GRIDS[(GRIDS.indexOf(get().alignment.grid) + 1) % GRIDS.length],
+      }),
+    setMode: (mode) => set({ mode }),
+    toggleFine: () =>
+      set({ fine: !get().fine, mode: "overlay", ...shownAfter("reveal") }),
+  };
 }

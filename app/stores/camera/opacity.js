@@ -5,7 +5,7 @@ const opacityOf = (session) => session.getState().alignment.opacity;
 /** Sets the opacity, with a tick on reaching or passing each 10 and a firmer one at the ends. */
 export function changeOpacity(session, wanted) {
   const from = opacityOf(session);
-  session.getState().setOpacity(wanted);
+  session.setOpacity(wanted);
   const to = opacityOf(session);
   if (to === from) return;
   const mark = to > from ? Math.floor : Math.ceil;

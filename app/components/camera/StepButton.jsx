@@ -1,10 +1,11 @@
 import useRepeatingPress from "../../hooks/ui/useRepeatingPress";
-import IconButton from "./IconButton";
+import IconButton from "../ui/IconButton";
+import CameraButton from "./CameraButton";
 
 export default function StepButton({ onStep, disabled, ...props }) {
   return (
-    <IconButton
-      repeatable
+    <CameraButton
+      as={IconButton}
       {...useRepeatingPress(onStep, disabled)}
       {...props}
     />

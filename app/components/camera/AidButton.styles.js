@@ -1,0 +1,31 @@
+import { StyleSheet } from "react-native";
+import { colors, layout, radius, TOUCH, type } from "../../theme";
+
+export default StyleSheet.create({
+  mainSlot: { flex: 1 },
+  target: { justifyContent: "center" },
+  tile: {
+    ...layout.centred,
+    height: TOUCH,
+    marginHorizontal: "2%",
+    borderRadius: radius.row,
+  },
+  pill: {
+    ...layout.row,
+    justifyContent: "center",
+    gap: 6,
+    height: 38,
+    marginHorizontal: 2,
+    borderRadius: radius.pill,
+  },
+  main: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  active: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  word: type.strong,
+  caption: { ...type.small, letterSpacing: -0.2 },
+  quiet: { color: colors.secondary },
+  activeText: { color: colors.accent },
+});

@@ -1,0 +1,198 @@
+import { act, screen, within } from "@testing-library/react-native";
+import sharp from "sharp";
+import { liningUp, streetLongAgo, streetToday } from "../../e2e/rig/street";
+import phone from "../../test/fakes/phone";
+import { dialogTitles, replaceOverlay } from "../../test/library";
+import { rawOf } from "../../test/pictures";
+import {
+  cameraReady,
+  gesture,
+  openCamera,
+  overlayStyle,
+  pass,
+  seeText,
+  storedCaptures,
+  tapId,
+  tapLabel,
+  touch,
+  turnScreen,
+  until,
+} from "../../test/screens";
+import StoredImage from "../components/ui/StoredImage";
+import * as matching from "../services/images/matchPictures";
+import { saveEntitlement } from "../stores/entitlement";
+import { recordOf } from "../stores/library/records";
+import { compose, translation } from "../utils/geometry/matrix";
+
+afterEach(() => jest.restoreAllMocks());
+
+const buyPro = () => saveEntitlement({ isPro: true, state: "active" });
+
+async function switchToVideo() {
+  await tapId("mode-video");
+  await until(() => expect(screen.getByTestId("mode-video")).toBeChecked());
+  await cameraReady();
+}
+
+/** Taps Snap, and holds back the matcher's answer, cancelled or not. `find` puts the scene a tenth to the right. */
+async function startSnap() {
+  let search;
+  jest.spyOn(matching, "matchPictures").mockImplementationOnce(
+    ({ start }) =>
+      new Promise((resolve, reject) => {
+        search = {
+          find: () =>
+            act(async () =>
+              resolve({ matrix: compose(start, translation(0.1, 0)) }),
+            ),
+          giveUp: () => act(async () => resolve(null)),
+          fail: () => act(async () => reject(new Error("Out of memory"))),
+        };
+      }),
+  );
+  await tapId("snap");
+  await until(() => expect(search).toBeDefined());
+  return search;
+}
+
+describe("Snap", () => {
+  test("it lays the old street on today's, where two fingers would", async () => {
+    phone.screenDeg = phone.gravityDeg = 90;
+    phone.sensor.scene = await rawOf(
+      sharp(await streetToday()).resize(800, 600),
+    );
+    await openCamera(async (id) => replaceOverlay(id, await streetLongAgo()));
+    const fingers = liningUp({ x: 0, y: 0, width: 520, height: 390 });
+    await gesture(...fingers.map((pair) => pair.map(({ x, y }) => [x, y])));
+    const right = await overlayStyle();
+    await gesture(
+      [
+        [200, 200],
+        [300, 200],
+      ],
+      [
+        [225, 177],
+        [335, 183],
+      ],
+    );
+    await tapId("snap");
+    await seeText(/Lined up/);
+    await pass(300);
+    const snapped = await overlayStyle();
+    const error = (name) => Math.abs(snapped[name] - right[name]);
+    expect(Math.hypot(error("translateX"), error("translateY"))).toBeLessThan(
+      1,
+    );
+    expect(error("rotate")).toBeLessThan(0.2);
+    expect(error("scaleX")).toBeLessThan(0.005);
+  });
+
+  test("it glides, is felt and saved, keeps no picture, and is one Undo", async () => {
+    const id = await openCamera();
+    const home = await overlayStyle();
+    const shift = async () =>
+      (await overlayStyle()).translateX - home.translateX;
+    const cached = phone.pathsUnder("Caches");
+    const search = await startSnap();
+    expect(phone.pathsUnder("Caches")).not.toEqual(cached);
+    await seeText(/Hold still/);
+    await tapId("snap");
+    await tapId("opacity-up");
+    await search.find();
+    await pass(30);
+    const midway = await shift();
+    expect(midway > 1 && midway < 37).toBe(true);
+    await pass(600);
+    expect(await shift()).toBeCloseTo(38.4);
+    await until(() => expect(recordOf(id).alignment.offsetX).toBeCloseTo(0.1));
+    expect(phone.haptics.at(-1)).toBe("heavy");
+    expect(phone.camera.exposures).toEqual(["silent"]);
+    expect([recordOf(id).captures, phone.pathsUnder("Caches")]).toEqual([
+      [],
+      cached,
+    ]);
+    await tapLabel("Undo");
+    expect(await shift()).toBe(0);
+    expect(screen.getByLabelText("Undo")).toBeDisabled();
+  });
+
+  test("unsure or failed, it moves nothing, says so, and can be tried again", async () => {
+    await openCamera();
+    const home = await overlayStyle();
+    await (await startSnap()).giveUp();
+    await seeText(/No sure match. Drag the photo closer/);
+    await (await startSnap()).fail();
+    expect(dialogTitles()).toEqual(["Snap did not work"]);
+    await tapLabel("OK");
+    expect(await overlayStyle()).toEqual(home);
+  });
+
+  test.each([
+    ["a touch", () => touch("Down", [[100, 100]])],
+    ["the shutter", (id) => tapId("shutter").then(() => storedCaptures(id, 1))],
+    ["Reset", () => tapId("reset-alignment")],
+    ["turning the phone", () => turnScreen(90)],
+    ["Video mode", switchToVideo],
+    [
+      "going to the background",
+      () => act(async () => phone.setAppState("background")),
+    ],
+    ["leaving", () => tapId("back")],
+  ])(
+    "%s cancels it, and the late answer moves nothing",
+    async (_, interrupt) => {
+      const id = await openCamera(buyPro);
+      const search = await startSnap();
+      await interrupt(id);
+      expect(matching.matchPictures.mock.calls[0][1].signal.aborted).toBe(true);
+      await search.find();
+      await pass(1000);
+      expect(recordOf(id).alignment.offsetX).toBe(0);
+      expect(phone.haptics).not.toContain("heavy");
+      expect(screen.queryByText(/Hold still|Lined up/)).toBeNull();
+      expect(dialogTitles()).toEqual([]);
+    },
+  );
+
+  test("it is off in Video mode", async () => {
+    await openCamera(buyPro);
+    await switchToVideo();
+    expect(screen.getByTestId("snap")).toBeDisabled();
+  });
+});
+
+describe("Outline", () => {
+  const shownFile = () =>
+    within(screen.getByTestId("overlay")).UNSAFE_getByType(StoredImage).props
+      .file;
+
+  test("it takes the photo's place, is no step of Undo, and the project remembers it", async () => {
+    const id = await openCamera();
+    const photo = shownFile();
+    const home = await overlayStyle();
+    await tapLabel("Flip vertical");
+    await tapLabel("Hide overlay");
+    await tapId("overlay-outline");
+    await until(() => expect(shownFile()).toMatch(/outline.*png$/));
+    expect((await overlayStyle()).opacity).toBe(0.5);
+    await tapLabel("Undo");
+    expect(await overlayStyle()).toEqual(home);
+    await tapId("back");
+    await until(() => expect(recordOf(id).alignment.outline).toBe(true));
+    await tapId("open-camera");
+    await until(() => expect(shownFile()).toMatch(/outline.*png$/));
+    await tapId("overlay-outline");
+    expect(shownFile()).toBe(photo);
+  });
+
+  test("if it cannot be drawn, the photo stays and the switch goes off", async () => {
+    await openCamera();
+    const photo = shownFile();
+    phone.fault = { at: "background", kind: "error" };
+    await tapId("overlay-outline");
+    await seeText("The outline could not be drawn");
+    await tapLabel("OK");
+    expect(screen.getByTestId("overlay-outline")).not.toBeChecked();
+    expect(shownFile()).toBe(photo);
+  });
+});
