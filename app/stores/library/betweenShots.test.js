@@ -1,6 +1,6 @@
 import { abortable } from "../../utils/abort";
 import { sleep } from "../../utils/timeout";
-import { betweenShots } from "./betweenShots";
+import { betweenShots, urgently } from "./betweenShots";
 import { useCaptureQueue } from "./captureQueue";
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
@@ -28,6 +28,17 @@ test("a shot stops the work, which starts over only when the burst has ended", a
   await pass(2000);
   expect(work).toHaveBeenCalledTimes(2);
   expect(await result).toBe("done");
+});
+
+test("urgent work goes first, and the rest is done after it", async () => {
+  const finished = [];
+  const work = (name, signal) =>
+    abortable(sleep(1000), signal).then(() => finished.push(name));
+  betweenShots(({ signal }) => work("background", signal));
+  await pass(500);
+  urgently(() => work("urgent"));
+  await pass(5000);
+  expect(finished).toEqual(["urgent", "background"]);
 });
 
 test("work that fails by itself is not tried again", async () => {
