@@ -135,29 +135,6 @@ test("a capture is shared under the project's own name", async () => {
   ]);
 });
 
-test("Compare exports only once both pictures have loaded, from a view of at least 2048 pixels", async () => {
-  await openProject(addShot);
-  await tapId("capture-compare");
-  await tapId("compare-share");
-  const [shot, overlay] = screen.UNSAFE_root.findAll(
-    (node) => typeof node.type === "string" && node.props.onLoad,
-  );
-  expect(shot.props.style[1].width * 3).toBeGreaterThanOrEqual(2048);
-  for (const picture of [shot, shot, overlay]) {
-    await pass(500);
-    expect(phone.steps).not.toContain("viewShot");
-    fireEvent(picture, "load", { source: { url: picture.props.source.uri } });
-  }
-  await pass(500);
-  await until(() => expect(phone.shared).toHaveLength(1));
-  expect(phone.shared[0].name).toMatch(/^Chapel .* then and now\.jpg$/);
-  expect(phone.viewShotOptions).toEqual({
-    format: "jpg",
-    quality: 0.92,
-    useRenderInContext: true,
-  });
-});
-
 test.each([
   [29, false],
   [34, !isIOS],

@@ -121,12 +121,21 @@ const OLD = {
   turnDeg: 4,
 };
 
+const framed = ({ width, height, centre, turnDeg }, isToday) =>
+  `<g transform="translate(${width / 2} ${height / 2}) rotate(${turnDeg}) translate(${-centre.x} ${-centre.y})">${street(isToday)}</g>`;
+
+/** Today, through a camera that has swayed a little from the old one's framing. */
+function streetRoughlyFramed() {
+  const swayed = { ...OLD, centre: { x: 868, y: 758 }, turnDeg: 3 };
+  return svg(OLD.width, OLD.height, framed(swayed, true)).png().toBuffer();
+}
+
 function streetLongAgo() {
-  const { width, height, centre, turnDeg } = OLD;
+  const { width, height } = OLD;
   return svg(
     width,
     height,
-    `<g transform="translate(${width / 2} ${height / 2}) rotate(${turnDeg}) translate(${-centre.x} ${-centre.y})">${street(false)}</g>
+    `${framed(OLD, false)}
      <radialGradient id="age" r=".75"><stop offset=".55" stop-opacity="0"/><stop offset="1" stop-opacity=".5"/></radialGradient>
      ${rect(0, 0, width, height, "url(#age)")}${shape("M210 0l34 420M980 520l-18 380", "none", 'stroke="#fff" stroke-opacity=".4"')}`,
   )
@@ -163,4 +172,10 @@ function liningUp(viewfinder) {
   ];
 }
 
-module.exports = { streetToday, streetLongAgo, liningUp, svg };
+module.exports = {
+  streetToday,
+  streetRoughlyFramed,
+  streetLongAgo,
+  liningUp,
+  svg,
+};

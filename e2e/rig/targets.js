@@ -29,6 +29,11 @@ const dottedPhoto = (width = 1200, height = 900) =>
 const dottedScene = (width = 1200, height = width) =>
   dotted(width, height, width / 70, { "#0f0": [0.58, 0.41] });
 
+const plain = (fill) =>
+  svg(800, 600, `<rect width="800" height="600" fill="${fill}"/>`)
+    .png()
+    .toBuffer();
+
 /** Where the dots are, in pixels from the top left of an element. */
 async function dotsIn(phone, id = "viewfinder") {
   const pixels = await phone.see(id);
@@ -72,4 +77,4 @@ const motion =
     }));
   };
 
-module.exports = { dottedPhoto, dottedScene, dotsIn, carryDots, motion };
+module.exports = { dottedPhoto, dottedScene, plain, dotsIn, carryDots, motion };

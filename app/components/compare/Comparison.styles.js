@@ -1,14 +1,18 @@
 import { StyleSheet } from "react-native";
-import { colors } from "../../theme";
+import { space } from "../../theme";
 
 export default StyleSheet.create({
-  stage: {
-    overflow: "hidden",
-    backgroundColor: colors.ground,
-    pointerEvents: "none",
+  root: { flex: 1 },
+  across: { flexDirection: "row" },
+  below: { flexGrow: 0, maxHeight: "55%" },
+  beside: { flexGrow: 0, width: 280 },
+  controls: {
+    flexGrow: 1,
+    justifyContent: "center",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 420,
+    paddingHorizontal: space.m,
+    paddingBottom: space.s,
   },
-  window: { position: "absolute", top: 0, left: 0, overflow: "hidden" },
-  placed: { position: "absolute", top: 0, left: 0 },
-  // Dims the shot wherever a turned or transparent old photo leaves a gap.
-  backing: { backgroundColor: colors.scrim },
 });

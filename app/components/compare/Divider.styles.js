@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors, layout, radius, TOUCH } from "../../theme";
+import { PAPER } from "../../utils/compare/pair";
 
 export default StyleSheet.create({
   carriage: {
@@ -15,7 +16,7 @@ export default StyleSheet.create({
     top: 0,
     bottom: 0,
     width: 2,
-    backgroundColor: colors.accent,
+    backgroundColor: PAPER,
   },
   handle: {
     ...layout.centred,

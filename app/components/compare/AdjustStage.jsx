@@ -1,0 +1,51 @@
+import { View } from "react-native";
+import { useDerivedValue, useSharedValue } from "react-native-reanimated";
+import usePinDrag from "../../hooks/compare/usePinDrag";
+import { wholeThen } from "../../utils/compare/pair";
+import { layOutPanes } from "../../utils/compare/panes";
+import { MAX_PINS } from "../../utils/compare/pins";
+import { compose, IDENTITY, scaling } from "../../utils/geometry/matrix";
+import styles from "./AdjustStage.styles";
+import Blend from "./Blend";
+import Magnifier from "./Magnifier";
+import Pin from "./Pin";
+import Stage from "./Stage";
+
+/** The whole old photo holds still, and the shot is pinned onto it. */
+export default function AdjustStage({ capture, pictures, room }) {
+  const then = wholeThen(capture.alignmentSnapshot);
+  const panes = layOutPanes({ then, now: then }, room);
+  const { size } = panes;
+  const zoom = useSharedValue(IDENTITY);
+  const placement = useDerivedValue(() => compose(then.matrix, zoom.get()));
+  const toStage = useDerivedValue(() =>
+    compose(placement.get(), scaling(size.width, size.height)),
+  );
+  const { drag, pinned, hold } = usePinDrag(capture, toStage);
+
+  return (
+    <>
+      <Stage panes={panes} zoom={zoom} drag={drag}>
+        <Blend
+          pictures={pictures}
+          pinned={pinned}
+          placement={placement}
+          size={size}
+        />
+        <View style={styles.pins}>
+          {Array.from({ length: MAX_PINS }, (_, index) => (
+            <Pin key={index} index={index} pinned={pinned} toStage={toStage} />
+          ))}
+        </View>
+      </Stage>
+      <Magnifier
+        pictures={pictures}
+        pinned={pinned}
+        hold={hold}
+        toStage={toStage}
+        stage={size}
+        room={room}
+      />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { Text, View } from "react-native";
+import styles from "./Caption.styles";
+
+/** It has room for two lines, so that new words do not shift the picture. */
+export default function Caption(props) {
+  return (
+    <View style={styles.box}>
+      <Text aria-live="polite" style={styles.text} {...props} />
+    </View>
+  );
+}

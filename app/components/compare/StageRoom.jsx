@@ -1,0 +1,25 @@
+import { View } from "react-native";
+import usePicture from "../../hooks/compare/usePicture";
+import useLayoutSize from "../../hooks/ui/useLayoutSize";
+import EmptyState from "../ui/EmptyState";
+import styles from "./StageRoom.styles";
+
+/** Loads the pair's pictures once for every stage, and calls `children(pictures, room)`. */
+export default function StageRoom({ pair, children }) {
+  const [room, onLayout] = useLayoutSize();
+  const then = usePicture(pair.then.file);
+  const now = usePicture(pair.now.file);
+  const pictures = { then: then.picture, now: now.picture };
+  const error = then.error ?? now.error;
+  return (
+    <View testID="compare-room" style={styles.room} onLayout={onLayout}>
+      {error && (
+        <EmptyState
+          title={`${then.error ? "The old photo" : "The shot"} could not be loaded`}
+          text={error.message}
+        />
+      )}
+      {room && pictures.then && pictures.now && children(pictures, room)}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from "react";
+import { withWarped } from "../../services/images/pixels";
+import { withPictureOf } from "../../services/images/viewShot";
+import { shareFile } from "../../services/sharing/share";
+import { showError } from "../../stores/messages";
+import { abortable } from "../../utils/abort";
+import { exportFileName } from "../../utils/fileNames";
+import useExclusiveTask from "../useExclusiveTask";
+
+/**
+ * Makes and shares one picture at a time; leaving the screen stops it. `exporting`
+ * is its kind, and `composite` the props of a Composite that must be mounted for it.
+ */
+export default function useExport(projectName, capture) {
+  const [exporting, start] = useExclusiveTask();
+  const [composite, setComposite] = useState(null);
+  const control = useRef(null);
+  useEffect(() => () => control.current?.abort(), []);
+
+  function share(kind, make) {
+    const name = exportFileName(projectName, capture, kind);
+    start(kind, () => {
+      control.current = new AbortController();
+      const { signal } = control.current;
+      return make(signal, (file) => shareFile(file, name)).catch((error) => {
+        if (!signal.aborted)
+          showError(error, "The picture could not be shared");
+      });
+    });
+  }
+
+  const mount = (props) =>
+    new Promise((onDrawn, onError) =>
+      setComposite({ ...props, onDrawn, onError }),
+    );
+
+  return {
+    exporting,
+    composite,
+    shareSide: (kind, side) =>
+      share(kind, (signal, send) => withWarped([side], send, { signal })),
+    shareComposite: (kind, { then, now, ...props }) =>
+      share(kind, (signal, send) =>
+        withWarped(
+          [then, now],
+          (...files) =>
+            abortable(mount({ ...props, files }), signal)
+              .then((view) => withPictureOf(view, send))
+              .finally(() => setComposite(null)),
+          { signal },
+        ),
+      ),
+  };
+}

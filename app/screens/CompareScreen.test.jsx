@@ -1,0 +1,225 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import exifr from "exifr";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import sharp from "sharp";
+import { shiftBetween } from "../../e2e/rig/compare";
+import { streetLongAgo, streetRoughlyFramed } from "../../e2e/rig/street";
+import phone from "../../test/fakes/phone";
+import { addShot, relaunch, replaceOverlay } from "../../test/library";
+import { cornersOf, rawOf, storedPixels, UPRIGHT } from "../../test/pictures";
+import {
+  emitFix,
+  openCamera,
+  openProject,
+  pass,
+  seeText,
+  storedCaptures,
+  tapId,
+  tapLabel,
+  until,
+} from "../../test/screens";
+import { matchCapture, savePins } from "../stores/library/matching";
+import { recordOf } from "../stores/library/records";
+import { transformPoint } from "../utils/geometry/matrix";
+
+const ROOM = { width: 360, height: 500 };
+const captureIn = (projectId) => recordOf(projectId).captures[0];
+
+async function showStage() {
+  const room = await until(() => screen.getByTestId("compare-room"));
+  fireEvent(room, "layout", { nativeEvent: { layout: ROOM } });
+  await until(() => screen.getByTestId("match-status"));
+}
+
+/** The stage is about 360 × 240, and shows the whole old photo. */
+async function openCompare(prepare) {
+  const projectId = await openProject(addShot);
+  prepare?.(captureIn(projectId));
+  await tapId("capture-compare");
+  await showStage();
+  return projectId;
+}
+
+const touch = (kind, ...points) => {
+  const touches = points.map(([x, y], id) => ({ id, x, y }));
+  return act(async () =>
+    getByGestureTestId("compare-stage").handlers[`onTouches${kind}`](
+      { allTouches: touches, changedTouches: touches },
+      { end() {} },
+    ),
+  );
+};
+
+async function swipe(from, to) {
+  await touch("Down", from);
+  await touch("Up", to);
+  await pass(500);
+}
+
+/** Where Skia is told to draw that spot of the shot, which is the `index`th picture on the stage. */
+function drawnAt(index, spot) {
+  const { matrix } = screen.UNSAFE_getAllByType("SkiaRect")[index].props;
+  const { x, y } = transformPoint(matrix.get(), spot);
+  return [Math.round(x), Math.round(y)];
+}
+
+async function shared(id) {
+  const count = phone.shared.length;
+  await tapId(id);
+  await until(() => expect(phone.shared).toHaveLength(count + 1));
+  await until(() => screen.getByTestId("compare-share"));
+  const { name, bytes } = phone.shared.at(-1);
+  return { name, bytes: Buffer.from(bytes), ...(await storedPixels(bytes)) };
+}
+
+test("a rough shot is matched behind the Camera, and comes out as Then and Now in register", async () => {
+  phone.screenDeg = 90;
+  phone.sensor.scene = await rawOf(sharp(await streetRoughlyFramed()));
+  const projectId = await openCamera(async (id) =>
+    replaceOverlay(id, await streetLongAgo()),
+  );
+  emitFix(47.46, 18.95);
+  await tapId("shutter");
+  const [stored] = await storedCaptures(projectId, 1);
+  const bytes = phone.stored(stored.fileUri);
+  expect([stored.lat, stored.registration]).toEqual([47.46, null]);
+  expect(phone.steps).not.toContain("background");
+
+  await pass(1000);
+  await until(() => expect(captureIn(projectId).registration.inUse).toBe(true));
+  expect({ ...captureIn(projectId), registration: null }).toEqual(stored);
+  expect(phone.stored(stored.fileUri)).toBe(bytes);
+
+  await tapId("capture-toast");
+  await showStage();
+  await seeText("Matched to the old photo.");
+  const [then, now] = [await shared("share-then"), await shared("share-now")];
+  expect(now.name).toBe(then.name.replace(" then.jpg", " now.jpg"));
+  expect([then.width, then.height]).toEqual([now.width, now.height]);
+  for (const across of [0.12, 0.62])
+    expect(await shiftBetween(then, now, { across, down: 0.6 })).toBeLessThan(
+      1.5,
+    );
+  expect(await exifr.gps(now.bytes)).toBeUndefined();
+});
+
+test("an earlier shot is searched when Compare opens, once, and stays as shot if nothing is sure", async () => {
+  await openCompare();
+  await seeText(/No sure match/);
+  await tapId("back");
+  phone.steps.length = 0;
+  await tapId("capture-compare");
+  await showStage();
+  expect(phone.steps).not.toContain("background");
+});
+
+test("a search that ends after the user has pinned leaves the pins alone", async () => {
+  const projectId = await openProject(addShot);
+  const pins = [{ from: { x: 0.5, y: 0.5 }, to: { x: 0.4, y: 0.5 } }];
+  await act(() =>
+    Promise.all([
+      matchCapture(captureIn(projectId)),
+      savePins(captureIn(projectId), pins),
+    ]),
+  );
+  expect(phone.steps).toContain("background");
+  expect(captureIn(projectId).registration).toMatchObject({ pins });
+});
+
+test("a missing shot is named as the cause", async () => {
+  await openCompare(({ fileUri }) =>
+    phone.files.delete(`${phone.container}/Documents/${fileUri}`),
+  );
+  await seeText("The shot could not be loaded");
+  await seeText(/It could not be matched/);
+});
+
+test("the divider ends where a fast swipe lifts, and a pinch zooms up to 8× and leaves it alone", async () => {
+  await openCompare();
+  const percent = () =>
+    screen.getByTestId("compare-divider").props["aria-valuenow"];
+  const shotWidth = () =>
+    drawnAt(0, { x: 1, y: 0 })[0] - drawnAt(0, { x: 0, y: 0 })[0];
+  const whole = shotWidth();
+  await swipe([180, 100], [400, 100]);
+  expect(percent()).toBe(100);
+  await touch("Down", [175, 120]);
+  await touch("Down", [175, 120], [185, 120]);
+  await touch("Up", [80, 120], [280, 120]);
+  await pass(50);
+  expect([percent(), shotWidth()]).toEqual([100, 8 * whole]);
+});
+
+test("pins hold, a fold is refused, and As shot is kept with the capture", async () => {
+  const projectId = await openCompare();
+  const pins = () => captureIn(projectId).registration.pins;
+  const places = () => pins().map(({ to }) => drawnAt(1, to));
+  await tapLabel("Adjust");
+  await swipe([180, 120], [180, 120]);
+  expect(pins()).toEqual([]);
+  await swipe([60, 60], [70, 70]);
+  await swipe([300, 60], [290, 80]);
+  await swipe([180, 200], [180, 10]);
+  await seeText(/That would fold the picture/);
+  expect(places()).toEqual([
+    [70, 70],
+    [290, 80],
+  ]);
+
+  await swipe([75, 75], [75, 75]);
+  await tapLabel("Remove pin");
+  await pass(50);
+  expect(places()).toEqual([[290, 80]]);
+  expect(drawnAt(1, { x: 0.5, y: 0.5 })).toEqual([180, 150]);
+
+  await tapLabel("Done");
+  await tapLabel("As shot");
+  await seeText("As shot, the way you lined it up.");
+  screen.unmount();
+  await relaunch();
+  expect(captureIn(projectId).registration).toMatchObject({
+    origin: "pins",
+    inUse: false,
+  });
+});
+
+test("Share lays out both sides at 2560 px, and takes its picture only once they have loaded", async () => {
+  await openCompare();
+  await tapId("compare-share");
+  const [now, then] = await until(() => {
+    const pictures = screen.UNSAFE_root.findAll(
+      ({ type, props }) => typeof type === "string" && props.onLoad,
+    );
+    expect(pictures.filter(({ props }) => props.source)).toHaveLength(2);
+    return pictures;
+  });
+  for (const picture of [now, now, then]) {
+    const { uri } = picture.props.source;
+    const pixels = await storedPixels(phone.read(uri));
+    expect(cornersOf(pixels)).toEqual(UPRIGHT);
+    expect(Math.abs(pixels.width - 2560)).toBeLessThan(5);
+    await pass(500);
+    expect(phone.steps).not.toContain("viewShot");
+    fireEvent(picture, "load", { source: { url: uri } });
+  }
+  await until(() => screen.getByTestId("compare-share"));
+  expect(phone.shared[0].name).toMatch(/^Chapel .* slider\.jpg$/);
+  expect(phone.viewShotOptions).toEqual({
+    format: "jpg",
+    quality: 0.92,
+    useRenderInContext: true,
+  });
+  // Only the copy that the share sheet was given.
+  expect(phone.pathsUnder("Caches")).toHaveLength(1);
+});
+
+test("an export on a full disk says so, and works once there is room", async () => {
+  await openCompare();
+  phone.freeBytes = 0;
+  await tapId("share-now");
+  await seeText("Not enough space");
+  expect(phone.pathsUnder("Caches")).toEqual([]);
+  await tapLabel("OK");
+  phone.freeBytes = 1e9;
+  expect(cornersOf(await shared("share-now"))).toEqual(UPRIGHT);
+});

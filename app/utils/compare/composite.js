@@ -1,0 +1,19 @@
+import { compose } from "../geometry/matrix";
+import { layOutPanes } from "./panes";
+
+const LONG_SIDE_PIXELS = 2560;
+
+/** What the stage shows at this `zoom`, at the size of an export: its panes in points, and a side for each. */
+export function compositeOf(pair, { zoom, sideBySide, pixelRatio }) {
+  const long = LONG_SIDE_PIXELS / pixelRatio;
+  const panes = layOutPanes(pair, { width: long, height: long }, sideBySide);
+  const seen = (name) => ({
+    file: pair[name].file,
+    matrix: compose(pair[name].matrix, zoom),
+    size: {
+      width: Math.round(panes[name].width * pixelRatio),
+      height: Math.round(panes[name].height * pixelRatio),
+    },
+  });
+  return { panes, then: seen("then"), now: seen("now") };
+}
