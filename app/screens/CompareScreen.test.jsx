@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import exifr from "exifr";
+import { gps } from "exifr";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import sharp from "sharp";
 import { shiftBetween } from "../../e2e/rig/compare";
@@ -100,7 +100,7 @@ test("a rough shot is matched behind the Camera, and comes out as Then and Now i
     expect(await shiftBetween(then, now, { across, down: 0.6 })).toBeLessThan(
       1.5,
     );
-  expect(await exifr.gps(now.bytes)).toBeUndefined();
+  expect(await gps(now.bytes)).toBeUndefined();
 });
 
 test("an earlier shot is searched when Compare opens, once, and stays as shot if nothing is sure", async () => {
