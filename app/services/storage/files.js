@@ -58,6 +58,15 @@ export async function appendToTempFile(tempFile, bytes) {
   return tempFile;
 }
 
+/** A temp file in place of this one. `edit` gets its bytes, or at least the first 64 kB, and gives them changed. */
+export async function editHeader(tempFile, extension, edit) {
+  // The old one goes first, so that a nearly full disk needs room for one only.
+  const bytes = await readBytes(tempFile).finally(() =>
+    deleteTempFile(tempFile),
+  );
+  return writeTempFile(edit(bytes), extension);
+}
+
 export function copyToTempFile(source, name = uuid()) {
   const original = fileOf(source);
   return checkedFile(name, original.size, (file) =>

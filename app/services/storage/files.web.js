@@ -2,6 +2,8 @@
 import { createStore, get, promisifyRequest, set } from "idb-keyval";
 import { mimeTypeOf } from "../../utils/library/paths";
 
+const HEADER_BYTES = 64 * 1024;
+
 const fileStore = createStore("rephotography", "files");
 
 const keysInside = (folder) =>
@@ -25,6 +27,12 @@ export const appendToTempFile = async ({ blob }, bytes) => ({
 export const copyToTempFile = async (source) => ({
   blob: await blobOf(source),
 });
+
+export async function editHeader({ blob }, extension, edit) {
+  const header = edit(await firstBytes({ blob }, HEADER_BYTES));
+  const parts = [header, blob.slice(HEADER_BYTES)];
+  return { blob: new Blob(parts, { type: mimeTypeOf(extension) }) };
+}
 
 export async function moveToStorage(tempFile, path) {
   // A picked File is only a pointer to the user's disk until its bytes are read.

@@ -23,13 +23,13 @@ const count = (change) =>
 
 export const capturesStored = () => serially(() => {});
 
+/** `work` is given the function by which it says that the capture is stored. */
 async function enqueue(pending, failure, work) {
   count(1);
   // The toast of the shot before must not pass for this one.
   useCaptureQueue.setState({ stored: null });
   try {
-    await serially(work);
-    useCaptureQueue.setState({ stored: pending });
+    await serially(work, () => useCaptureQueue.setState({ stored: pending }));
     return true;
   } catch (error) {
     showError(error, failure);
@@ -60,10 +60,10 @@ async function savePhoto(pending, shot, location) {
   const isStored = await enqueue(
     pending,
     "The photo could not be saved",
-    async () => {
+    async (onStored) => {
       const photo = await encodeShot(shot);
       fix = location?.fix ?? null;
-      await addPhoto(pending, photo, fix);
+      await addPhoto(pending, photo, fix, onStored);
     },
   );
   if (isStored && location && !fix) await addLatePosition(pending, location);
@@ -75,7 +75,7 @@ export const queuePhoto = (pending, shot, location) =>
 
 export const queueVideo = (pending, video) =>
   withGalleryCopy(pending, () =>
-    enqueue(pending, "The video could not be saved", () =>
-      addVideo(pending, video),
+    enqueue(pending, "The video could not be saved", (onStored) =>
+      addVideo(pending, video, onStored),
     ),
   );

@@ -2,10 +2,11 @@
 import { v4 as uuid } from "uuid";
 import {
   deleteTempFile,
-  writeTempFile,
-  readBytes,
+  copyToTempFile,
+  editHeader,
   moveToStorage,
 } from "../../services/storage/files";
+import { whilePending } from "../../services/storage/pendingFiles";
 import { writeCaptureSidecar } from "../../services/storage/sidecars";
 import { inOrientation } from "../../utils/geometry/alignment";
 import { exifFor } from "../../utils/formats/exif";
@@ -41,70 +42,10 @@ export function createPendingCapture({ projectId, ...alignment }, orientation) {
 }
 
 const placeOf = (fix) => ({ lat: fix?.lat ?? null, lon: fix?.lon ?? null });
-const stamped = (bytes, capture, fix) =>
-  writeTempFile(withExif(bytes, exifFor(capture, fix)), "jpg");
-
-async function addCapture(fields, file, thumbnail) {
-  const thumbUri = captureThumbnail(fields);
-  const capture = { ...fields, thumbUri, registration: null };
-  const paths = [capture.fileUri, thumbUri, captureSidecar(capture)];
-  await withRollback(paths, async () => {
-    // First, so that the file never lies there without what is known of it.
-    await writeCaptureSidecar(capture);
-    await moveToStorage(file, capture.fileUri);
-    const thumb = await thumbnail;
-    const hasThumb =
-      thumb &&
-      (await moveToStorage(thumb, thumbUri).then(
-        () => true,
-        () => false,
-      ));
-    const row = hasThumb ? capture : { ...capture, thumbUri: null };
-    await changeRecord(capture.projectId, (record) =>
-      markUpdated({ ...record, captures: [row, ...record.captures] }),
-    );
-  });
-}
-
-export async function addPhoto(pending, { file, thumb, width, height }, fix) {
-  const fields = {
-    ...pending,
-    kind: "photo",
-    fileUri: capturePath(pending, "jpg"),
-    width,
-    height,
-    durationMs: null,
-    ...placeOf(fix),
-  };
-  try {
-    // The encoder's file goes first, so that a nearly full disk needs room for one only.
-    const bytes = await readBytes(file).finally(() => deleteTempFile(file));
-    await addCapture(fields, await stamped(bytes, fields, fix), thumb);
-  } finally {
-    deleteTempFile(await thumb);
-  }
-}
-
-export async function addVideo(
-  pending,
-  { file, thumb, extension, width, height, durationMs },
-) {
-  const fields = {
-    ...pending,
-    kind: "video",
-    fileUri: capturePath(pending, extension),
-    width,
-    height,
-    durationMs,
-    ...placeOf(null),
-  };
-  try {
-    if (!captureOf(pending.projectId, pending.id))
-      await addCapture(fields, file, thumb);
-  } finally {
-    deleteTempFile(await thumb);
-  }
-}
+const stamped = (tempFile, capture, fix) =>
+  editHeader(tempFile, "jpg", (bytes) =>
+    withExif(bytes, exifFor(capture, fix)),
+  );
 
 /** The record with `fields` changed in one capture. Its sidecar is written first, so that it is never behind. */
 async function withCaptureFields(record, capture, fields) {
@@ -116,6 +57,87 @@ async function withCaptureFields(record, capture, fields) {
   return { ...record, captures };
 }
 
+/** `change` gets the capture in the write's turn, and gives the fields that differ, or null. */
+const changeCapture = (projectId, captureId, change) =>
+  putRecord(projectId, (record) => {
+    const capture = captureIn(record, captureId);
+    const fields = capture && change(capture);
+    return fields ? withCaptureFields(record, capture, fields) : record;
+  });
+
+/** Never rejects: a capture is not given up for want of a thumbnail. */
+async function addThumbnail({ projectId, id, thumbUri }, thumbnail) {
+  const thumb = await thumbnail;
+  const isStored =
+    thumb &&
+    (await moveToStorage(thumb, thumbUri).then(
+      () => true,
+      () => false,
+    ));
+  if (!isStored)
+    await changeCapture(projectId, id, () => ({ thumbUri: null })).catch(
+      () => {},
+    );
+}
+
+/** `onStored` is called once the capture is safe, which does not wait for its thumbnail. */
+async function addCapture(fields, file, thumbnail, onStored) {
+  const thumbUri = captureThumbnail(fields);
+  const capture = { ...fields, thumbUri, registration: null };
+  async function write() {
+    // First, so that the file never lies there without what is known of it.
+    await writeCaptureSidecar(capture).catch((error) => {
+      deleteTempFile(file);
+      throw error;
+    });
+    await moveToStorage(file, capture.fileUri);
+    await changeRecord(capture.projectId, (record) =>
+      markUpdated({ ...record, captures: [capture, ...record.captures] }),
+    );
+    onStored();
+    await addThumbnail(capture, thumbnail);
+  }
+  await whilePending(thumbUri, () =>
+    withRollback([capture.fileUri, captureSidecar(capture)], write),
+  );
+}
+
+export async function addPhoto(pending, photo, fix, onStored) {
+  const { file, thumb, width, height } = photo;
+  const fields = {
+    ...pending,
+    kind: "photo",
+    fileUri: capturePath(pending, "jpg"),
+    width,
+    height,
+    durationMs: null,
+    ...placeOf(fix),
+  };
+  try {
+    await addCapture(fields, await stamped(file, fields, fix), thumb, onStored);
+  } finally {
+    deleteTempFile(await thumb);
+  }
+}
+
+export async function addVideo(pending, video, onStored) {
+  const { file, thumb, extension, width, height, durationMs } = video;
+  const fields = {
+    ...pending,
+    kind: "video",
+    fileUri: capturePath(pending, extension),
+    width,
+    height,
+    durationMs,
+    ...placeOf(null),
+  };
+  try {
+    await addCapture(fields, file, thumb, onStored);
+  } finally {
+    deleteTempFile(await thumb);
+  }
+}
+
 /** Writes a second file and then points the row at it, so the photo is never at risk. */
 export async function addPosition({ projectId, id }, fix) {
   const capture = captureOf(projectId, id);
@@ -123,7 +145,7 @@ export async function addPosition({ projectId, id }, fix) {
   const fileUri = locatedPhoto(capture);
   await withRollback([fileUri], async () => {
     await moveToStorage(
-      await stamped(await readBytes(capture.fileUri), capture, fix),
+      await stamped(await copyToTempFile(capture.fileUri), capture, fix),
       fileUri,
     );
     await changeRecord(projectId, async (record) => {
@@ -140,10 +162,7 @@ export async function addPosition({ projectId, id }, fix) {
 
 /** `change` gets the current registration in the write's turn, and gives the next. */
 export const saveRegistration = (projectId, captureId, change) =>
-  putRecord(projectId, (record) => {
-    const capture = captureIn(record, captureId);
-    if (!capture) return record;
+  changeCapture(projectId, captureId, (capture) => {
     const registration = change(capture.registration);
-    if (registration === capture.registration) return record;
-    return withCaptureFields(record, capture, { registration });
+    return registration === capture.registration ? null : { registration };
   });
