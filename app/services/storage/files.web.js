@@ -3,11 +3,12 @@ import { createStore, get, promisifyRequest, set } from "idb-keyval";
 import { mimeTypeOf } from "../../utils/library/paths";
 
 const HEADER_BYTES = 64 * 1024;
+const PAGE_SIZE = 500;
 
 const fileStore = createStore("rephotography", "files");
 
-const keysInside = (folder) =>
-  IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+const keysInside = (folder, after = `${folder}/`) =>
+  IDBKeyRange.bound(after, `${folder}/\uffff`, true);
 
 export async function blobOf(source) {
   const blob =
@@ -46,14 +47,19 @@ export async function moveToStorage(tempFile, path) {
 export const writeText = (path, text) => set(path, text, fileStore);
 export const readText = async (path) => (await get(path, fileStore)) ?? null;
 
+// In pages, since one long read would hold up the pictures on screen.
 export async function listFolder(folder) {
-  const paths = await fileStore("readonly", (files) =>
-    promisifyRequest(files.getAllKeys(keysInside(folder))),
-  );
-  const names = paths.map(
-    (path) => path.slice(folder.length + 1).split("/")[0],
-  );
-  return [...new Set(names)];
+  const names = new Set();
+  let paths = [];
+  do {
+    const rest = keysInside(folder, paths.at(-1));
+    paths = await fileStore("readonly", (files) =>
+      promisifyRequest(files.getAllKeys(rest, PAGE_SIZE)),
+    );
+    for (const path of paths)
+      names.add(path.slice(folder.length + 1).split("/")[0]);
+  } while (paths.length === PAGE_SIZE);
+  return [...names];
 }
 
 export const remove = (path) =>

@@ -1,6 +1,6 @@
 // IndexedDB, because localStorage is small and reaches the disk late. Format 1
 // used localStorage, so a key is read from there until it is next written.
-import { createStore, getMany, keys, set } from "idb-keyval";
+import { createStore, keys, promisifyRequest, set } from "idb-keyval";
 
 const store = createStore("rephotography-records", "records");
 const otherTabs = new BroadcastChannel("rephotography-records");
@@ -11,10 +11,13 @@ export const allKeys = async () => [
   ...new Set([...(await keys(store)), ...Object.keys(localStorage)]),
 ];
 
+// One transaction, but each value is handed on as it comes, to be parsed while the rest are read.
 export function getValues(wanted) {
-  const reading = getMany(wanted, store);
+  const requests = store("readonly", (values) =>
+    wanted.map((key) => promisifyRequest(values.get(key))),
+  );
   return wanted.map(async (key, at) => {
-    const value = (await reading)[at];
+    const value = await (await requests)[at];
     return value === undefined ? localStorage.getItem(key) : value;
   });
 }

@@ -25,6 +25,11 @@ import { deleteCapture, deleteProject } from "./projects";
 import { recordOf } from "./records";
 import { saveSettings } from "../settings";
 
+// A notice's timer would outlive the tests.
+jest.useFakeTimers({
+  doNotFake: ["Date", "nextTick", "queueMicrotask", "setImmediate"],
+});
+
 const png = () => edit(quarters(60, 40)).png().toBuffer();
 
 const JOBS = {
@@ -202,6 +207,7 @@ test("recovery itself survives a fault at every step", async () => {
 
 test("a gallery copy that a kill interrupted is made at the next launch, and not again", async () => {
   await relaunch();
+  phone.grants.addPhotos = true;
   await saveSettings({ saveToGallery: true });
   const id = await addProject();
   const restore = phone.snapshot();

@@ -21,6 +21,7 @@ import {
   damagedRecordCopy,
   projectFolder,
 } from "../../utils/library/paths";
+import { idsNewestFirst } from "../../utils/library/projectRecord";
 import {
   ALIGNMENT,
   fits,
@@ -109,21 +110,11 @@ async function recoverProject(projectId) {
     await recoverProject(await moveToOwnProject(overlay));
 }
 
-const lastUpdatedFirst = () =>
-  Object.entries(useRecords.getState().records)
-    .sort(([, a], [, b]) =>
-      a.project.updatedAt < b.project.updatedAt ? 1 : -1,
-    )
-    .map(([id]) => id);
-
 /** One project at a time, so that the app stays usable. What fails is tried again at the next launch. */
 export async function recoverLibrary(unloadedIds) {
   const unrecorded = (await listProjectIds()).filter((id) => !recordOf(id));
-  for (const id of new Set([
-    ...unloadedIds,
-    ...unrecorded,
-    ...lastUpdatedFirst(),
-  ]))
+  const loaded = idsNewestFirst(useRecords.getState().records);
+  for (const id of new Set([...unloadedIds, ...unrecorded, ...loaded]))
     await withFilesLock(() => betweenChanges(() => recoverProject(id))).catch(
       (error) =>
         recordOf(id) || showError(error, "A project could not be read"),

@@ -26,6 +26,11 @@ export function thumbnailOf(capture) {
 export const captureIn = (record, captureId) =>
   record?.captures.find(({ id }) => id === captureId);
 
+export const idsNewestFirst = (records) =>
+  Object.keys(records).sort((a, b) =>
+    records[a].project.updatedAt < records[b].project.updatedAt ? 1 : -1,
+  );
+
 export function coverOf(record) {
   const { project } = record;
   const cover = captureIn(record, project.coverCaptureId);

@@ -22,6 +22,7 @@ const MIGRATIONS = {
   captureSidecar: [],
   settings: [],
   entitlement: [],
+  recent: [],
 };
 
 const formatOf = (kind) => MIGRATIONS[kind].length + 1;
