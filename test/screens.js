@@ -17,7 +17,7 @@ beforeEach(() =>
   }),
 );
 afterEach(async () => {
-  await until(() => expect(useCaptureQueue.getState().waiting).toBe(0));
+  await queueEmptied();
   jest.clearAllTimers();
 });
 
@@ -35,6 +35,9 @@ export async function until(check) {
     await pass(1);
   }
 }
+
+const queueEmptied = () =>
+  until(() => expect(useCaptureQueue.getState().waiting).toBe(0));
 
 export const tap = (element) => act(async () => void fireEvent.press(element));
 export const tapId = async (id) =>
@@ -80,6 +83,7 @@ export async function openCamera(prepare) {
 
 export async function storedCaptures(projectId, count) {
   await until(() => expect(recordOf(projectId).captures).toHaveLength(count));
+  await queueEmptied();
   return recordOf(projectId).captures;
 }
 
