@@ -9,6 +9,7 @@ import ProjectCard from "../components/projects/ProjectCard";
 import Screen from "../components/ui/Screen";
 import { hasFreeSlot } from "../stores/library/projects";
 import { useRecords } from "../stores/library/records";
+import { idsNewestFirst } from "../utils/library/projectRecord";
 import styles from "./ProjectsScreen.styles";
 
 const CARD_WIDTH = 160;
@@ -26,13 +27,8 @@ function gridFor({ width, height, fontScale }) {
   };
 }
 
-const idsNewestFirst = ({ records }) =>
-  Object.keys(records).sort((a, b) =>
-    records[a].project.updatedAt < records[b].project.updatedAt ? 1 : -1,
-  );
-
 export default function ProjectsScreen({ navigation }) {
-  const ids = useRecords(useShallow(idsNewestFirst));
+  const ids = useRecords(useShallow(({ records }) => idsNewestFirst(records)));
   const { columns, coverAspect } = gridFor(useWindowDimensions());
   const newProject = (
     <Button
