@@ -8,14 +8,14 @@ const NOT_READY = { file: null, error: null };
  * `file` is the overlay's outline, from the time that it is ready. `error` is a
  * UserError, which lasts while `wanted` does; wanting it again tries again.
  */
-export default function useOutline({ uri }, wanted) {
+export default function useOutline({ uri, width, height }, wanted) {
   const [found, setFound] = useState(null);
   useEffect(() => {
     if (!wanted) return undefined;
     let isCurrent = true;
     const settle = (file, error) =>
       isCurrent && setFound({ uri, outline: { file, error } });
-    ensureOutline(uri, () => settle(null, null)).then(
+    ensureOutline({ uri, width, height }, () => settle(null, null)).then(
       (file) => settle(file, null),
       (error) =>
         settle(null, toUserError(error, "The outline could not be drawn")),
@@ -24,6 +24,6 @@ export default function useOutline({ uri }, wanted) {
       isCurrent = false;
       setFound((last) => (last?.outline.error ? null : last));
     };
-  }, [uri, wanted]);
+  }, [uri, width, height, wanted]);
   return found?.uri === uri ? found.outline : NOT_READY;
 }

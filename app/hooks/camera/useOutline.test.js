@@ -11,7 +11,7 @@ import useOutline from "./useOutline";
 const NOT_READY = { file: null, error: null };
 const ready = ({ uri }) => ({ file: overlayOutline(uri), error: null });
 const addOverlay = async () => overlayOf(recordOf(await addProject()).project);
-const settled = ({ uri }) => act(() => ensureOutline(uri).catch(() => {}));
+const settled = (overlay) => act(() => ensureOutline(overlay).catch(() => {}));
 const render = (initialProps) =>
   renderHook((props) => useOutline(...props), { initialProps });
 

@@ -9,7 +9,7 @@ import {
 import { UserError } from "../../utils/errors";
 import { isIntactPng, isPng } from "../../utils/formats/png";
 import { overlayOutline } from "../../utils/library/paths";
-import { OUTLINE_SOURCE_SIDE } from "../../utils/outline/drawOutline";
+import { outlineSourceSide } from "../../utils/outline/drawOutline";
 import { betweenShots } from "./betweenShots";
 import { whileOverlayExists } from "./records";
 
@@ -18,10 +18,10 @@ const isIntact = (path) =>
     .then((bytes) => isPng(bytes) && isIntactPng(bytes))
     .catch(() => false);
 
-async function draw(overlayUri) {
+async function draw(overlay) {
   // Step by step, so that a shot undoes only the step that it meets.
   const grey = await betweenShots((options) =>
-    readGrey(overlayUri, OUTLINE_SOURCE_SIDE, options),
+    readGrey(overlay.uri, outlineSourceSide(overlay), options),
   );
   const pixels = await betweenShots((options) =>
     runInBackground("drawOutline", grey, options),
@@ -34,12 +34,12 @@ async function draw(overlayUri) {
   return betweenShots((options) => writePng(pixels, options));
 }
 
-async function findOrDraw(overlayUri, onMissing) {
-  const path = overlayOutline(overlayUri);
+async function findOrDraw(overlay, onMissing) {
+  const path = overlayOutline(overlay.uri);
   if (await isIntact(path)) return path;
   onMissing?.();
-  const drawn = await draw(overlayUri);
-  await whileOverlayExists(overlayUri, () => moveToStorage(drawn, path));
+  const drawn = await draw(overlay);
+  await whileOverlayExists(overlay.uri, () => moveToStorage(drawn, path));
   // Still there only if the overlay went meanwhile.
   deleteTempFile(drawn);
   return path;
@@ -48,13 +48,13 @@ async function findOrDraw(overlayUri, onMissing) {
 const underWay = new Map();
 
 /** The path of the overlay's outline. If it is missing or damaged, `onMissing` is told and it is drawn. */
-export function ensureOutline(overlayUri, onMissing) {
-  if (!underWay.has(overlayUri))
+export function ensureOutline(overlay, onMissing) {
+  if (!underWay.has(overlay.uri))
     underWay.set(
-      overlayUri,
-      findOrDraw(overlayUri, onMissing).finally(() =>
-        underWay.delete(overlayUri),
+      overlay.uri,
+      findOrDraw(overlay, onMissing).finally(() =>
+        underWay.delete(overlay.uri),
       ),
     );
-  return underWay.get(overlayUri);
+  return underWay.get(overlay.uri);
 }

@@ -15,6 +15,7 @@ import {
   writeTempFile,
 } from "../../services/storage/files";
 import { overlayOutline } from "../../utils/library/paths";
+import { overlayOf } from "../../utils/library/projectRecord";
 import { useCaptureQueue } from "./captureQueue";
 import { ensureOutline } from "./outlines";
 import { deleteProject } from "./projects";
@@ -27,18 +28,18 @@ const jobsRun = () =>
   phone.steps.filter((step) => step === "background").length;
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
-let id, overlayUri, path;
+let id, overlay, path;
 beforeEach(async () => {
   await relaunch();
   id = await addProject("Chapel", await oldPhoto(400, 40));
-  overlayUri = recordOf(id).project.overlayUri;
-  path = overlayOutline(overlayUri);
+  overlay = overlayOf(recordOf(id).project);
+  path = overlayOutline(overlay.uri);
   phone.steps = [];
 });
 
 test("it is a transparent PNG of the overlay's shape, drawn once however often it is asked for", async () => {
   expect(
-    await Promise.all([ensureOutline(overlayUri), ensureOutline(overlayUri)]),
+    await Promise.all([ensureOutline(overlay), ensureOutline(overlay)]),
   ).toEqual([path, path]);
   expect(phone.steps.filter((step) => step === "write")).toHaveLength(1);
   const { data, width, height } = await storedPixels(phone.stored(path));
@@ -50,7 +51,7 @@ test("it is a transparent PNG of the overlay's shape, drawn once however often i
   ]).toEqual([0, 255]);
   expect(tempFiles()).toEqual([]);
   await relaunch();
-  await ensureOutline(overlayUri);
+  await ensureOutline(overlay);
   expect(jobsRun()).toBe(0);
 });
 
@@ -64,11 +65,11 @@ test.each([
   ],
   ["lost", () => null],
 ])("a file that is %s is drawn again", async (_, damage) => {
-  const whole = phone.stored(await ensureOutline(overlayUri));
+  const whole = phone.stored(await ensureOutline(overlay));
   const damaged = damage(whole);
   await remove(path);
   if (damaged) await moveToStorage(await writeTempFile(damaged, "png"), path);
-  await ensureOutline(overlayUri);
+  await ensureOutline(overlay);
   expect(phone.stored(path)).toEqual(whole);
 });
 
@@ -82,13 +83,13 @@ describe.each([
   beforeEach(() => addShot(id));
 
   test("the outline goes", async () => {
-    await ensureOutline(overlayUri);
+    await ensureOutline(overlay);
     await drop();
     expect(outlinesOnDisk()).toEqual([]);
   });
 
   test("an outline that is under way is not kept", async () => {
-    const drawing = ensureOutline(overlayUri);
+    const drawing = ensureOutline(overlay);
     while (jobsRun() === 0) await nextTurn();
     useCaptureQueue.setState({ waiting: 1 });
     await drop();
@@ -102,18 +103,18 @@ describe.each([
 
 test("no work is done while a shot is being stored", async () => {
   const shooting = addShot(id);
-  const drawing = ensureOutline(overlayUri);
+  const drawing = ensureOutline(overlay);
   await shooting;
   expect(jobsRun()).toBe(0);
   expect(phone.stored(await drawing)).toBeDefined();
 });
 
 test("recovery never takes it for a photo", async () => {
-  await ensureOutline(overlayUri);
+  await ensureOutline(overlay);
   phone.records.clear();
   await relaunch();
   expect(allRecords()).toMatchObject([
-    { project: { overlayUri }, captures: [] },
+    { project: { overlayUri: overlay.uri }, captures: [] },
   ]);
   expect(outlinesOnDisk()).toEqual([path]);
 
@@ -124,12 +125,12 @@ test("recovery never takes it for a photo", async () => {
 });
 
 test("a fault at any step leaves a whole file or none, and a full disk is named", async () => {
-  const whole = phone.stored(await ensureOutline(overlayUri));
+  const whole = phone.stored(await ensureOutline(overlay));
   for (const at of [...phone.steps].keys())
     for (const kind of ["error", "full", "kill"]) {
       await remove(path);
       Object.assign(phone, { steps: [], fault: { at, kind } });
-      const told = await ensureOutline(overlayUri).then(
+      const told = await ensureOutline(overlay).then(
         () => null,
         (error) => toUserError(error, "It failed").title,
       );
@@ -156,7 +157,7 @@ test("a wholly transparent picture is said to have no outline", async () => {
   const { project } = recordOf(
     await addProject("Clear", await edit(clear).png().toBuffer()),
   );
-  await expect(ensureOutline(project.overlayUri)).rejects.toThrow(
+  await expect(ensureOutline(overlayOf(project))).rejects.toThrow(
     "No clear edges",
   );
 });

@@ -6,13 +6,20 @@ import { findLines } from "./findLines";
 import { paintLines } from "./strokes";
 import { thinOut } from "./thinOut";
 
-/** The long side at which to read the photo: about two pixels to a viewfinder's point. */
-export const OUTLINE_SOURCE_SIDE = 720;
+// A little finer than the largest viewfinder's points.
+const SOURCE = { long: 720, short: 540 };
 // A smaller photo is enlarged, or its windows would be too short to count as lines.
 const MIN_SOURCE_SIDE = 400;
 // Beyond this an edge becomes an even ramp, which has no crest.
 const MAX_ENLARGEMENT = 4;
 const OUTLINE_SIDE = 1440;
+
+/** The long side at which to read a photo. A squarer one gets no more pixels, so takes no longer. */
+export function outlineSourceSide({ width, height }) {
+  const aspect = Math.max(width / height, height / width);
+  const sameArea = Math.sqrt(SOURCE.long * SOURCE.short * aspect);
+  return Math.min(SOURCE.long, Math.round(sameArea));
+}
 
 function scaledToward({ width, height }, longSide, maxScale) {
   const scale = Math.min(maxScale, longSide / Math.max(width, height));

@@ -7,7 +7,7 @@ import {
   PRINTINGS,
 } from "../../../test/prints";
 import { runInBackground } from "../../services/background/runInBackground";
-import { drawOutline } from "./drawOutline";
+import { drawOutline, outlineSourceSide } from "./drawOutline";
 
 // As a phone runs it, which proves that all of it is worklets.
 const draw = (grey) => runInBackground("drawOutline", grey);
@@ -129,4 +129,12 @@ test("it stops once it is cancelled", async () => {
   const halves = greyPicture(400, 40, (x) => (x < 200 ? 40 : 200));
   expect(drawOutline(halves, () => false)).not.toBeNull();
   expect(drawOutline(halves, () => true)).toBeNull();
+});
+
+test.each([
+  [4000, 3000, 720],
+  [300, 4000, 720],
+  [3000, 3000, 624],
+])("a photo of %i × %i is read at %i px", (width, height, side) => {
+  expect(outlineSourceSide({ width, height })).toBe(side);
 });
