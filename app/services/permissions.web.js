@@ -1,17 +1,8 @@
-// A browser asks when a stream is opened, so the feed reports a refused camera.
+// A browser asks when a stream is opened, so the feed reports a refusal.
 import { UserError } from "../utils/errors";
 
 export const ensureCameraPermission = async () => true;
-
-/** Null if it is denied, or there is none. */
-export const openMicrophone = () =>
-  navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
-
-export async function ensureMicrophonePermission() {
-  const microphone = await openMicrophone();
-  microphone?.getTracks().forEach((track) => track.stop());
-  return microphone !== null;
-}
+export const ensureMicrophonePermission = async () => true;
 
 export async function openSystemSettings() {
   throw new UserError(

@@ -70,7 +70,6 @@ export default function useCamera(session, orientation) {
   const muted = !(video && videoChoice.hasSound);
   return {
     feed,
-    feedRef,
     feedProps: {
       ref: feedRef,
       video,

@@ -8,7 +8,6 @@ import {
 } from "react";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
-import { openMicrophone } from "../permissions.web";
 import { recordVideo } from "./recorder.web";
 
 // Ideals above any sensor's size give its largest picture.
@@ -28,6 +27,10 @@ async function openStream() {
     );
   return navigator.mediaDevices.getUserMedia({ video: WISHES });
 }
+
+/** Null if it is denied, or there is none. */
+const openMicrophone = async () =>
+  navigator.mediaDevices?.getUserMedia({ audio: true }).catch(() => null);
 
 function release(track) {
   // Chromium keeps old tracks for a while, and this handler would keep the whole screen.
@@ -68,6 +71,20 @@ export default function CameraFeed({
   const latestZoom = useRef(zoom);
   const [picture, setPicture] = useState(null);
   const fail = useEffectEvent(onFail);
+  const mute = useEffectEvent(onMuted);
+
+  // Asked on entering Video mode, so that the user hears of silence before recording.
+  useEffect(() => {
+    if (muted) return undefined;
+    let wanted = true;
+    openMicrophone().then((microphone) => {
+      microphone?.getTracks().forEach(release);
+      if (wanted && !microphone) mute();
+    });
+    return () => {
+      wanted = false;
+    };
+  }, [muted]);
 
   useEffect(() => {
     latestZoom.current = zoom;
@@ -136,7 +153,7 @@ export default function CameraFeed({
       style={picture ? previewStyle(picture, frame, zoom) : frame}
       onResize={({ currentTarget }) => {
         setPicture(pictureSize(currentTarget));
-        onSensorSize?.(pictureSize(currentTarget));
+        onSensorSize(pictureSize(currentTarget));
       }}
       onPlaying={onReady}
     />
