@@ -20,7 +20,7 @@ function shortened(name) {
   ].join("");
 }
 
-export function sharedFileName(projectName, takenAt, ending) {
+function sharedFileName(projectName, takenAt, ending) {
   const name = shortened(
     projectName
       .replace(/'/g, "’")

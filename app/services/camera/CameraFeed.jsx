@@ -33,7 +33,7 @@ export default function CameraFeed({
 
   useEffect(() => tilt.watch(), [tilt]);
 
-  async function takePicture({ silent, signal }) {
+  async function expose({ silent, signal }) {
     throwIfAborted(signal);
     const held = tilt.read();
     const [picture, screenDeg] = await Promise.all([
@@ -72,7 +72,7 @@ export default function CameraFeed({
   }
 
   useImperativeHandle(ref, () => ({
-    grab: (options = {}) => inTurn(takePicture, options),
+    grab: (options = {}) => inTurn(expose, options),
     async record() {
       if (REBINDS_VIDEO_ON_TURN) await rebindIfTurned();
       return recordVideo(camera.current, orientation);
