@@ -1,8 +1,11 @@
 // From a TIFF's samples to a PNG's channels: grey or RGB, then any alpha.
+import { piecesOf } from "../bytes";
 import { channel, copyChannel, levelTable } from "./channels";
 import { createInkConverter } from "./inks";
 
 const RGB = [0, 1, 2];
+// A wide row of mixes that are all new would take too long at once.
+const INK_PIXELS_AT_ONCE = 500;
 
 function unpremultiply(levels, { samples, colourSamples, alphaAt }) {
   for (let pixel = 0; pixel < levels.length; pixel += samples) {
@@ -40,7 +43,7 @@ function colourSources(page) {
 }
 
 /** `convert(levels)` gives a row of `channels`, whose colours `profile` describes. */
-export function createColourConverter(page) {
+export function createColourConverter(page, pause) {
   const { colour, samples, alphaAt, profile } = page;
   const sources = colourSources(page);
   if (alphaAt !== null) sources.push({ at: alphaAt });
@@ -49,9 +52,13 @@ export function createColourConverter(page) {
   const isInPlace =
     channels === samples && colour !== "palette" && !page.isWhiteZero;
 
-  function convert(levels) {
+  async function convert(levels) {
     if (page.isPremultiplied) unpremultiply(levels, page);
-    inksToRgb?.(levels, samples);
+    if (inksToRgb)
+      for (const piece of piecesOf(levels, INK_PIXELS_AT_ONCE * samples)) {
+        inksToRgb(piece, samples);
+        await pause();
+      }
     if (isInPlace) return levels;
     const row = new Uint8Array((levels.length / samples) * channels);
     sources.forEach(({ at, table }, to) =>

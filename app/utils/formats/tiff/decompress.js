@@ -6,7 +6,7 @@ import { createFaxDecoder } from "./fax";
 import { createLzwDecoder } from "./lzw";
 
 // Deflate can grow a thousandfold.
-const DEFLATE_STEP = 512;
+const DEFLATE_STEP = 256;
 
 function createCopier(input, output) {
   let filled = 0;

@@ -8,22 +8,30 @@ export const isLittleEndian = (bytes) => textAt(bytes, 0, 2) === "II";
 
 /**
  * The tags of one directory of a TIFF, or of EXIF data. The library would copy
- * Photoshop's layers byte by byte and trip over a stale EXIF pointer, so while it
- * reads, tags that say nothing of the picture are given a type that it skips.
+ * Photoshop's layers or a press's profile byte by byte, and trip over a stale EXIF
+ * pointer. So while it reads, the first directory's extras get a type that it skips.
  */
 export function readTags(bytes, index = 0) {
   const view = viewOf(bytes);
-  const wordAt = (at) => view.getUint16(at, isLittleEndian(bytes));
-  const start = view.getUint32(4, isLittleEndian(bytes)) + 2;
-  const end = start + wordAt(start - 2) * 12;
-  const entries = Uint8Array.from(bytes.subarray(start, end));
+  const shortAt = (at) => view.getUint16(at, isLittleEndian(bytes));
+  const longAt = (at) => view.getUint32(at, isLittleEndian(bytes));
+  const extras = Array.from(
+    { length: shortAt(longAt(4)) },
+    (_, entry) => longAt(4) + 2 + entry * 12,
+  ).filter((at) => shortAt(at) > LAST_PICTURE_TAG);
+  const types = extras.map((at) => view.getUint16(at + 2));
   try {
-    for (let at = start; at < end; at += 12)
-      if (wordAt(at) > LAST_PICTURE_TAG && wordAt(at) !== ICC_PROFILE)
-        view.setUint16(at + 2, 0);
-    return decode(bytes, { pages: [index], ignoreImageData: true })[0];
+    extras.forEach((at) => view.setUint16(at + 2, 0));
+    const [tags] = decode(bytes, { pages: [index], ignoreImageData: true });
+    const at = extras.find((each) => shortAt(each) === ICC_PROFILE);
+    if (at && index === 0)
+      tags.fields.set(
+        ICC_PROFILE,
+        bytes.subarray(longAt(at + 8)).subarray(0, longAt(at + 4)),
+      );
+    return tags;
   } finally {
-    bytes.set(entries, start);
+    extras.forEach((at, entry) => view.setUint16(at + 2, types[entry]));
   }
 }
 

@@ -42,15 +42,18 @@ export async function tiffToPng(bytes, page, tools) {
   };
   const width = Math.floor(page.width / box.across);
   const height = Math.floor(page.height / box.down);
-  const { convert, channels, profile } = createColourConverter(page);
+  const { convert, channels, profile } = createColourConverter(
+    page,
+    tools.pause,
+  );
   const reduce = createReducer(box, width, channels);
   const png = createPngWriter(
     { width, height, channels, profile },
     tools.write,
   );
-  await forEachRow(bytes, page, tools, (levels) => {
-    const row = reduce(convert(levels));
-    return row && png.addRow(row);
+  await forEachRow(bytes, page, tools, async (levels) => {
+    const row = reduce(await convert(levels));
+    if (row) await png.addRow(row);
   });
   await png.finish();
   return { width, height };
