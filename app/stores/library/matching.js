@@ -6,11 +6,11 @@ import {
   registrationWithPins,
   snapshotMatrix,
 } from "../../utils/compare/registration";
+import { singleFlight } from "../../utils/singleFlight";
 import { betweenShots, burstOver } from "./betweenShots";
 import { useCaptureQueue } from "./captureQueue";
 import { captureOf, saveRegistration } from "./captures";
 
-const searches = new Map();
 const oneAtATime = pLimit(1);
 
 async function search(projectId, id, options) {
@@ -32,17 +32,12 @@ async function search(projectId, id, options) {
   );
 }
 
-/** Resolves once a photo has a registration. It is searched for once, however many ask. */
-export function matchCapture({ projectId, id }) {
-  if (!searches.has(id))
-    searches.set(
-      id,
-      betweenShots((options) => search(projectId, id, options)).finally(() =>
-        searches.delete(id),
-      ),
-    );
-  return searches.get(id);
-}
+const searchOnce = singleFlight((id, projectId) =>
+  betweenShots((options) => search(projectId, id, options)),
+);
+
+/** Resolves once a photo has a registration. */
+export const matchCapture = ({ projectId, id }) => searchOnce(id, projectId);
 
 function matchIfNew({ stored }, before) {
   // A search that fails here runs again when Compare opens, which tells of its fault.

@@ -10,6 +10,7 @@ import { UserError } from "../../utils/errors";
 import { isIntactPng, isPng } from "../../utils/formats/png";
 import { overlayOutline } from "../../utils/library/paths";
 import { outlineSourceSide } from "../../utils/outline/drawOutline";
+import { singleFlight } from "../../utils/singleFlight";
 import { betweenShots } from "./betweenShots";
 import { whileOverlayExists } from "./records";
 
@@ -45,16 +46,5 @@ async function findOrDraw(overlay, onMissing) {
   return path;
 }
 
-const underWay = new Map();
-
 /** The path of the overlay's outline. If it is missing or damaged, `onMissing` is told and it is drawn. */
-export function ensureOutline(overlay, onMissing) {
-  if (!underWay.has(overlay.uri))
-    underWay.set(
-      overlay.uri,
-      findOrDraw(overlay, onMissing).finally(() =>
-        underWay.delete(overlay.uri),
-      ),
-    );
-  return underWay.get(overlay.uri);
-}
+export const ensureOutline = singleFlight(findOrDraw);
