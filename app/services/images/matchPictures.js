@@ -2,11 +2,11 @@ import { MATCH_SIDE } from "../../utils/matching/findMatch";
 import { runInBackground } from "../background/runInBackground";
 import { readGrey } from "./pixels";
 
-/** `findMatch` for two files, in the background. `options` may hold an abort `signal`. */
+/** `findMatch` in the background, for two files or promises of them. `options` may hold an abort `signal`. */
 export async function matchPictures({ start, mode, ...files }, options) {
   const [reference, scene] = await Promise.all(
-    [files.reference, files.scene].map((file) =>
-      readGrey(file, MATCH_SIDE[mode], options),
+    [files.reference, files.scene].map(async (file) =>
+      readGrey(await file, MATCH_SIDE[mode], options),
     ),
   );
   return runInBackground(
