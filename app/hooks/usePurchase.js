@@ -1,13 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
+import { isPending, useEntitlement } from "../stores/entitlement";
 import {
   buyPro,
   clearStoreMessage,
-  isPending,
   restorePro,
-  useEntitlement,
   useStoreMessage,
-} from "../stores/entitlement";
+} from "../stores/purchases";
 import useExclusiveTask from "./useExclusiveTask";
 
 const PENDING =

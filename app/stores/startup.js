@@ -2,7 +2,7 @@ import { prepareFiles } from "../services/storage/files";
 import { onChangeInOtherTab } from "../services/storage/keyValues";
 import { unlockOrientation } from "../services/camera/screenOrientation";
 import { sleep } from "../utils/timeout";
-import { followStore, loadEntitlement } from "./entitlement";
+import { loadEntitlement } from "./entitlement";
 import { showError, withErrorDialog } from "./messages";
 import { listOwedCopies, makeOwedCopies } from "./library/galleryCopies";
 import { recoverInterruptedVideos } from "./library/interruptedVideos";
@@ -12,6 +12,7 @@ import {
 } from "./library/recentProjects";
 import { loadRecords, useRecords } from "./library/records";
 import { recoverLibrary } from "./library/recovery";
+import { followStore } from "./purchases";
 import { loadSettings } from "./settings";
 
 const READ_FAILURE = "Your projects could not be read";

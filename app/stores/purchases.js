@@ -1,0 +1,112 @@
+import pLimit from "p-limit";
+import { create } from "zustand";
+import Billing from "../services/Billing";
+import { toUserError } from "../services/storage/diskSpace";
+import { withTimeout } from "../utils/timeout";
+import {
+  isPending,
+  NO_PURCHASE,
+  saveEntitlement,
+  useEntitlement,
+} from "./entitlement";
+import { hideNotice, showDialog, showNotice } from "./messages";
+
+const STORE_TIMEOUT_MS = 60000;
+const THANKS = "Pro is active. Thank you!";
+
+/** The store's latest answer, or null where the entitlement says it all. */
+export const useStoreMessage = create(() => ({ message: null }));
+
+export const clearStoreMessage = () =>
+  useStoreMessage.setState({ message: null });
+
+function replaceStoreMessage(message) {
+  hideNotice(THANKS);
+  useStoreMessage.setState({ message });
+}
+
+/** What was paid for counts even when it cannot be written down. */
+async function setEntitlement({ productId, purchaseToken, state }) {
+  const entitlement = {
+    isPro: state === "active",
+    productId,
+    purchaseToken,
+    state,
+    verifiedAt: new Date().toISOString(),
+  };
+  try {
+    await saveEntitlement(entitlement);
+  } catch (error) {
+    useEntitlement.setState(entitlement);
+    showDialog({
+      title: "The store's answer could not be saved",
+      message: `${toUserError(error, error.message).title}. Use Restore purchase after you next start the app.`,
+    });
+  }
+}
+
+let turns = 0;
+
+/** Each request and purchase outdates the requests before it. Gives `isLatest()`. */
+function newTurn() {
+  const turn = ++turns;
+  return () => turn === turns;
+}
+
+const inOrder = pLimit(1);
+
+const applyPurchase = (purchase) =>
+  inOrder(async () => {
+    const isFinal = ["active", "revoked"].includes(purchase.state);
+    if (!isFinal && useEntitlement.getState().isPro) return;
+    newTurn();
+    await setEntitlement(purchase);
+    replaceStoreMessage(
+      purchase.state === "revoked"
+        ? "The store has revoked the purchase."
+        : null,
+    );
+    if (purchase.state === "active") showNotice(THANKS);
+  });
+
+async function buy(isLatest) {
+  const purchase = await Billing.buy();
+  if (purchase) await applyPurchase(purchase);
+  else if (isLatest()) replaceStoreMessage("The purchase was cancelled.");
+}
+
+async function restore(isLatest) {
+  const owned = await Billing.restore();
+  const purchase = owned.find(({ state }) => state === "active") ?? owned[0];
+  if (purchase) return applyPurchase(purchase);
+  if (!isLatest()) return;
+  if (isPending(useEntitlement.getState())) await applyPurchase(NO_PURCHASE);
+  replaceStoreMessage("The store has no purchase to restore.");
+}
+
+/** The wait has an end, but the request has none: its answer counts whenever it comes. */
+function askStore(request) {
+  replaceStoreMessage(null);
+  const isLatest = newTurn();
+  const report = (message) => isLatest() && replaceStoreMessage(message);
+  const answering = request(isLatest).catch((error) =>
+    report(`The store could not be reached. ${error.message}`),
+  );
+  return withTimeout(STORE_TIMEOUT_MS, answering).catch(() =>
+    report(
+      "The store did not answer in time. If it confirms a purchase later, that still counts.",
+    ),
+  );
+}
+
+export const buyPro = () => askStore(buy);
+export const restorePro = () => askStore(restore);
+
+export const fetchProduct = () =>
+  withTimeout(STORE_TIMEOUT_MS, Billing.getProduct(), new Error("No answer."));
+
+export function followStore() {
+  Billing.onUpdate(applyPurchase);
+  // It may have ended while the app was closed. Offline, it stays pending.
+  if (isPending(useEntitlement.getState())) restore(newTurn()).catch(() => {});
+}
