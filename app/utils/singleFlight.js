@@ -1,11 +1,12 @@
-/** `work`, where calls with the same first argument share one run for as long as it lasts. */
-export function singleFlight(work) {
+/** `work`, where calls that have the same key share one run for as long as it lasts. */
+export function singleFlight(keyOf, work) {
   const running = new Map();
-  return (key, ...more) => {
+  return (...args) => {
+    const key = keyOf(...args);
     if (!running.has(key))
       running.set(
         key,
-        work(key, ...more).finally(() => running.delete(key)),
+        work(...args).finally(() => running.delete(key)),
       );
     return running.get(key);
   };

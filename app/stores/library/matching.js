@@ -32,12 +32,12 @@ async function search(projectId, id, options) {
   );
 }
 
-const searchOnce = singleFlight((id, projectId) =>
-  betweenShots((options) => search(projectId, id, options)),
-);
-
 /** Resolves once a photo has a registration. */
-export const matchCapture = ({ projectId, id }) => searchOnce(id, projectId);
+export const matchCapture = singleFlight(
+  ({ id }) => id,
+  ({ projectId, id }) =>
+    betweenShots((options) => search(projectId, id, options)),
+);
 
 function matchIfNew({ stored }, before) {
   // A search that fails here runs again when Compare opens, which tells of its fault.

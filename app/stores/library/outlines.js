@@ -47,4 +47,4 @@ async function findOrDraw(overlay, onMissing) {
 }
 
 /** The path of the overlay's outline. If it is missing or damaged, `onMissing` is told and it is drawn. */
-export const ensureOutline = singleFlight(findOrDraw);
+export const ensureOutline = singleFlight(({ uri }) => uri, findOrDraw);
