@@ -1,7 +1,8 @@
 import { expose } from "comlink";
 import jobs from "./jobs";
 
-// The page cancels a job by ending its worker.
+// A busy worker hears no message. With a JIT a job is over in a moment, and the
+// page drops the answer of one that it has cancelled.
 const isCancelled = () => false;
 
 expose(

@@ -1,27 +1,22 @@
 import { abortable, throwIfAborted } from "../../utils/abort";
 import { connectWorker } from "./connectWorker.web";
 
-const startJobWorker = () =>
-  connectWorker(new Worker(new URL("./jobs.worker", window.location.href)));
-const startSkiaWorker = () =>
-  connectWorker(new Worker(new URL("./skia.worker", window.location.href)));
+// Started with the page and never ended, so that jobs run when the network does not.
+const jobWorker = connectWorker(
+  new Worker(new URL("./jobs.worker", window.location.href)),
+);
 
-const idle = [];
+/** WebAssembly never gives memory back, so Skia's worker lives for one job. */
+function runWithSkia(name, input, signal) {
+  const worker = connectWorker(
+    new Worker(new URL("./skia.worker", window.location.href)),
+  );
+  return abortable(worker.call(name, input), signal).finally(worker.terminate);
+}
 
 export async function runInBackground(name, input, { signal } = {}) {
   throwIfAborted(signal);
-  // WebAssembly never gives memory back, so Skia's worker lives for one job.
-  const needsSkia = name === "warp";
-  const worker = needsSkia
-    ? startSkiaWorker()
-    : (idle.pop() ?? startJobWorker());
-  let isReusable = false;
-  try {
-    const result = await abortable(worker.call(name, input), signal);
-    isReusable = !needsSkia;
-    return result;
-  } finally {
-    if (isReusable) idle.push(worker);
-    else worker.terminate();
-  }
+  return name === "warp"
+    ? runWithSkia(name, input, signal)
+    : abortable(jobWorker.call(name, input), signal);
 }
