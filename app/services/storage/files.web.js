@@ -35,13 +35,15 @@ export async function editHeader({ blob }, extension, edit) {
   return { blob: new Blob(parts, { type: mimeTypeOf(extension) }) };
 }
 
-export async function moveToStorage(tempFile, path) {
+export async function moveToStorage({ blob }, path) {
+  const type = mimeTypeOf(path);
   // A picked File is only a pointer to the user's disk until its bytes are read.
-  const body =
-    tempFile.blob instanceof File
-      ? await tempFile.blob.arrayBuffer()
-      : tempFile.blob;
-  await set(path, new Blob([body], { type: mimeTypeOf(path) }), fileStore);
+  const body = blob instanceof File ? await blob.arrayBuffer() : blob;
+  await set(
+    path,
+    body.type === type ? body : new Blob([body], { type }),
+    fileStore,
+  );
 }
 
 export const writeText = (path, text) => set(path, text, fileStore);
