@@ -81,6 +81,20 @@ export async function addRecording(projectId, thumb = null) {
   return pending.id;
 }
 
+/** Stores a recording but for its thumbnail. Resolves to a function that finishes it, with these bytes. */
+export async function addRecordingUpToThumbnail(projectId) {
+  let giveThumbnail;
+  const saving = addRecording(
+    projectId,
+    new Promise((resolve) => (giveThumbnail = resolve)),
+  );
+  await new Promise(setImmediate);
+  return (bytes) => {
+    giveThumbnail({ uri: phone.putInCache("jpg", bytes) });
+    return saving;
+  };
+}
+
 export const lateFix = (fix = { lat: 1, lon: 2 }) => ({
   fix: null,
   answer: Promise.resolve({ fix }),

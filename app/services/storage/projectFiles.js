@@ -97,11 +97,11 @@ export async function recordFromFiles(projectId, stored, sidecar, paths) {
     !stored?.project && inventory.captures.length + finished.length === 0;
   if (wasNeverSaved) return deleted;
 
-  const lastResort = { takenAt: stored?.project?.updatedAt };
   const rebuilt = async ({ row, files }) =>
     rebuildCapture(
       files,
-      [row, ...(await describeCapture(files)), lastResort],
+      [row, ...(await describeCapture(files))],
+      copies,
       overlays,
     );
   const captures = [];

@@ -14,6 +14,7 @@ import { overlayThumbnail } from "../../utils/library/paths";
 import { coverOf } from "../../utils/library/projectRecord";
 import { useEntitlement } from "../entitlement";
 import { useSettings } from "../settings";
+import { deleteCapture } from "./projects";
 import { useRecovery } from "./recovery";
 
 describe.each([
@@ -68,4 +69,24 @@ describe.each([
     await relaunch();
     expect(allRecords()).toEqual(records);
   });
+});
+
+test("a full project of format 1 opens whole and can be deleted from, though migration lengthens it", async () => {
+  const [key, stored] = Object.entries(format1.records).at(-1);
+  const [video, photo] = stored.captures;
+  const row = JSON.stringify(photo);
+  const captures = Array.from({ length: 1895000 / (row.length + 1) }, () =>
+    JSON.parse(row.replaceAll(photo.id, crypto.randomUUID())),
+  );
+  captures.unshift(video, photo);
+  install({ ...format1, records: { [key]: { ...stored, captures } } });
+  // Its sidecars would only make the test slow.
+  const noSidecars = { at: "write", kind: "error" };
+  await relaunch(noSidecars);
+  expect(phone.records.get(key).length).toBeGreaterThan(1900000);
+
+  await deleteCapture(stored.project.id, captures[0].id);
+  await relaunch(noSidecars);
+  const idsOf = (list) => list.map(({ id }) => id);
+  expect(idsOf(allRecords()[0].captures)).toEqual(idsOf(captures.slice(1)));
 });

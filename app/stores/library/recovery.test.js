@@ -3,6 +3,7 @@ import format1 from "../../../test/fixtures/format-1.json";
 import {
   addProject,
   addRecording,
+  addRecordingUpToThumbnail,
   addShot,
   allRecords,
   dialogTitles,
@@ -292,7 +293,10 @@ describe("a project of format 1, which has no sidecars,", () => {
     expect(recordOf(id)).toMatchObject({
       project: stored.project,
       alignment: stored.alignment,
-      captures: [video, { id: photo.id, lat: photo.lat }],
+      captures: [
+        video,
+        { id: photo.id, lat: photo.lat, alignmentSnapshot: { scale: 1.25 } },
+      ],
     });
   });
 
@@ -323,15 +327,9 @@ test("recovered projects open beyond the free limit, and deleted ones stay delet
 test("recovery waits for a capture that is still being written", async () => {
   await relaunch();
   const id = await addProject();
-  let finishThumbnail;
-  const saving = addRecording(
-    id,
-    new Promise((resolve) => (finishThumbnail = resolve)),
-  );
-  await new Promise(setImmediate);
+  const finishWith = await addRecordingUpToThumbnail(id);
   const recovering = recoverLibrary([]);
   await new Promise(setImmediate);
-  finishThumbnail({ uri: phone.putInCache("jpg", [1]) });
-  await Promise.all([saving, recovering]);
+  await Promise.all([finishWith([1]), recovering]);
   expect(storedPaths()).toContain(recordOf(id).captures[0].thumbUri);
 });

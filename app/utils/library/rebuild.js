@@ -1,5 +1,10 @@
 // Whole records from what is left of them: each field comes from the first source that has it right.
-import { frameOf, newAlignment, orientationOf } from "../geometry/alignment";
+import {
+  frameOf,
+  inOrientation,
+  newAlignment,
+  orientationOf,
+} from "../geometry/alignment";
 import { capturePath, projectFolder } from "./paths";
 import { overlayOf } from "./projectRecord";
 import {
@@ -48,8 +53,15 @@ const missingOverlay = (projectId) => ({
   ...UNKNOWN_SIZE,
 });
 
+const rebuildAlignment = (projectId, copies) =>
+  mergeValid(ALIGNMENT, [
+    { projectId },
+    ...copies.map((copy) => copy?.alignment),
+    newAlignment(projectId, "off"),
+  ]);
+
 /** `files` is what the disk holds of it, and `sources` are partial captures. */
-export function rebuildCapture(files, sources, overlays) {
+export function rebuildCapture(files, sources, copies, overlays) {
   const kind = files.kind ?? sources.find(Boolean)?.kind;
   const schema = captureSchema(kind);
   const { lat, lon } = sources.find((each) => fits(POSITION, each)) ?? {
@@ -65,6 +77,7 @@ export function rebuildCapture(files, sources, overlays) {
       height: null,
       durationMs: null,
       registration: null,
+      takenAt: copies[0]?.project?.updatedAt,
     },
     {
       kind: "photo",
@@ -82,8 +95,10 @@ export function rebuildCapture(files, sources, overlays) {
     alignmentSnapshot: mergeValid(schema.alignmentSnapshot, [
       { overlay },
       capture.alignmentSnapshot,
-      { orientation: orientationOf(capture) },
-      newAlignment(files.projectId, "off"),
+      inOrientation(
+        rebuildAlignment(files.projectId, copies),
+        orientationOf(capture),
+      ),
     ]),
   };
 }
@@ -115,10 +130,6 @@ export function rebuildRecord(id, copies, captures, overlays) {
     },
   ]);
   if (times[0] > project.updatedAt) project.updatedAt = times[0];
-  const alignment = mergeValid(ALIGNMENT, [
-    { projectId: id },
-    ...copies.map((copy) => copy?.alignment),
-    newAlignment(id, "off"),
-  ]);
+  const alignment = rebuildAlignment(id, copies);
   return { project, alignment, captures: newestFirst };
 }
