@@ -13,12 +13,12 @@ const wholePixels = (length) =>
   PixelRatio.roundToNearestPixel(Math.max(1, Math.round(length)));
 
 /**
- * The old photo placed in a frame, for the Camera, Compare and the export alike.
- * `liveAlignment` (an alignment) and `opacity` are shared values, so moving it renders nothing.
+ * The old photo, or its outline (`file`), placed in the frame. `liveAlignment`,
+ * `glide` and `opacity` are shared values, so moving it renders nothing.
  */
 export default function OverlayImage({
   overlay,
-  file = overlay.uri,
+  file,
   frame,
   liveAlignment,
   glide,
@@ -30,15 +30,12 @@ export default function OverlayImage({
     width: wholePixels(fitted.width * shortSide(frame)),
     height: wholePixels(fitted.height * shortSide(frame)),
   };
+  const { from, progress } = glide;
   const placed = useAnimatedStyle(() => {
-    const shown = glide
-      ? glideStep(glide.from.get(), liveAlignment.get(), glide.progress.get())
-      : liveAlignment.get();
+    const shown = glideStep(from.get(), liveAlignment.get(), progress.get());
     return { transform: overlayTransform(shown, frame, overlay, box) };
   });
-  const faded = useAnimatedStyle(() => ({
-    opacity: opacity ? opacity.get() : 1,
-  }));
+  const faded = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View testID="overlay" style={[styles.origin, box, placed, faded]}>
       {/* Decoded in full, so that it stays sharp when enlarged. */}

@@ -207,22 +207,6 @@ export function flipOverlay(alignment, axis) {
   };
 }
 
-/** The upright box of the frame that the overlay covers. */
-export function coveredRegion(alignment, photo, orientation) {
-  const frame = frameOf(orientation, 1);
-  const matrix = overlayMatrix(alignment, photo, orientation);
-  const corners = [0, 1].flatMap((x) =>
-    [0, 1].map((y) => transformPoint(matrix, { x, y })),
-  );
-  const span = (axis, length) => {
-    const ends = corners.map((corner) => clamp(corner[axis], 0, 1) * length);
-    return [Math.min(...ends), Math.max(...ends) - Math.min(...ends)];
-  };
-  const [left, width] = span("x", frame.width);
-  const [top, height] = span("y", frame.height);
-  return { left, top, width, height };
-}
-
 /** True when the photo, as it is turned now, would suit the other orientation. */
 export function suitsOtherOrientation(alignment, photo, orientation) {
   if (Math.max(photo.width, photo.height) < 1.1 * shortSide(photo))

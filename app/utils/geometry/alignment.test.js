@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
+import { clamp } from "../numbers";
 import {
   clampOpacity,
-  coveredRegion,
   flipOverlay,
   frameOf,
   DEFAULT_PLACEMENT,
@@ -15,7 +15,7 @@ import {
   suitsOtherOrientation,
 } from "./alignment";
 import { motionSince, takeGrip } from "./grip";
-import { transformPoint } from "./matrix";
+import { invert, transformPoint } from "./matrix";
 import { glideStep, snapOverlay } from "./snap";
 
 const between = (min, max) =>
@@ -123,6 +123,16 @@ test("the points under two fingers stay under them", () => {
   );
 });
 
+function isInSight(alignment, photo, orientation) {
+  const toPhoto = invert(overlayMatrix(alignment, photo, orientation));
+  const nearest = transformPoint(toPhoto, { x: 0.5, y: 0.5 });
+  const { x, y } = transformPoint(invert(toPhoto), {
+    x: clamp(nearest.x, 0, 1),
+    y: clamp(nearest.y, 0, 1),
+  });
+  return Math.max(Math.abs(x - 0.5), Math.abs(y - 0.5)) < 0.46;
+}
+
 test("whatever the fingers do, values stay in range and the overlay stays in sight, either way up", () => {
   const anyMotion = fc.record({
     from: anyPoint(3000),
@@ -146,8 +156,7 @@ test("whatever the fingers do, values stay in range and the overlay stays in sig
             end.scale <= 10 &&
             Math.abs(end.rotationDeg) <= 180,
         ).toBe(true);
-        const { width, height } = coveredRegion(end, photo, orientation);
-        expect(Math.min(width, height)).toBeGreaterThan(0.01);
+        expect(isInSight(end, photo, orientation)).toBe(true);
         // At a limit, a new touch must not make it jump.
         const centre = { x: 0, y: 0 };
         expect(

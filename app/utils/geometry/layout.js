@@ -1,5 +1,5 @@
 import { clamp } from "../numbers";
-import { coveredRegion, frameOf, orientationOf } from "./alignment";
+import { frameOf, orientationOf } from "./alignment";
 
 /** The room that the Camera's controls need beside the viewfinder. */
 export const CAMERA_CONTROLS = { tools: 44, below: 224, beside: 188 };
@@ -69,29 +69,5 @@ export function cameraLayout(area, orientation) {
       hasSpareRow: spareHeight >= FINE_ROW_HEIGHT,
       isCramped: spareHeight < ROOMY_SPARE_HEIGHT || width < PANEL_WIDTH.roomy,
     },
-  };
-}
-
-/**
- * Compare redraws the whole frame and looks at the covered part of it through a
- * pane that fits `room`. Whole pixels keep the shot and the overlay together.
- */
-export function comparisonPane(capture, room, sideBySide) {
-  const snapshot = capture.alignmentSnapshot;
-  const orientation = orientationOf(capture);
-  const region = coveredRegion(snapshot, snapshot.overlay, orientation);
-  const fit = Math.min(
-    room.width / (sideBySide ? 2 : 1) / region.width,
-    room.height / region.height,
-  );
-  const short = 3 * Math.max(1, Math.floor(fit / 3));
-  const left = Math.round(region.left * short);
-  const top = Math.round(region.top * short);
-  return {
-    frame: frameOf(orientation, short),
-    left,
-    top,
-    width: Math.max(1, Math.round((region.left + region.width) * short) - left),
-    height: Math.max(1, Math.round((region.top + region.height) * short) - top),
   };
 }
