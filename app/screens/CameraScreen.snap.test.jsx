@@ -37,19 +37,23 @@ async function switchToVideo() {
 /** Taps Snap, and holds back the matcher's answer, cancelled or not. `find` puts the scene a tenth to the right. */
 async function startSnap() {
   let search;
-  jest.spyOn(matching, "matchPictures").mockImplementationOnce(
-    ({ start }) =>
-      new Promise((resolve, reject) => {
-        search = {
-          find: () =>
-            act(async () =>
-              resolve({ matrix: compose(start, translation(0.1, 0)) }),
-            ),
-          giveUp: () => act(async () => resolve(null)),
-          fail: () => act(async () => reject(new Error("Out of memory"))),
-        };
-      }),
-  );
+  jest
+    .spyOn(matching, "matchPictures")
+    .mockImplementationOnce(({ start, scene }) =>
+      scene.then(
+        () =>
+          new Promise((resolve, reject) => {
+            search = {
+              find: () =>
+                act(async () =>
+                  resolve({ matrix: compose(start, translation(0.1, 0)) }),
+                ),
+              giveUp: () => act(async () => resolve(null)),
+              fail: () => act(async () => reject(new Error("Out of memory"))),
+            };
+          }),
+      ),
+    );
   await tapId("snap");
   await until(() => expect(search).toBeDefined());
   return search;
@@ -153,6 +157,18 @@ describe("Snap", () => {
       expect(dialogTitles()).toEqual([]);
     },
   );
+
+  test("a finger that was already down cancels it by moving, however near the answer is", async () => {
+    await openCamera();
+    const home = await overlayStyle();
+    await touch("Down", [[100, 100]]);
+    await touch("Move", [[101, 100]]);
+    const search = await startSnap();
+    await touch("Move", [[105, 100]]);
+    await search.find();
+    await pass(500);
+    expect((await overlayStyle()).translateX).toBeCloseTo(home.translateX + 5);
+  });
 
   test("it is off in Video mode", async () => {
     await openCamera(buyPro);
