@@ -5,5 +5,5 @@ export default StyleSheet.create({
   panel: { flex: 1, maxHeight: 460, justifyContent: "space-evenly" },
   pair: layout.row,
   share: { flex: 1 },
-  aside: { width: "36%", minWidth: 128 },
+  aside: { width: "38%", minWidth: 128 },
 });

@@ -8,7 +8,7 @@ import OpacityRuler from "./OpacityRuler";
 import StepButton from "./StepButton";
 
 function Percent({ session }) {
-  return `${useStore(session, (state) => state.alignment.opacity)}%`;
+  return `${useStore(session.live, (state) => state.alignment.opacity)}%`;
 }
 
 /** The ruler under its number, with − and + at its ends, or above them if it `isStacked`. */

@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
 import { keepToSlider } from "../../services/pointer";
-import { changeOpacity, stepOpacity } from "../../stores/camera/opacity";
+import {
+  changeOpacity,
+  dragOpacity,
+  stepOpacity,
+} from "../../stores/camera/opacity";
 import { colors } from "../../theme";
 import AccessibleSlider from "../ui/AccessibleSlider";
 import styles from "./OpacityRuler.styles";
@@ -87,7 +91,7 @@ export default function OpacityRuler({ session, disabled }) {
             setGrabbedAt(value);
             session.changeDisplay("steady");
           }}
-          onValueChange={(opacity) => changeOpacity(session, opacity)}
+          onValueChange={(opacity) => dragOpacity(session, opacity)}
           onSlidingComplete={(opacity) => {
             changeOpacity(session, opacity);
             release();

@@ -77,7 +77,9 @@ export default function ToolStrip({ session, columns, disabled }) {
         style={[styles.reset, height]}
         onPress={withHaptic(session.reset)}
       >
-        <ControlText style={styles.word}>Reset</ControlText>
+        <ControlText allowFontScaling={false} style={styles.word}>
+          Reset
+        </ControlText>
       </CameraButton>
     </View>
   );

@@ -19,7 +19,7 @@ const tellOverlayIsMissing = () =>
   showNotice("The old photo could not be loaded.");
 
 function ZoomedFeed({ session, ...props }) {
-  const zoom = useStore(session, (state) => state.alignment.cameraZoom);
+  const zoom = useStore(session.live, (state) => state.alignment.cameraZoom);
   return <CameraFeed zoom={zoom} {...props} />;
 }
 
@@ -32,7 +32,6 @@ export default function Viewfinder({
 }) {
   const { feed, feedProps, flash } = camera;
   const view = useRef(null);
-  // Before the gesture, so that a glide has begun by the time that its end is set.
   const glide = useOverlayGlide(session);
   const { gesture, liveAlignment } = useOverlayGesture(session, frame, overlay);
   const opacity = useOverlayOpacity(session);

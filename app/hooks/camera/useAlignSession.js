@@ -6,7 +6,7 @@ import { showNotice } from "../../stores/messages";
 import { saveAlignment } from "../../stores/library/projects";
 import { recordOf } from "../../stores/library/records";
 
-const SAVE_AFTER_MS = 500;
+const SAVE_AFTER_MS = 900;
 
 function keepSaved(session, projectId) {
   let timer = null;
@@ -23,7 +23,7 @@ function keepSaved(session, projectId) {
       );
     });
   }
-  const unsubscribe = session.subscribe((now, before) => {
+  const unsubscribe = session.live.subscribe((now, before) => {
     if (now.alignment === before.alignment) return;
     isUnsaved = true;
     timer ??= setTimeout(flush, SAVE_AFTER_MS);

@@ -3,6 +3,7 @@
 import vm from "node:vm";
 import { newAlignment, overlayTransform } from "../../utils/geometry/alignment";
 import { motionSince, takeGrip } from "../../utils/geometry/grip";
+import { glideStep } from "../../utils/geometry/snap";
 import { applyMotion } from "./useOverlayGesture";
 
 function onUiThread(value) {
@@ -42,7 +43,12 @@ test.each(["overlay", "camera"])(
       );
       return JSON.stringify([
         next,
-        run(overlayTransform)(next, frame, photo, frame),
+        run(overlayTransform)(
+          run(glideStep)(grip.start, next, 0.5),
+          frame,
+          photo,
+          frame,
+        ),
       ]);
     }
     expect(pinch(onUiThread)).toBe(pinch((plain) => plain));

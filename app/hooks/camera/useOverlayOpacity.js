@@ -13,7 +13,7 @@ export default function useOverlayOpacity(session) {
   const opacity = useSharedValue(session.getState().alignment.opacity / 100);
   useEffect(
     () =>
-      session.subscribe((now, before) => {
+      session.live.subscribe((now, before) => {
         const level = levelOf(now);
         if (level !== levelOf(before))
           opacity.set(level === "blink" ? withBlink() : level);

@@ -21,11 +21,13 @@ export default function useSnap({ session, frame, overlay }, camera) {
   }, []);
 
   useEffect(() => {
-    const unsubscribe = session.subscribe((now, before) => {
-      const isHandled =
-        now.isTouched &&
-        (!before.isTouched || now.alignment !== before.alignment);
-      if (isHandled || now.lastEdit !== before.lastEdit) end();
+    const unsubscribe = session.live.subscribe((now, before) => {
+      const isNewTouch = now.isTouched && !before.isTouched;
+      const isDragged =
+        search.current &&
+        before.isTouched &&
+        now.alignment !== before.alignment;
+      if (isNewTouch || isDragged || now.lastEdit !== before.lastEdit) end();
     });
     return () => {
       unsubscribe();

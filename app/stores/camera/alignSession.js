@@ -1,5 +1,4 @@
 // One visit to the Camera: the alignment, its undo history, and how it is shown.
-import { createStore } from "zustand";
 import { shallow } from "zustand/shallow";
 import {
   clampOpacity,
@@ -8,8 +7,11 @@ import {
   GRIDS,
 } from "../../utils/geometry/alignment";
 import { displayAfter } from "./overlayDisplay";
+import { createThrottledStore } from "./throttledStore";
 
 const UNDO_STEPS = 100;
+// During a drag, hints and readouts are brought up to date this often.
+const READOUT_MS = 150;
 
 /** What gestures change and Undo restores; opacity, grid and outline are left alone. */
 const placementOf = ({ projectId, opacity, grid, outline, ...placement }) =>
@@ -17,17 +19,20 @@ const placementOf = ({ projectId, opacity, grid, outline, ...placement }) =>
 
 /** A store of the visit's state, with its actions as methods. */
 export function createAlignSession(alignment) {
-  const store = createStore(() => ({
-    alignment,
-    history: [],
-    // The gesture owns the placement while fingers move. Any other change makes a new `lastEdit`.
-    lastEdit: null,
-    isTouched: false,
-    mode: "overlay",
-    fine: false,
-    display: "shown",
-  }));
-  const { getState: get, setState: set } = store;
+  const store = createThrottledStore(
+    {
+      alignment,
+      history: [],
+      // The gesture owns the placement while fingers move. Any other change makes a new `lastEdit`.
+      lastEdit: null,
+      isTouched: false,
+      mode: "overlay",
+      fine: false,
+      display: "shown",
+    },
+    READOUT_MS,
+  );
+  const { getState: get, setState: set, setLive } = store;
 
   const align = (fields, more) =>
     set({ alignment: { ...get().alignment, ...fields }, ...more });
@@ -54,7 +59,11 @@ export function createAlignSession(alignment) {
     ...store,
 
     setTouched: (isTouched) => set({ isTouched }),
-    followTouch: (next, isNewStep) => place(next, isNewStep),
+    followTouch(next, isNewStep) {
+      if (isNewStep) return place(next, true);
+      const { opacity, grid, outline } = get().alignment;
+      setLive({ alignment: { ...next, opacity, grid, outline } });
+    },
     edit: (change, isNewStep) =>
       place(change(get().alignment), isNewStep, {
         lastEdit: { glides: false },
@@ -70,6 +79,10 @@ export function createAlignSession(alignment) {
     changeDisplay: (event) => set(shownAfter(event)),
     setOpacity: (opacity) =>
       align({ opacity: clampOpacity(opacity) }, shownAfter("steady")),
+    dragOpacity: (opacity) =>
+      setLive({
+        alignment: { ...get().alignment, opacity: clampOpacity(opacity) },
+      }),
     setOutline: (outline) => align({ outline }, shownAfter("reveal")),
     nextGrid: () =>
       align({

@@ -2,10 +2,10 @@ import { firmTap, lightTap } from "../../services/haptics";
 
 const opacityOf = (session) => session.getState().alignment.opacity;
 
-/** Sets the opacity, with a tick on reaching or passing each 10 and a firmer one at the ends. */
-export function changeOpacity(session, wanted) {
+/** Runs `change`, with a tick on reaching or passing each 10 and a firmer one at the ends. */
+function withTicks(session, change) {
   const from = opacityOf(session);
-  session.setOpacity(wanted);
+  change(from);
   const to = opacityOf(session);
   if (to === from) return;
   const mark = to > from ? Math.floor : Math.ceil;
@@ -13,5 +13,9 @@ export function changeOpacity(session, wanted) {
   else if (mark(to / 10) !== mark(from / 10)) lightTap();
 }
 
+export const changeOpacity = (session, opacity) =>
+  withTicks(session, () => session.setOpacity(opacity));
+export const dragOpacity = (session, opacity) =>
+  withTicks(session, () => session.dragOpacity(opacity));
 export const stepOpacity = (session, steps) =>
-  changeOpacity(session, opacityOf(session) + steps);
+  withTicks(session, (from) => session.setOpacity(from + steps));
