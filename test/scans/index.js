@@ -15,6 +15,13 @@ const draw = (samplesOf) =>
 
 const rgb = ([red, green, blue]) => [red, green, blue];
 const grey = ([, green]) => green;
+function cmyk(pixel) {
+  const lightest = Math.max(...rgb(pixel));
+  return [
+    ...rgb(pixel).map((level) => 255 * (1 - level / lightest)),
+    255 - lightest,
+  ];
+}
 const LOOKS = {
   colour: draw((pixel) => [...rgb(pixel), 255]),
   grey: draw(([, green]) => [green, green, green, 255]),
@@ -25,7 +32,6 @@ const picture = (look) =>
   sharp(Buffer.from(LOOKS[look]), { raw: { ...SIZE, channels: 4 } });
 const inColour = () => picture("colour").removeAlpha();
 const inGrey = () => picture("grey").removeAlpha().toColourspace("b-w");
-const inInks = () => inColour().withIccProfile("cmyk");
 const saved = (pipeline, format, options) =>
   pipeline.toFormat(format, options).toBuffer();
 
@@ -84,12 +90,15 @@ async function turned(format, orientation) {
 }
 
 // sharp writes four components only for inks, which it inverts.
-function rgbaJpeg() {
-  const inks = plainTiff((pixel) => pixel.map((level) => 255 - level), {
-    ...SIZE,
-    photometric: 5,
-    samples: 4,
-  });
+function jpegOfFour(samplesOf) {
+  const inks = plainTiff(
+    (pixel) => samplesOf(pixel).map((level) => 255 - level),
+    {
+      ...SIZE,
+      photometric: 5,
+      samples: 4,
+    },
+  );
   return saved(
     sharp(inks).pipelineColourspace("cmyk").toColourspace("cmyk"),
     "jpeg",
@@ -157,6 +166,20 @@ const SCANS = {
         samples: 4,
         extraSamples: 0,
       }),
+    "TIFF as one CMYK JPEG": async () =>
+      tiffOf([await jpegOfFour(cmyk)], {
+        ...SIZE,
+        photometric: 5,
+        samples: 4,
+        compression: 7,
+      }),
+    "TIFF as one old-style JPEG": async () =>
+      tiffOf([await saved(inColour(), "jpeg", { quality: 98 })], {
+        ...RGB,
+        photometric: 6,
+        compression: 6,
+        oldJpegStart: 8,
+      }),
     "TIFF in separate planes": () =>
       tiffOf(
         [0, 1, 2].map((plane) => Buffer.from(draw((pixel) => pixel[plane]))),
@@ -195,13 +218,9 @@ const SCANS = {
     "progressive JPEG with no end marker": () =>
       unended({ progressive: true }, 2),
   },
-  printed: {
-    "TIFF in CMYK": () => saved(inInks(), "tiff", LZW),
-    "TIFF in CMYK JPEG strips": () => saved(inInks(), "tiff", JPEG_STRIPS),
-  },
   clear: {
     "TIFF as one JPEG": async () =>
-      tiffOf([await rgbaJpeg()], {
+      tiffOf([await jpegOfFour((pixel) => pixel)], {
         ...RGB,
         samples: 4,
         extraSamples: 2,
@@ -229,14 +248,7 @@ const scans = Object.entries(SCANS).flatMap(([look, forms]) =>
   Object.entries(forms).map(([form, make]) => [look, form, make]),
 );
 
-// Inks cannot give every colour, so "printed" is what Little CMS makes of them.
-const pngOf = async (look) =>
-  saved(
-    look === "printed"
-      ? sharp(await saved(inInks(), "tiff", LZW))
-      : picture(look),
-    "png",
-  );
+const pngOf = (look) => saved(picture(look), "png");
 
 /** In levels of 255, between two `{ data }`. */
 const meanError = (a, b) =>

@@ -8,7 +8,6 @@ const TAGS = {
   photometric: 262,
   fillOrder: 266,
   offsets: 273,
-  orientation: 274,
   samples: 277,
   rowsPerStrip: 278,
   lengths: 279,
@@ -21,7 +20,6 @@ const TAGS = {
   oldJpegStart: 513,
   exifPointer: 34665,
   profile: 34675,
-  layers: 37724,
 };
 const [SHORT, LONG, BYTES] = [3, 4, 7];
 

@@ -100,11 +100,17 @@ test.each([
   expectRefusal(Buffer.from(start, "latin1"), words),
 );
 
-test("a TIFF that only iOS can read is shown there, and refused by its cause elsewhere", async () => {
-  const bytes = await grain(32).tiff({ compression: "webp" }).toBuffer();
-  if (isIOS) expect(await draftOf(bytes)).toMatchObject({ width: 32 });
-  else await expectRefusal(bytes, /a TIFF with WebP compression. Save it as/);
-});
+test.each([
+  ["WebP compression", () => grain(32).tiff({ compression: "webp" })],
+  ["a CMYK colour profile", () => grain(32).withIccProfile("cmyk").tiff()],
+])(
+  "a TIFF with %s is left to iOS, and refused by that name elsewhere",
+  async (feature, make) => {
+    const bytes = await make().toBuffer();
+    if (isIOS) expect(await draftOf(bytes)).toMatchObject({ width: 32 });
+    else await expectRefusal(bytes, `a TIFF with ${feature}. Save it as JPEG`);
+  },
+);
 
 // An extra sample takes it through the app's own code on both phones.
 const tallTiff = () =>

@@ -1,11 +1,7 @@
 // From a TIFF's samples to a PNG's channels: grey or RGB, then any alpha.
-import { piecesOf } from "../bytes";
 import { channel, copyChannel, levelTable } from "./channels";
-import { createInkConverter } from "./inks";
 
 const RGB = [0, 1, 2];
-// A wide row of mixes that are all new would take too long at once.
-const INK_PIXELS_AT_ONCE = 500;
 
 function unpremultiply(levels, { samples, colourSamples, alphaAt }) {
   for (let pixel = 0; pixel < levels.length; pixel += samples) {
@@ -13,6 +9,15 @@ function unpremultiply(levels, { samples, colourSamples, alphaAt }) {
     if (alpha === 0 || alpha === 255) continue;
     for (let at = pixel; at < pixel + colourSamples; at++)
       levels[at] = Math.min(255, Math.round((levels[at] * 255) / alpha));
+  }
+}
+
+/** Writes each pixel's RGB over its first three inks. */
+function inksToRgb(levels, { samples }) {
+  for (let pixel = 0; pixel < levels.length; pixel += samples) {
+    const white = 1 - levels[pixel + 3] / 255;
+    for (let at = pixel; at < pixel + 3; at++)
+      levels[at] = (255 - levels[at]) * white;
   }
 }
 
@@ -42,23 +47,18 @@ function colourSources(page) {
   ];
 }
 
-/** `convert(levels)` gives a row of `channels`, whose colours `profile` describes. */
-export function createColourConverter(page, pause) {
-  const { colour, samples, alphaAt, profile } = page;
+/** `convert(levels)` gives a row of `channels`. */
+export function createColourConverter(page) {
+  const { colour, samples, alphaAt } = page;
   const sources = colourSources(page);
   if (alphaAt !== null) sources.push({ at: alphaAt });
   const channels = sources.length;
-  const inksToRgb = colour === "CMYK" ? createInkConverter(profile) : null;
   const isInPlace =
     channels === samples && colour !== "palette" && !page.isWhiteZero;
 
-  async function convert(levels) {
+  function convert(levels) {
     if (page.isPremultiplied) unpremultiply(levels, page);
-    if (inksToRgb)
-      for (const piece of piecesOf(levels, INK_PIXELS_AT_ONCE * samples)) {
-        inksToRgb(piece, samples);
-        await pause();
-      }
+    if (colour === "CMYK") inksToRgb(levels, page);
     if (isInPlace) return levels;
     const row = new Uint8Array((levels.length / samples) * channels);
     sources.forEach(({ at, table }, to) =>
@@ -70,5 +70,5 @@ export function createColourConverter(page, pause) {
     );
     return row;
   }
-  return { convert, channels, profile: inksToRgb ? null : profile };
+  return { convert, channels };
 }

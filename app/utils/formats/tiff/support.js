@@ -1,5 +1,4 @@
 import { DECODERS } from "./decompress";
-import { hasInkTable } from "./inks";
 
 const COLOURS = ["grey", "RGB", "palette", "CMYK"];
 const MAX_SAMPLES = 16;
@@ -25,9 +24,15 @@ export function unsupportedFeature(page) {
     return `${samples} channels`;
   if (isJpeg && ![1, 3, 4].includes(samples / page.planes))
     return `JPEG compression in ${samples} channels`;
-  if (colour === "CMYK" && profile && !hasInkTable(profile))
-    return "this kind of CMYK profile";
+  // No PNG can carry one on to the system.
+  if (colour === "CMYK" && profile) return "a CMYK colour profile";
   return null;
+}
+
+function hasPlainColour({ colour, compression, profile }) {
+  if (colour === "YCbCr") return compression === "JPEG";
+  if (colour === "CMYK") return profile !== null;
+  return colour !== "unusual";
 }
 
 /** Whether any TIFF decoder that opens the file can be trusted to show it right. */
@@ -37,9 +42,7 @@ export const isReadAlikeEverywhere = (page) =>
   [1, 8, 16].includes(page.bits) &&
   page.planes === 1 &&
   page.samples === page.colourSamples + (page.alphaAt === null ? 0 : 1) &&
-  (page.colour === "YCbCr"
-    ? page.compression === "JPEG"
-    : ["grey", "RGB", "Lab"].includes(page.colour));
+  hasPlainColour(page);
 
 /** Whether the page is one ordinary JPEG, which the system can take whole. */
 export const isOneJpeg = (page) =>

@@ -42,17 +42,14 @@ export async function tiffToPng(bytes, page, tools) {
   };
   const width = Math.floor(page.width / box.across);
   const height = Math.floor(page.height / box.down);
-  const { convert, channels, profile } = createColourConverter(
-    page,
-    tools.pause,
-  );
+  const { convert, channels } = createColourConverter(page);
   const reduce = createReducer(box, width, channels);
   const png = createPngWriter(
-    { width, height, channels, profile },
+    { width, height, channels, profile: page.profile },
     tools.write,
   );
   await forEachRow(bytes, page, tools, async (levels) => {
-    const row = reduce(await convert(levels));
+    const row = reduce(convert(levels));
     if (row) await png.addRow(row);
   });
   await png.finish();
