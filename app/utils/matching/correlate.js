@@ -1,17 +1,17 @@
-// Scores a patch of the old photo against the scene, at every shift around its place.
+// Scores each patch of the old photo against the scene, at every shift around its place.
 "worklet";
 import { transformPoint } from "../geometry/matrix";
 import { DIRECTIONS } from "./edges";
 import { sumWindows } from "./windowSums";
 
-const LEAST_POINTS_SEEN = 12;
+const LEAST_POINTS = 16;
 const SAMPLES = 200;
-// Keeps a blank stretch of the scene from making much of its grain.
-const LEAST_SPREAD = 2;
+// Added to the variance for each point, so that a blank wall makes nothing of its grain.
+const LEAST_VARIANCE = 2.5;
 
-/** The mean and the standard deviation of about `SAMPLES` of the scores. */
-function spreadOf(scores, side, count) {
-  let step = Math.ceil(scores.length / SAMPLES) | 1;
+/** The mean and the standard deviation of a table, from about `SAMPLES` of its scores. */
+function spreadOf(scores, side, points) {
+  let step = Math.floor(scores.length / SAMPLES) | 1;
   while (step > 1 && side % step === 0) step += 2;
   let sum = 0;
   let squares = 0;
@@ -22,14 +22,14 @@ function spreadOf(scores, side, count) {
   }
   const mean = sum / samples;
   const variance = squares / samples - mean * mean;
-  return { mean, spread: Math.sqrt(variance + count * LEAST_SPREAD ** 2) };
+  return { mean, spread: Math.sqrt(variance + points * LEAST_VARIANCE) };
 }
 
-/**
- * A table of `side` by `side` scores, whose entry (side / 2, side / 2) is for the patch
- * at (x, y), within half a pixel of where `matrix` lays it. Null if that is off the scene.
- */
-function correlatePatch(patch, matrix, { map, stride, rows, margin }, side) {
+/** Null if the patch lies off the scene. Only its points are carried by `matrix`: no picture is ever warped. */
+function correlatePatch(patch, matrix, { map, rows, margin }, side) {
+  const { points } = patch;
+  const { stride } = map;
+  // Within one patch, the matrix is as good as affine.
   const centre = transformPoint(matrix, patch);
   const right = transformPoint(matrix, { x: patch.x + 1, y: patch.y });
   const below = transformPoint(matrix, { x: patch.x, y: patch.y + 1 });
@@ -40,38 +40,35 @@ function correlatePatch(patch, matrix, { map, stride, rows, margin }, side) {
   const inset = margin - side / 2;
   const originX = centre.x - xx * patch.x - xy * patch.y + inset;
   const originY = centre.y - yx * patch.x - yy * patch.y + inset;
-  const perRadian = DIRECTIONS / Math.PI;
+  const handedness = Math.sign(xx * yy - xy * yx);
+  const turn = (Math.atan2(yx, xx) / Math.PI + 2) * DIRECTIONS + 0.5;
+
   const corners = [];
-  let roundingX = 0;
-  let roundingY = 0;
-  for (let at = 0; at < patch.points.length; at++) {
-    const { x, y, dx, dy } = patch.points[at];
-    const left = originX + xx * x + xy * y;
-    const top = originY + yx * x + yy * y;
+  let roundedOffX = 0;
+  let roundedOffY = 0;
+  for (let at = 0; at < points.length; at += 3) {
+    const left = originX + xx * points[at] + xy * points[at + 1];
+    const top = originY + yx * points[at] + yy * points[at + 1];
     if (!(left >= 0 && top >= 0 && left < stride - side && top < rows - side))
       continue;
-    const angle = Math.atan2(yx * dx + yy * dy, xx * dx + xy * dy);
-    const direction = (angle * perRadian + DIRECTIONS + 0.5) & (DIRECTIONS - 1);
+    const direction = (handedness * points[at + 2] + turn) & (DIRECTIONS - 1);
     corners.push((direction * rows + (top | 0)) * stride + (left | 0));
-    roundingX += (left | 0) + 0.5 - left;
-    roundingY += (top | 0) + 0.5 - top;
+    roundedOffX += left - (left | 0);
+    roundedOffY += top - (top | 0);
   }
-  const count = corners.length;
-  if (count < LEAST_POINTS_SEEN) return null;
+  if (corners.length < LEAST_POINTS) return null;
+
   const scores = sumWindows(map, corners, side);
-  const { mean, spread } = spreadOf(scores, side, count);
-  return {
-    patch,
-    x: centre.x + roundingX / count,
-    y: centre.y + roundingY / count,
-    scores,
-    side,
-    count,
-    mean,
-    spread,
-  };
+  const { mean, spread } = spreadOf(scores, side, corners.length);
+  const x = centre.x + 0.5 - roundedOffX / corners.length;
+  const y = centre.y + 0.5 - roundedOffY / corners.length;
+  return { patch, x, y, scores, side, mean, spread };
 }
 
+/**
+ * A table for each patch, of `side` by `side` scores. The entry (side / 2, side / 2) is
+ * for the patch at (x, y), which is within half a pixel of where `matrix` lays it.
+ */
 export function correlate({ patches, maps }, matrix, side, checkpoint) {
   return patches
     .map((patch) => {

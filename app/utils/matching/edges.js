@@ -4,140 +4,135 @@
 import { boxBlur, gradients } from "./greyImage";
 import { packMap, wholeWords } from "./windowSums";
 
-/** Half a turn is cut into this many directions. */
+/** Half a turn is cut into this many directions, each with its own map of the scene. */
 export const DIRECTIONS = 8;
-const FINE_DIRECTIONS = 32;
+// A pixel's edge is one byte: its strength times ANGLES, plus its angle.
+const ANGLES = 32;
 const STRENGTHS = 8;
-/** A map's value where the scene has no edge, and beyond the scene. */
-const NEUTRAL = 7;
-const SHARPNESS = 0;
-
+// The strength of a slope that equals its neighbourhood's mean.
+const AVERAGE_STRENGTH = 5;
 const NEIGHBOURHOOD = 6;
-// Grey levels a pixel. Slopes well below this are grain.
-const NOISE = 1;
-const LEAST_STRENGTH = 0.4;
-const FULL_STRENGTH = 0.7;
-const LEAST_POINTS = 12;
+// Slopes below this share of the picture's mean, or this many grey levels a pixel, are grain.
+const GRAIN_SHARE = 0.13;
+const LEAST_GRAIN = 0.25;
+// A map's value where the scene has no edge, and beyond the scene.
+const NEUTRAL = 7;
 
-/** Slopes, with the mean slope `around` each pixel that an edge must stand out from. */
-export function findEdges(image, checkpoint) {
-  const edges = gradients(image);
-  checkpoint();
-  const { magnitude, width, height } = edges;
-  edges.around = boxBlur(
+function grainOf({ data, width }) {
+  let sum = 0;
+  let count = 0;
+  for (let at = 0; at < data.length; at += (width >> 3) + 1, count++)
+    sum += data[at];
+  return Math.max(LEAST_GRAIN, (GRAIN_SHARE * sum) / count);
+}
+
+/** Each pixel's edge. Strength is relative to the neighbourhood, so shade counts as much as sun. */
+function edgesOf(image, checkpoint) {
+  const { dx, dy, magnitude, width, height } = gradients(image, checkpoint);
+  const blurred = boxBlur(
     { data: magnitude, width, height },
     NEIGHBOURHOOD,
-  ).data;
+    checkpoint,
+  );
+  const around = blurred.data;
+  const grain = grainOf(blurred);
+  const edges = new Uint8Array(width * height);
+  const { atan2 } = Math;
+  const perRadian = ANGLES / Math.PI;
+  for (let y = 0, at = 0; y < height; y++) {
+    checkpoint();
+    for (const end = at + width; at < end; at++) {
+      const slope = magnitude[at];
+      const strength =
+        ((2 * AVERAGE_STRENGTH * slope) / (slope + around[at] + grain)) | 0;
+      if (strength === 0) continue;
+      const angle =
+        (atan2(dy[at], dx[at]) * perRadian + ANGLES + 0.5) & (ANGLES - 1);
+      edges[at] =
+        (strength < STRENGTHS ? strength : STRENGTHS - 1) * ANGLES + angle;
+    }
+  }
   return edges;
 }
 
-/** The crests of the edges within a box, each placed to a fraction of a pixel. */
-function crestsIn({ dx, dy, magnitude, around, width }, box) {
+function patchWithin(edges, width, { left, top, right, bottom }) {
+  const least = AVERAGE_STRENGTH * ANGLES;
   const points = [];
-  const { left, top, right, bottom } = box;
+  let sumX = 0;
+  let sumY = 0;
   for (let y = top; y < bottom; y++)
     for (let x = left, at = y * width + x; x < right; x++, at++) {
-      const slope = magnitude[at];
-      const strength = slope / (slope + around[at] + NOISE);
-      if (strength < LEAST_STRENGTH) continue;
-      const isUpright = dx[at] * dx[at] > dy[at] * dy[at];
-      const step = isUpright ? 1 : width;
-      const before = magnitude[at - step];
-      const after = magnitude[at + step];
-      if (slope <= before || slope < after) continue;
-      const crest = (after - before) / (2 * (2 * slope - before - after));
-      points.push({
-        x: x + 0.5 + (isUpright ? crest : 0),
-        y: y + 0.5 + (isUpright ? 0 : crest),
-        dx: dx[at],
-        dy: dy[at],
-        strength,
-      });
+      if (edges[at] < least) continue;
+      points.push(
+        x + 0.5,
+        y + 0.5,
+        ((edges[at] % ANGLES) * DIRECTIONS) / ANGLES,
+      );
+      sumX += x;
+      sumY += y;
     }
-  return points;
-}
-
-/** Cuts the picture into squares of about `side`, and keeps the `most` strongest edge points of each. */
-export function edgePatches(edges, { side, most }, checkpoint) {
-  const cuts = (length) => {
-    const count = Math.max(1, Math.round(length / side));
-    return Array.from({ length: count + 1 }, (_, at) =>
-      Math.round(2 + (at * (length - 4)) / count),
-    );
-  };
-  const columns = cuts(edges.width);
-  const rows = cuts(edges.height);
-  const patches = [];
-  for (let row = 1; row < rows.length; row++) {
-    checkpoint();
-    for (let column = 1; column < columns.length; column++) {
-      const points = crestsIn(edges, {
-        left: columns[column - 1],
-        top: rows[row - 1],
-        right: columns[column],
-        bottom: rows[row],
-      })
-        .sort((a, b) => b.strength - a.strength || a.x - b.x || a.y - b.y)
-        .slice(0, most);
-      if (points.length < LEAST_POINTS) continue;
-      patches.push({
-        x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
-        y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
-        points,
-      });
-    }
-  }
-  return patches;
-}
-
-/** How well an edge of each strength and fine direction agrees with each direction. */
-function agreementTable() {
-  const table = [];
-  for (let strength = 0; strength < STRENGTHS; strength++)
-    for (let fine = 0; fine < FINE_DIRECTIONS; fine++)
-      for (let direction = 0; direction < DIRECTIONS; direction++) {
-        const turn =
-          2 * Math.PI * (fine / FINE_DIRECTIONS - direction / DIRECTIONS);
-        const agreement =
-          (1 - SHARPNESS) * Math.cos(turn) + SHARPNESS * Math.cos(2 * turn);
-        table.push(
-          Math.round(NEUTRAL * (1 + (agreement * strength) / (STRENGTHS - 1))),
-        );
-      }
-  return new Uint8Array(table);
+  const count = points.length / 3;
+  return { x: sumX / count + 0.5, y: sumY / count + 0.5, points };
 }
 
 /**
- * One map for each direction, of how well each pixel's edge agrees with it. The maps
- * lie one below the other, each with a neutral `margin`.
+ * Cuts the old photo into squares of about `side`. A patch's `points` are the x, y and
+ * direction of each of its stronger edge pixels in turn, and (x, y) is their mean.
  */
-export function directionMaps(edges, margin, checkpoint) {
-  const { dx, dy, magnitude, around, width, height } = edges;
+export function edgePatches(image, side, checkpoint) {
+  const edges = edgesOf(image, checkpoint);
+  const spansOf = (length) => {
+    const count = Math.max(1, Math.round(length / side));
+    const cut = (at) => Math.round((at * length) / count);
+    return Array.from({ length: count }, (_, at) => [cut(at), cut(at + 1)]);
+  };
+  return spansOf(image.height)
+    .flatMap(([top, bottom]) => {
+      checkpoint();
+      return spansOf(image.width).map(([left, right]) =>
+        patchWithin(edges, image.width, { left, top, right, bottom }),
+      );
+    })
+    .filter(({ points }) => points.length > 0);
+}
+
+/** How well each possible edge agrees with each direction: the cosine of twice the angle between them. */
+function agreementTable() {
+  return Uint8Array.from(
+    { length: STRENGTHS * ANGLES * DIRECTIONS },
+    (_, at) => {
+      const edge = Math.floor(at / DIRECTIONS);
+      const strength = Math.floor(edge / ANGLES) / (STRENGTHS - 1);
+      const between = edge / ANGLES - at / DIRECTIONS;
+      return Math.round(
+        NEUTRAL * (1 + strength * Math.cos(2 * Math.PI * between)),
+      );
+    },
+  );
+}
+
+/**
+ * For each direction, a map of how well the scene's edges agree with it. The maps lie
+ * one below the other, each of `rows` rows that include a neutral `margin`.
+ */
+export function directionMaps(image, margin, checkpoint) {
+  const { width, height } = image;
+  const edges = edgesOf(image, checkpoint);
   const stride = wholeWords(width + 2 * margin);
   const rows = height + 2 * margin;
   const area = stride * rows;
   const size = DIRECTIONS * area;
   const bytes = new Uint8Array(size).fill(NEUTRAL);
   const table = agreementTable();
-  const { atan2 } = Math;
-  const finePerRadian = FINE_DIRECTIONS / Math.PI;
-  for (let y = 0; y < height; y++) {
+  for (let y = 0, at = 0; y < height; y++) {
     checkpoint();
-    const shift = (y + margin) * stride + margin - y * width;
-    for (let at = y * width, end = at + width; at < end; at++) {
-      const slope = magnitude[at];
-      let strength =
-        (((STRENGTHS / FULL_STRENGTH) * slope) / (slope + around[at] + NOISE)) |
-        0;
-      if (strength === 0) continue;
-      if (strength >= STRENGTHS) strength = STRENGTHS - 1;
-      const fine =
-        (atan2(dy[at], dx[at]) * finePerRadian + FINE_DIRECTIONS + 0.5) &
-        (FINE_DIRECTIONS - 1);
-      let from = (strength * FINE_DIRECTIONS + fine) * DIRECTIONS;
+    const shift = (y + margin) * stride + margin - at;
+    for (const end = at + width; at < end; at++) {
+      let from = edges[at] * DIRECTIONS;
+      if (from === 0) continue;
       for (let to = at + shift; to < size; to += area)
         bytes[to] = table[from++];
     }
   }
-  return { map: packMap(bytes, stride, rows), stride, rows, margin };
+  return { map: packMap(bytes, stride, rows), rows, margin };
 }

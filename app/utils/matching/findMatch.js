@@ -1,155 +1,143 @@
 // Lays an old photo on a picture of the same scene, from a rough placement.
+// docs/matching.md gives the method.
 "worklet";
-import {
-  compose,
-  distance,
-  fitSimilarity,
-  scaling,
-  transformPoint,
-} from "../geometry/matrix";
-import { correlate } from "./correlate";
-import { fitPlacement } from "./fit";
-import { buildLevel, overlapOf } from "./levels";
-import { searchPlacements } from "./search";
+import { compose, scaling } from "../geometry/matrix";
+import { clamp } from "../numbers";
+import { bestOf, confidenceOf, isUnfolded } from "./confidence";
+import { corrected, similarPart, termsOf } from "./correction";
+import { fit, nearestSimilarity } from "./fit";
+import { levelBuilders, overlapOf } from "./levels";
+import { areDistinct, search } from "./search";
 
 /** The long side at which to read both pictures. */
 export const MATCH_SIDE = { shot: 768, snap: 512 };
 
-const RANGES = {
-  shot: { shift: 0.07, logSize: 0.08, turn: 0.06 },
-  snap: { shift: 0.17, logSize: 0.26, turn: 0.1 },
-};
-const COARSE = 160;
-const COARSE_PATCH = 16;
-const COARSE_MOST = 48;
-const MIDDLE = 320;
-const MIDDLE_PATCH = 24;
-const MIDDLE_MOST = 80;
-const MIDDLE_TABLE = 20;
-const FINE = 512;
-const FINE_PATCH = 32;
-const FINE_MOST = 128;
-const CANDIDATES = 6;
-const MIDDLE_SIGMAS = [2.5, 2, 1.5, 1, 1];
-const FINE_SIGMAS = [2.5, 2.5, 2, 1.5, 1.5];
-const MOST_EVIDENCE = 3;
-const LEAST_LEAD = 8;
-const LEAST_OVERLAP = 48;
+const LEAST_CONFIDENCE = 0.5;
 
-function match({ reference, scene, start: placed, mode }, checkpoint) {
-  const start = compose(
+// The levels, in their own pixels. `sigmas` are how far a patch may be from its place at each step of a fit.
+const FINE = {
+  radius: 256,
+  patchSide: 36,
+  tableSide: 20,
+  sigmas: [3, 3, 2.5, 2, 2, 1.5, 1.5, 1.5],
+};
+const MIDDLE = {
+  radius: 160,
+  patchSide: 28,
+  tableSide: 16,
+  sigmas: [2, 1.5, 1.5, 1, 1],
+};
+const COARSE = {
+  radius: 80,
+  patchSide: 19,
+  tableSide: 16,
+  sigmas: [0.7],
+  isSearched: true,
+};
+const ROUGH = { radius: 56, patchSide: 16, isSearched: true };
+
+// The searches, in a correction's terms.
+const SHAPES = { stretch: 0.04, tilt: 0.09 };
+const AFTER_SHOT = { move: 0.14, size: 0.08, turn: 0.06, ...SHAPES, count: 6 };
+const FOR_SNAP = { move: 0.36, size: 0.26, turn: 0.11, count: 4 };
+const NEARBY = { move: 0.06, size: 0.06, turn: 0.035, ...SHAPES, count: 3 };
+const FOR_RIVALS = { move: 0.2, count: 3 };
+
+// What a correction's terms usually come to.
+const USUAL_SHAPE = { stretch: 0.014, shear: 0.009, pan: 0.014, tilt: 0.018 };
+const USUAL = {
+  shot: termsOf({ move: 0.06, size: 0.022, turn: 0.018, ...USUAL_SHAPE }),
+  snap: termsOf({ move: 0.3, size: 0.2, turn: 0.07, ...USUAL_SHAPE }),
+};
+
+// A hand errs by a share of the frame, so a small overlay is sought up to this many times further.
+const MOST_REACH = 2;
+// Scaling and turning carry a patch this much further than the move alone.
+const OVERSHOOT = 1.5;
+
+/** Gives the correction, its confidence and nothing if there is none. */
+function correctionFor(overlap, mode, checkpoint) {
+  const isSnap = mode === "snap";
+  const { scene, radius } = overlap;
+  const widest = isSnap ? FOR_SNAP : AFTER_SHOT;
+  const frameSize = Math.max(scene.width, scene.height) / (2 * radius);
+  const range = {
+    ...widest,
+    move: widest.move * clamp(frameSize, 1, MOST_REACH),
+  };
+  const plans = isSnap ? [MIDDLE, COARSE, ROUGH] : [FINE, MIDDLE, COARSE];
+  const builders = levelBuilders(
+    overlap,
+    OVERSHOOT * range.move,
+    plans,
+    checkpoint,
+  );
+  const build = (plan) => ({
+    ...builders[plans.indexOf(plan)](),
+    usual: USUAL[mode],
+  });
+  const middle = build(MIDDLE);
+  const coarse = build(COARSE);
+
+  const fits = [];
+  const judge = (guess) => {
+    const found = fit(middle, guess, checkpoint);
+    found.evidence += fit(coarse, found.terms, checkpoint).evidence;
+    fits.push(found);
+  };
+  const isNew = (guess) =>
+    fits.every(({ terms }) => areDistinct(coarse, guess, terms));
+
+  search(
+    isSnap ? build(ROUGH) : coarse,
+    termsOf({}),
+    range,
+    checkpoint,
+  ).forEach(judge);
+  if (fits.length === 0) return null;
+  if (isSnap)
+    search(coarse, similarPart(bestOf(fits).terms), NEARBY, checkpoint).forEach(
+      judge,
+    );
+  search(coarse, bestOf(fits).terms, FOR_RIVALS, checkpoint)
+    .filter(isNew)
+    .forEach(judge);
+  judge(bestOf(fits).terms);
+
+  const confidence = confidenceOf(middle, fits);
+  if (confidence < LEAST_CONFIDENCE) return null;
+  const best = bestOf(fits);
+  const terms = isSnap
+    ? nearestSimilarity(middle, best.sightings)
+    : fit(build(FINE), best.terms, checkpoint).terms;
+  return terms && { terms, confidence };
+}
+
+function match({ reference, scene, start, mode }, checkpoint) {
+  const startInPixels = compose(
     scaling(1 / reference.width, 1 / reference.height),
-    placed,
+    start,
     scaling(scene.width, scene.height),
   );
-  const overlap = overlapOf(reference, scene, start);
-  if (!(overlap.side >= LEAST_OVERLAP)) return null;
-  const range = RANGES[mode];
-  const reach =
-    range.shift *
-    Math.min(Math.max(scene.width, scene.height), 1.4 * overlap.side);
-  const pair = { reference, scene, start, overlap, reach };
-  const shift = Math.ceil((reach * COARSE) / overlap.side);
-  const coarse = buildLevel(
-    pair,
-    {
-      side: COARSE,
-      patch: { side: COARSE_PATCH, most: COARSE_MOST },
-      margin: 2 * shift + 12,
-    },
-    checkpoint,
-  );
-  const placements = searchPlacements(
-    coarse,
-    { shift, logSize: range.logSize, turn: range.turn },
-    CANDIDATES,
-    checkpoint,
-  );
-  if (placements.length === 0) return null;
-  const refine = (level, { base, terms, matrix }, side, sigmas) => {
-    const tables = correlate(level, level.enter(matrix), side, checkpoint);
-    const fit = fitPlacement(
-      level,
-      tables,
-      { base: level.enter(base), terms },
-      sigmas,
-      checkpoint,
-    );
-    const evidence = fit.sightings.reduce(
-      (sum, each) => sum + Math.min(MOST_EVIDENCE, each.evidence),
-      0,
-    );
-    return {
-      base,
-      terms: fit.terms,
-      matrix: level.leave(fit.matrix),
-      local: fit.matrix,
-      sightings: fit.sightings,
-      evidence,
-    };
-  };
-  const middle = buildLevel(
-    pair,
-    {
-      side: MIDDLE,
-      patch: { side: MIDDLE_PATCH, most: MIDDLE_MOST },
-      margin: MIDDLE_TABLE / 2,
-    },
-    checkpoint,
-  );
-  const fits = placements.map(({ matrix }) =>
-    refine(
-      middle,
-      { base: matrix, matrix, terms: new Array(8).fill(0) },
-      MIDDLE_TABLE,
-      MIDDLE_SIGMAS,
-    ),
-  );
-  const best = fits.reduce((a, b) => (b.evidence > a.evidence ? b : a));
-  const seen = best.sightings.filter(({ belief }) => belief > 0.6);
-  const apart = (matrix) =>
-    seen.reduce(
-      (sum, { from, to }) => sum + distance(to, transformPoint(matrix, from)),
-      0,
-    ) / seen.length;
-  const rival = Math.max(
-    0,
-    ...fits.filter((fit) => apart(fit.local) > 4).map((fit) => fit.evidence),
-  );
-  const lead = best.evidence - rival;
-  if (lead < LEAST_LEAD) return null;
-  let found;
-  if (mode === "snap") {
-    const move = fitSimilarity(
-      seen.map(({ from, to, belief }) => ({
-        from: transformPoint(middle.start, from),
-        to,
-        weight: belief,
-      })),
-    );
-    if (!move) return null;
-    found = middle.leave(compose(middle.start, move));
-  } else {
-    const fine = buildLevel(
-      pair,
-      { side: FINE, patch: { side: FINE_PATCH, most: FINE_MOST }, margin: 10 },
-      checkpoint,
-    );
-    found = refine(fine, best, 20, FINE_SIGMAS).matrix;
-  }
+  const overlap = overlapOf(reference, scene, startInPixels);
+  const found = overlap && correctionFor(overlap, mode, checkpoint);
+  if (!found) return null;
+  const matrix = corrected(overlap, found.terms);
+  if (!isUnfolded(overlap, matrix)) return null;
   return {
     matrix: compose(
       scaling(reference.width, reference.height),
-      found,
+      matrix,
       scaling(1 / scene.width, 1 / scene.height),
     ),
-    confidence: lead / (lead + LEAST_LEAD),
+    confidence: found.confidence,
   };
 }
 
 /**
- * `start` and the result's `matrix` carry fractions of `reference`, the old photo, to
- * fractions of `scene`. Null if the evidence is not good, or once `isCancelled()`.
+ * Gives `{ matrix, confidence }`, or null if the evidence is not good or once `isCancelled()`.
+ * `start` and `matrix` carry fractions of `reference`, the old photo, to fractions of `scene`.
+ * In `mode` "shot" the fit is a homography; "snap" looks further, and only moves, scales and turns.
  */
 export function findMatch(input, isCancelled) {
   const cancelled = {};

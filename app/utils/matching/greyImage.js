@@ -1,5 +1,6 @@
 // Filters for grey images, `{ data, width, height }` row by row. They take any
 // typed array and give Float32Arrays. Pixel (x, y) has its centre at (x + ½, y + ½).
+// An optional `checkpoint` is called at each row, and may throw to stop the work.
 "worklet";
 
 // A Gaussian is spent by this many sigmas.
@@ -9,10 +10,11 @@ const GAUSSIAN_REACH = 2.5;
  * Resamples the span of each row from `begin` to `end` into `count` pixels, and
  * transposes, so that two passes filter both ways. `weightAt` takes a distance.
  */
-function filterRows(image, begin, end, count, reach, weightAt) {
+function filterRows(image, begin, end, count, reach, weightAt, checkpoint) {
   const { data, width, height } = image;
   const result = new Float32Array(count * height);
   for (let x = 0; x < count; x++) {
+    checkpoint?.();
     const centre = begin + ((x + 0.5) * (end - begin)) / count - 0.5;
     const first = Math.max(0, Math.ceil(centre - reach));
     const taps = Math.min(width - 1, Math.floor(centre + reach)) - first + 1;
@@ -33,20 +35,29 @@ function filterRows(image, begin, end, count, reach, weightAt) {
   return { data: result, width: height, height: count };
 }
 
-function resizeRows(image, begin, end, count) {
+function resizeRows(image, begin, end, count, checkpoint) {
   const reach = Math.max(1, (end - begin) / count);
-  return filterRows(image, begin, end, count, reach, (away) => reach - away);
+  return filterRows(
+    image,
+    begin,
+    end,
+    count,
+    reach,
+    (away) => reach - away,
+    checkpoint,
+  );
 }
 
 /** The image, or its `region` of `{ left, top, right, bottom }` in pixels, at a new size, by a tent filter. */
-export function resize(image, width, height, region) {
+export function resize(image, width, height, region, checkpoint) {
   const { left, top, right, bottom } = region ?? {
     left: 0,
     top: 0,
     right: image.width,
     bottom: image.height,
   };
-  return resizeRows(resizeRows(image, left, right, width), top, bottom, height);
+  const columns = resizeRows(image, left, right, width, checkpoint);
+  return resizeRows(columns, top, bottom, height, checkpoint);
 }
 
 export function gaussianBlur(image, sigma) {
@@ -63,10 +74,11 @@ export function gaussianBlur(image, sigma) {
 }
 
 /** Transposes, as `filterRows` does. A row's end pixels stand for those past it. */
-function boxBlurRows({ data, width, height }, radius) {
+function boxBlurRows({ data, width, height }, radius, checkpoint) {
   const result = new Float32Array(width * height);
   const size = 2 * radius + 1;
   for (let y = 0; y < height; y++) {
+    checkpoint?.();
     const first = y * width;
     const last = first + width - 1;
     let sum = data[first] * (radius + 1);
@@ -84,17 +96,22 @@ function boxBlurRows({ data, width, height }, radius) {
 }
 
 /** The mean of the square within a whole `radius` of each pixel, at the same cost for any radius. */
-export function boxBlur(image, radius) {
-  return boxBlurRows(boxBlurRows(image, radius), radius);
+export function boxBlur(image, radius, checkpoint) {
+  return boxBlurRows(
+    boxBlurRows(image, radius, checkpoint),
+    radius,
+    checkpoint,
+  );
 }
 
 /** Sobel's slopes and their length, in grey levels a pixel. The outermost pixels get 0. */
-export function gradients({ data, width, height }) {
+export function gradients({ data, width, height }, checkpoint) {
   const dx = new Float32Array(width * height);
   const dy = new Float32Array(width * height);
   const magnitude = new Float32Array(width * height);
   const { sqrt } = Math;
   for (let y = 1; y < height - 1; y++) {
+    checkpoint?.();
     // Each column's sum and difference serve three pixels in turn.
     let leftSum = 0;
     let leftRise = 0;

@@ -1,21 +1,35 @@
-// Cuts both pictures to where they can meet, and brings them to one scale.
+// Cuts both pictures to where they can meet, and describes them at several resolutions.
 "worklet";
 import {
   compose,
   determinant,
+  IDENTITY,
   invert,
   scaling,
   transformPoint,
   translation,
 } from "../geometry/matrix";
 import { clamp } from "../numbers";
-import { directionMaps, edgePatches, findEdges } from "./edges";
+import { directionMaps, edgePatches } from "./edges";
 import { resize } from "./greyImage";
+
+// Makes a 4:3 picture two radii wide.
+const RADIUS_A_DIAGONAL = 0.4;
+// In pixels. With less there is nothing to recognise.
+const LEAST_RADIUS = 24;
+
+export function cornersOf({ left, top, right, bottom }) {
+  return [left, right].flatMap((x) => [top, bottom].map((y) => ({ x, y })));
+}
+
+export function boxOf({ width, height }) {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
 
 /** The upright box, within `picture`, around where `matrix` carries `box`, grown by `margin`. */
 function boxWithin(picture, box, matrix, margin) {
-  const corners = [box.left, box.right].flatMap((x) =>
-    [box.top, box.bottom].map((y) => transformPoint(matrix, { x, y })),
+  const corners = cornersOf(box).map((corner) =>
+    transformPoint(matrix, corner),
   );
   const xs = corners.map(({ x }) => x);
   const ys = corners.map(({ y }) => y);
@@ -27,71 +41,80 @@ function boxWithin(picture, box, matrix, margin) {
   };
 }
 
-/** Where the old photo lies on the scene, in scene pixels. `side` is the long side of a 4:3 box of that area. */
+/** The frame, in scene pixels, where `start` lays the old photo. Null if either picture has too few pixels there. */
 export function overlapOf(reference, scene, start) {
-  const whole = {
-    left: 0,
-    top: 0,
-    right: reference.width,
-    bottom: reference.height,
-  };
-  const box = boxWithin(scene, whole, start, 0);
-  return {
-    box,
-    centre: { x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 },
-    side: Math.sqrt(((box.right - box.left) * (box.bottom - box.top) * 4) / 3),
-    radius: 0.4 * Math.hypot(box.right - box.left, box.bottom - box.top),
-  };
+  const box = boxWithin(scene, boxOf(reference), start, 0);
+  const across = box.right - box.left;
+  const down = box.bottom - box.top;
+  const radius = RADIUS_A_DIAGONAL * Math.hypot(across, down);
+  const enlargement = Math.sqrt(Math.abs(determinant(start)));
+  const hasArea = across * down * enlargement > 0;
+  if (!hasArea || radius < LEAST_RADIUS * Math.max(1, enlargement)) return null;
+  const centre = { x: box.left + across / 2, y: box.top + down / 2 };
+  return { reference, scene, start, box, centre, radius, enlargement };
 }
 
-/** A box of a picture at `scale`, with the matrix that carries the picture's pixels into it. */
-function viewOf(picture, box, scale) {
-  const width = Math.max(1, Math.round((box.right - box.left) * scale));
-  const height = Math.max(1, Math.round((box.bottom - box.top) * scale));
-  return {
-    image: resize(picture, width, height, box),
-    matrix: compose(
-      translation(-box.left, -box.top),
-      scaling(width / (box.right - box.left), height / (box.bottom - box.top)),
-    ),
-  };
+/**
+ * A `box` of a picture at each of `scales`, finest first, with the matrix that carries
+ * the picture's pixels into each. Each is made from the one before, which is quicker.
+ */
+function pyramidOf(picture, box, scales, checkpoint) {
+  const across = box.right - box.left;
+  const down = box.bottom - box.top;
+  let image = picture;
+  return scales.map((scale, at) => {
+    const width = Math.max(1, Math.round(across * scale));
+    const height = Math.max(1, Math.round(down * scale));
+    image = resize(
+      image,
+      width,
+      height,
+      at === 0 ? box : boxOf(image),
+      checkpoint,
+    );
+    return {
+      image,
+      matrix: compose(
+        translation(-box.left, -box.top),
+        scaling(width / across, height / down),
+      ),
+    };
+  });
 }
 
-export function buildLevel(
-  { reference, scene, start, overlap, reach },
-  plan,
-  checkpoint,
-) {
-  const scale = plan.side / overlap.side;
-  const size = Math.sqrt(Math.abs(determinant(start)));
-  const old = viewOf(
+/**
+ * For each of `plans`, finest first, a function that builds its level: a frame of the
+ * plan's `radius`, with the old photo's `patches` and the scene's `maps`, out to `reach` radii past the overlap.
+ */
+export function levelBuilders(overlap, reach, plans, checkpoint) {
+  const { reference, scene, start, box, centre, radius, enlargement } = overlap;
+  const scales = plans.map((plan) => plan.radius / radius);
+  const olds = pyramidOf(
     reference,
-    boxWithin(reference, overlap.box, invert(start), reach / size),
-    scale * size,
+    boxWithin(
+      reference,
+      box,
+      invert(start),
+      (reach * radius) / enlargement / 2,
+    ),
+    scales.map((scale) => scale * enlargement),
+    checkpoint,
   );
-  checkpoint();
-  const now = viewOf(
+  const nows = pyramidOf(
     scene,
-    boxWithin(scene, overlap.box, scaling(1), 1.5 * reach),
-    scale,
+    boxWithin(scene, box, IDENTITY, reach * radius),
+    scales,
+    checkpoint,
   );
-  checkpoint();
-  return {
-    scale,
-    patches: edgePatches(
-      findEdges(old.image, checkpoint),
-      plan.patch,
-      checkpoint,
-    ),
+  return plans.map((plan, at) => () => ({
+    ...plan,
+    start: compose(invert(olds[at].matrix), start, nows[at].matrix),
+    centre: transformPoint(nows[at].matrix, centre),
+    patches: edgePatches(olds[at].image, plan.patchSide, checkpoint),
     maps: directionMaps(
-      findEdges(now.image, checkpoint),
-      plan.margin,
+      nows[at].image,
+      plan.isSearched ? Math.ceil(2 * reach * plan.radius) : plan.tableSide / 2,
       checkpoint,
     ),
-    centre: transformPoint(now.matrix, overlap.centre),
-    radius: overlap.radius * scale,
-    start: compose(invert(old.matrix), start, now.matrix),
-    enter: (matrix) => compose(invert(old.matrix), matrix, now.matrix),
-    leave: (matrix) => compose(old.matrix, matrix, invert(now.matrix)),
-  };
+  }));
 }

@@ -1,71 +1,80 @@
-// Tries every move, size and turn within a range, and lets each patch vote on each.
-// No patch has to be right alone, so new trees and repeated windows do little harm.
+// Tries every correction within a range, and lets each patch vote on each.
+// No patch has to be right alone, so new trees and lost houses do little harm.
 "worklet";
-import {
-  compose,
-  distance,
-  similarity,
-  transformPoint,
-  translation,
-} from "../geometry/matrix";
+import { transformPoint } from "../geometry/matrix";
 import { clamp } from "../numbers";
+import { corrected, rarityOf, termsOf } from "./correction";
 import { correlate } from "./correlate";
 import { MAP_MAX, packMap, sumWindows, wholeWords } from "./windowSums";
 
-// A patch votes for scores between these many standard deviations above its mean.
+// A patch's vote grows between these many standard deviations above its mean score.
 const VOTE_FROM = 0.5;
 const VOTE_TO = 4;
-// From one size or turn to the next, a patch at the radius moves this many pixels.
-const POSE_STEP = 2;
-// A patch still looks the same when its log size is off by half of this.
-const SIZE_BAND = 0.18;
-// Candidates closer than this many pixels are one.
-const DISTINCT = 4;
+const VOTES_A_RARITY = 1.5;
+// From one trial to the next, a patch at the radius moves about this many pixels.
+const STEP = { size: 2, turn: 2, stretch: 2, tilt: 5 };
+// A patch's table holds while its size is off by this much.
+const SIZE_TOLERANCE = 0.09;
+// Corrections closer than this many pixels are one.
+const DISTINCT = 3;
+// How far each term moves a typical patch, in radii.
+const LEVERAGE = termsOf({
+  move: 1,
+  size: 0.6,
+  turn: 0.6,
+  stretch: 0.6,
+  tilt: 0.4,
+});
 
-/** The middles of the fewest equal parts of ±`reach` that are at most `step` wide. */
-function stepsWithin(reach, step) {
-  const count = Math.ceil((2 * reach) / step);
+/** An odd number of offsets about `step` apart, each in the middle of its share of ±`reach`. */
+function offsetsWithin(reach, step) {
+  const half = reach > 0 ? Math.round(reach / step) : 0;
+  const count = 2 * half + 1;
   return Array.from(
     { length: count },
-    (_, at) => reach * ((2 * at + 1) / count - 1),
+    (_, at) => (2 * reach * (at - half)) / count,
   );
 }
 
-/** Every table as votes, one below the other. */
+/** `around`, with every combination of offsets to its terms but the move. */
+function gridAround(around, range, radius) {
+  const steps = termsOf(STEP);
+  return termsOf({ ...range, move: 0 }).reduce(
+    (grid, reach, at) =>
+      offsetsWithin(reach, steps[at] / radius).flatMap((offset) =>
+        grid.map((terms) => terms.concat(around[at] + offset)),
+      ),
+    [[]],
+  );
+}
+
+/** One map of every table's votes, one below the other. */
 function ballotsOf(tables, side, checkpoint) {
   const area = side * side;
   const bytes = new Uint8Array(tables.length * area);
   tables.forEach(({ scores, mean, spread }, index) => {
     checkpoint();
     const least = Math.round(mean + VOTE_FROM * spread);
-    const gain = Math.round(
-      (1024 * MAP_MAX) / ((VOTE_TO - VOTE_FROM) * spread),
-    );
-    const first = index * area;
-    for (let at = 0; at < area; at++) {
+    const gain = MAP_MAX / ((VOTE_TO - VOTE_FROM) * spread);
+    for (let at = 0, first = index * area; at < area; at++) {
       if (scores[at] <= least) continue;
-      const vote = ((scores[at] - least) * gain + 512) >> 10;
+      const vote = (scores[at] - least) * gain + 0.5;
       bytes[first + at] = vote < MAP_MAX ? vote : MAP_MAX;
     }
   });
   return packMap(bytes, side, side);
 }
 
-/** The local maxima among the votes that come near the highest. */
+/** The local maxima within an eighth of the highest, as shifts from the middle. */
 function peaksOf(votes, side) {
   const peaks = [];
   let least = 0;
   for (let at = side, end = votes.length - side; at < end; at++) {
     const vote = votes[at];
-    if (vote <= least) continue;
-    if (
-      vote < votes[at - 1] ||
-      vote < votes[at + 1] ||
-      vote < votes[at - side] ||
-      vote < votes[at + side]
-    )
+    if (vote <= least || vote < votes[at - 1] || vote < votes[at - side])
       continue;
-    least = Math.max(least, vote - (vote >> 3));
+    if (vote <= votes[at + 1] || vote <= votes[at + side]) continue;
+    least = Math.max(least, vote - (vote >> 3) - 1);
     peaks.push({
       vote,
       x: (at % side) - side / 2,
@@ -75,71 +84,69 @@ function peaksOf(votes, side) {
   return peaks.filter(({ vote }) => vote > least);
 }
 
-function posed({ centre }, logSize, turn) {
-  return similarity({
-    from: centre,
-    to: centre,
-    factor: Math.exp(logSize),
-    turnDeg: (turn * 180) / Math.PI,
+/** Searches a range narrow enough that one table a patch serves every correction in it. */
+function searchBand(level, around, range, checkpoint) {
+  const { radius, usual } = level;
+  const { move, size = 0, turn = 0, stretch = 0, tilt = 0 } = range;
+  const votesSide = wholeWords(2 * move * radius + 1);
+  const slack =
+    2 * Math.ceil((radius * Math.hypot(size, turn, stretch, tilt / 2)) / 2);
+  const side = votesSide + 2 * slack;
+  const tables = correlate(level, corrected(level, around), side, checkpoint);
+  const ballots = ballotsOf(tables, side, checkpoint);
+  return gridAround(around, range, radius).flatMap((terms) => {
+    checkpoint();
+    const matrix = corrected(level, terms);
+    const corners = tables.map((table, index) => {
+      const { x, y } = transformPoint(matrix, table.patch);
+      const left = clamp(Math.round(x - table.x), -slack, slack) + slack;
+      const top = clamp(Math.round(y - table.y), -slack, slack) + slack;
+      return (index * side + top) * side + left;
+    });
+    const votes = sumWindows(ballots, corners, votesSide);
+    return peaksOf(votes, votesSide).map(({ vote, x, y }) => {
+      const moved = [terms[0] + x / radius, terms[1] + y / radius].concat(
+        terms.slice(2),
+      );
+      return {
+        terms: moved,
+        vote: vote - VOTES_A_RARITY * rarityOf(moved, usual),
+      };
+    });
   });
 }
 
-/** The peaks for each size within `band.reach` of `band.logSize`, which share their tables. */
-function searchBand(level, band, { shift, turn: turnReach }, checkpoint) {
-  const votesSide = wholeWords(2 * shift + 1);
-  const slack =
-    2 * Math.ceil((level.radius * Math.hypot(band.reach, turnReach)) / 2);
-  const side = votesSide + 2 * slack;
-  const tables = correlate(
-    level,
-    compose(level.start, posed(level, band.logSize, 0)),
-    side,
-    checkpoint,
+export function areDistinct({ radius }, these, those) {
+  const squares = these.reduce(
+    (sum, term, at) => sum + (LEVERAGE[at] * (term - those[at])) ** 2,
+    0,
   );
-  const ballots = ballotsOf(tables, side, checkpoint);
-  const step = POSE_STEP / level.radius;
-  return stepsWithin(band.reach, step).flatMap((offset) =>
-    stepsWithin(turnReach, step).flatMap((turn) => {
-      checkpoint();
-      const logSize = band.logSize + offset;
-      const matrix = compose(level.start, posed(level, logSize, turn));
-      const corners = tables.map((table, index) => {
-        const { x, y } = transformPoint(matrix, table.patch);
-        const left = clamp(Math.round(x - table.x), -slack, slack) + slack;
-        const top = clamp(Math.round(y - table.y), -slack, slack) + slack;
-        return (index * side + top) * side + left;
-      });
-      return peaksOf(sumWindows(ballots, corners, votesSide), votesSide).map(
-        ({ vote, x, y }) => ({ vote, x, y, logSize, turn, matrix }),
-      );
-    }),
-  );
+  return radius * Math.sqrt(squares) > DISTINCT;
 }
 
 /**
- * The `count` distinct placements with the most votes, best first. The range is a
- * `shift` in pixels, a `logSize` and a `turn` in radians, each either way.
+ * The `range.count` distinct corrections with the most votes, best first. `range` also
+ * names the terms to vary, and how far either side of `around`.
  */
-export function searchPlacements(level, range, count, checkpoint) {
-  const bands = stepsWithin(range.logSize, SIZE_BAND);
-  const reach = range.logSize / bands.length;
-  let peaks = bands.flatMap((logSize) =>
-    searchBand(level, { logSize, reach }, range, checkpoint),
+export function search(level, around, range, checkpoint) {
+  const { size = 0, count } = range;
+  const bands = offsetsWithin(size, 2 * SIZE_TOLERANCE);
+  let peaks = bands.flatMap((offset) =>
+    searchBand(
+      level,
+      termsOf({ size: offset }).map((term, at) => term + around[at]),
+      { ...range, size: size / bands.length },
+      checkpoint,
+    ),
   );
-  const apartFrom = (best) => (peak) =>
-    Math.hypot(
-      distance(peak, best),
-      level.radius * (peak.logSize - best.logSize),
-      level.radius * (peak.turn - best.turn),
-    ) > DISTINCT;
-  const placements = [];
-  while (peaks.length > 0 && placements.length < count) {
-    const best = peaks.reduce((a, b) => (b.vote > a.vote ? b : a));
-    placements.push({
-      matrix: level.leave(compose(best.matrix, translation(best.x, best.y))),
-      vote: best.vote,
-    });
-    peaks = peaks.filter(apartFrom(best));
+  const distinctFrom = (terms) => (peak) =>
+    areDistinct(level, peak.terms, terms);
+  const found = [];
+  while (peaks.length > 0 && found.length < count) {
+    checkpoint();
+    const { terms } = peaks.reduce((a, b) => (b.vote > a.vote ? b : a));
+    found.push(terms);
+    peaks = peaks.filter(distinctFrom(terms));
   }
-  return placements;
+  return found;
 }

@@ -24,7 +24,8 @@ export function packMap(bytes, stride, blankRows) {
 
 function addGroup(sums, words, starts, wordsAcross, wordStride) {
   const [a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p] = starts;
-  for (let row = 0, to = 0; to < sums.length; row += wordStride)
+  const { length } = sums;
+  for (let row = 0, to = 0; to < length; row += wordStride)
     for (let at = row, end = row + wordsAcross; at < end; at++) {
       // prettier-ignore
       const four =
