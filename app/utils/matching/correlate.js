@@ -4,10 +4,10 @@ import { transformPoint } from "../geometry/matrix";
 import { DIRECTIONS } from "./edges";
 import { sumWindows } from "./windowSums";
 
-const LEAST_POINTS = 16;
+const LEAST_POINTS = 10;
 const SAMPLES = 200;
 // Added to the variance for each point, so that a blank wall makes nothing of its grain.
-const LEAST_VARIANCE = 2.5;
+const LEAST_VARIANCE = 2;
 
 /** The mean and the standard deviation of a table, from about `SAMPLES` of its scores. */
 function spreadOf(scores, side, points) {

@@ -11,12 +11,15 @@ const ANGLES = 32;
 const STRENGTHS = 8;
 // The strength of a slope that equals its neighbourhood's mean.
 const AVERAGE_STRENGTH = 5;
+const STRONG = AVERAGE_STRENGTH * ANGLES;
 const NEIGHBOURHOOD = 6;
 // Slopes below this share of the picture's mean, or this many grey levels a pixel, are grain.
 const GRAIN_SHARE = 0.13;
 const LEAST_GRAIN = 0.25;
 // A map's value where the scene has no edge, and beyond the scene.
 const NEUTRAL = 7;
+// The share of each side of a print that may be border.
+const BORDER = 0.15;
 
 function grainOf({ data, width }) {
   let sum = 0;
@@ -55,19 +58,37 @@ function edgesOf(image, checkpoint) {
   return edges;
 }
 
+/**
+ * Erases the outer lines of pixels that are mostly one straight edge at `angle`. Such
+ * is a print's border, which would cling to any horizon or kerb.
+ */
+function eraseBorder(edges, angle, lines, along) {
+  const isParallel = (edge) =>
+    edge >= STRONG && (edge - angle + 2) % ANGLES <= 4;
+  for (let line = 0; line < lines.count; line++) {
+    if (Math.min(line, lines.count - line) > BORDER * lines.count) continue;
+    const parallel = [];
+    for (
+      let step = 0, at = line * lines.stride;
+      step < along.count;
+      step++, at += along.stride
+    )
+      if (isParallel(edges[at])) parallel.push(at);
+    if (parallel.length > along.count / 2)
+      parallel.forEach((at) => (edges[at] = 0));
+  }
+}
+
+/** Takes every other pixel, as on a chessboard, since neighbours say much the same. */
 function patchWithin(edges, width, { left, top, right, bottom }) {
-  const least = AVERAGE_STRENGTH * ANGLES;
   const points = [];
   let sumX = 0;
   let sumY = 0;
   for (let y = top; y < bottom; y++)
-    for (let x = left, at = y * width + x; x < right; x++, at++) {
-      if (edges[at] < least) continue;
-      points.push(
-        x + 0.5,
-        y + 0.5,
-        ((edges[at] % ANGLES) * DIRECTIONS) / ANGLES,
-      );
+    for (let x = left + ((left + y) % 2); x < right; x += 2) {
+      const edge = edges[y * width + x];
+      if (edge < STRONG) continue;
+      points.push(x + 0.5, y + 0.5, ((edge % ANGLES) * DIRECTIONS) / ANGLES);
       sumX += x;
       sumY += y;
     }
@@ -81,6 +102,10 @@ function patchWithin(edges, width, { left, top, right, bottom }) {
  */
 export function edgePatches(image, side, checkpoint) {
   const edges = edgesOf(image, checkpoint);
+  const rows = { count: image.height, stride: image.width };
+  const columns = { count: image.width, stride: 1 };
+  eraseBorder(edges, ANGLES / 2, rows, columns);
+  eraseBorder(edges, 0, columns, rows);
   const spansOf = (length) => {
     const count = Math.max(1, Math.round(length / side));
     const cut = (at) => Math.round((at * length) / count);

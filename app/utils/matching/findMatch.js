@@ -34,17 +34,24 @@ const COARSE = {
   sigmas: [0.7],
   isSearched: true,
 };
-const ROUGH = { radius: 56, patchSide: 16, isSearched: true };
+const ROUGH = { radius: 64, patchSide: 15, isSearched: true };
 
 // The searches, in a correction's terms.
-const SHAPES = { stretch: 0.04, tilt: 0.09 };
-const AFTER_SHOT = { move: 0.14, size: 0.08, turn: 0.06, ...SHAPES, count: 6 };
-const FOR_SNAP = { move: 0.36, size: 0.26, turn: 0.11, count: 4 };
-const NEARBY = { move: 0.06, size: 0.06, turn: 0.035, ...SHAPES, count: 3 };
+
+const AFTER_SHOT = {
+  move: 0.14,
+  size: 0.08,
+  turn: 0.06,
+  stretch: 0.04,
+  tilt: 0.09,
+  count: 8,
+};
+const FOR_SNAP = { move: 0.36, size: 0.26, turn: 0.11, count: 5 };
+const NEARBY = { ...AFTER_SHOT, move: 0.09, count: 4 };
 const FOR_RIVALS = { move: 0.2, count: 3 };
 
 // What a correction's terms usually come to.
-const USUAL_SHAPE = { stretch: 0.014, shear: 0.009, pan: 0.014, tilt: 0.018 };
+const USUAL_SHAPE = { stretch: 0.017, shear: 0.013, pan: 0.014, tilt: 0.018 };
 const USUAL = {
   shot: termsOf({ move: 0.06, size: 0.022, turn: 0.018, ...USUAL_SHAPE }),
   snap: termsOf({ move: 0.3, size: 0.2, turn: 0.07, ...USUAL_SHAPE }),
@@ -55,7 +62,7 @@ const MOST_REACH = 2;
 // Scaling and turning carry a patch this much further than the move alone.
 const OVERSHOOT = 1.5;
 
-/** Gives the correction, its confidence and nothing if there is none. */
+/** Gives `{ terms, confidence }`, or null. */
 function correctionFor(overlap, mode, checkpoint) {
   const isSnap = mode === "snap";
   const { scene, radius } = overlap;
