@@ -39,37 +39,39 @@ export default function Viewfinder({
   const flashStyle = useAnimatedStyle(() => ({ opacity: flash.get() }));
 
   return (
-    <View ref={view} style={frame}>
-      <GestureDetector gesture={gesture}>
-        <View
-          ref={keepTouches}
-          testID="viewfinder"
-          collapsable={false}
-          style={[styles.frame, frame]}
-        >
-          {(feed.status === "starting" || feed.status === "ready") && (
-            <View testID={`camera-${feed.status}`} style={styles.layer}>
-              <ZoomedFeed
-                key={feed.feedKey}
-                session={session}
-                frame={frame}
-                {...feedProps}
-              />
-            </View>
-          )}
-          <OverlayImage
-            overlay={overlay}
-            file={overlayFile}
-            frame={frame}
-            liveAlignment={liveAlignment}
-            glide={glide}
-            opacity={opacity}
-            onError={tellOverlayIsMissing}
-          />
-          <GridLines session={session} frame={frame} />
-          <Animated.View style={[styles.layer, styles.flash, flashStyle]} />
-        </View>
-      </GestureDetector>
+    <View style={frame}>
+      <View ref={view}>
+        <GestureDetector gesture={gesture}>
+          <View
+            ref={keepTouches}
+            testID="viewfinder"
+            collapsable={false}
+            style={[styles.frame, frame]}
+          >
+            {(feed.status === "starting" || feed.status === "ready") && (
+              <View testID={`camera-${feed.status}`} style={styles.layer}>
+                <ZoomedFeed
+                  key={feed.feedKey}
+                  session={session}
+                  frame={frame}
+                  {...feedProps}
+                />
+              </View>
+            )}
+            <OverlayImage
+              overlay={overlay}
+              file={overlayFile}
+              frame={frame}
+              liveAlignment={liveAlignment}
+              glide={glide}
+              opacity={opacity}
+              onError={tellOverlayIsMissing}
+            />
+            <GridLines session={session} frame={frame} />
+            <Animated.View style={[styles.layer, styles.flash, flashStyle]} />
+          </View>
+        </GestureDetector>
+      </View>
       {feed.isStopped && <CameraProblem feed={feed} />}
     </View>
   );

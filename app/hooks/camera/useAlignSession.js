@@ -6,7 +6,7 @@ import { showNotice } from "../../stores/messages";
 import { saveAlignment } from "../../stores/library/projects";
 import { recordOf } from "../../stores/library/records";
 
-const SAVE_AFTER_MS = 900;
+const SAVE_AFTER_MS = 800;
 
 function keepSaved(session, projectId) {
   let timer = null;

@@ -48,5 +48,5 @@ export function hintFor(
     return "Turn the phone to suit this photo";
   return video
     ? "Drag and pinch to line up. Snap needs Photo mode"
-    : "Drag and pinch it roughly into place, then Snap";
+    : "Drag and pinch it close, then Snap";
 }
