@@ -1,8 +1,10 @@
 // The main job with no phone, camera or photo of one's own.
 const fs = require("node:fs/promises");
 const path = require("node:path");
+const { shootAndCompare } = require("../e2e/rig/compare");
 const { LANDSCAPE, openPhone } = require("../e2e/rig/phone");
-const { liningUp, streetLongAgo, streetToday } = require("../e2e/rig/street");
+const { streetLongAgo, streetToday } = require("../e2e/rig/street");
+const { lineUpRoughly, snap } = require("./lineUp");
 
 const OUT = path.join(__dirname, "../build/demo");
 const hasDisplay =
@@ -17,7 +19,7 @@ async function keep(what, name, bytes) {
 
 async function handOver({ page }) {
   console.log(
-    "Drag the old photo, scroll to scale it, Shift+scroll to turn it, then press the shutter.",
+    "Scroll to shrink the old photo, drag it roughly into place, and click Snap. Press the shutter, then click Saved.",
   );
   console.log("Close the window to end.");
   page.on("download", async (file) =>
@@ -31,16 +33,21 @@ async function handOver({ page }) {
 }
 
 async function retake(phone) {
-  await phone.fingers.gesture(
-    ...liningUp(await phone.byId("viewfinder").boundingBox()),
-  );
-  await phone.painted();
+  await lineUpRoughly(phone);
+  await snap(phone);
   await keep(
     "The lined-up viewfinder",
     "camera.png",
     await phone.page.screenshot(),
   );
-  await phone.shoot();
+  await shootAndCompare(phone);
+  for (const [what, name, button] of [
+    ["Then", "then.jpg", "share-then"],
+    ["Now", "now.jpg", "share-now"],
+    ["The comparison", "slider.jpg", "compare-share"],
+  ])
+    await keep(what, name, (await phone.download(phone.byId(button))).bytes);
+  await phone.byId("back").tap();
   await phone.byId("back").tap();
   await keep("The shot", "shot.jpg", (await phone.sharedFile()).bytes);
 }

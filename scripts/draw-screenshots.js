@@ -1,8 +1,10 @@
 // The README's picture: the built app on the demo street.
 const path = require("node:path");
 const sharp = require("sharp");
+const { shootAndCompare } = require("../e2e/rig/compare");
 const { openPhone, PORTRAIT } = require("../e2e/rig/phone");
-const { liningUp, streetLongAgo, streetToday } = require("../e2e/rig/street");
+const { streetLongAgo, streetToday } = require("../e2e/rig/street");
+const { lineUpRoughly, snap } = require("./lineUp");
 
 const GAP = 16;
 
@@ -19,14 +21,14 @@ async function draw() {
   }
   await phone.createProject("Church Street, 1924", await streetLongAgo());
   await phone.openCamera();
+  await lineUpRoughly(phone);
   await keep();
-  await phone.fingers.gesture(
-    ...liningUp(await phone.byId("viewfinder").boundingBox()),
-  );
-  await phone.byLabel("Fine adjust").tap();
-  await phone.shoot();
+  await phone.byId("overlay-outline").tap();
+  await phone.slideOpacity(1);
+  await phone.byText("Drawing the outline").waitFor({ state: "hidden" });
+  await snap(phone);
   await keep();
-  await phone.byId("capture-toast").tap();
+  await shootAndCompare(phone);
   await keep();
   await phone.byId("back").tap();
   await phone.byId("back").tap();
