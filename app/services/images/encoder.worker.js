@@ -44,6 +44,11 @@ expose({
   encodeSmall: (bitmap, maxSide) =>
     encodeWithin(bitmap, maxSide, JPEG).finally(() => bitmap.close()),
 
+  async encodeResized(blob, resizeOptions) {
+    const canvas = canvasFrom(await createImageBitmap(blob, resizeOptions));
+    return encode(canvas, JPEG).finally(() => release(canvas));
+  },
+
   async uprightCopies(blob, [largest, ...smaller], type, orientation) {
     const context = await decodeWithin(blob, largest);
     const upright = uprightCanvas(context.canvas, orientation);
