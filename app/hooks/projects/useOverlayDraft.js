@@ -5,28 +5,33 @@ import {
   draftOverlay,
 } from "../../services/images/overlayImport";
 
+// Time to hand the file to the decoder, which then works while the form renders.
+const HEAD_START_MS = 8;
+
 /** The picture chosen in the form. A cancelled or failed pick leaves the one before. */
 export default function useOverlayDraft() {
   const [draft, setDraft] = useState(null);
   const [isImporting, setImporting] = useState(false);
   const [error, setError] = useState(null);
-  const isOpen = useRef(true);
+  const closing = useRef(null);
 
   useEffect(() => () => discardDraft(draft), [draft]);
   useEffect(() => {
-    isOpen.current = true;
-    return () => {
-      isOpen.current = false;
-    };
+    const controller = new AbortController();
+    closing.current = controller.signal;
+    return () => controller.abort();
   }, []);
 
   async function importPick(picked) {
     if (!picked) return;
-    setError(null);
-    setImporting(true);
-    const next = await draftOverlay(picked);
-    if (isOpen.current) setDraft(next);
-    else discardDraft(next);
+    if (error) setError(null);
+    const timer = setTimeout(() => setImporting(true), HEAD_START_MS);
+    const signal = closing.current;
+    const next = await draftOverlay(picked, { signal }).finally(() =>
+      clearTimeout(timer),
+    );
+    if (signal.aborted) discardDraft(next);
+    else setDraft(next);
   }
 
   const choose = (pick) =>

@@ -1,89 +1,18 @@
 // From a picked file to a draft overlay: temp files that no project holds yet.
 import { v4 as uuid } from "uuid";
 import { UserError } from "../../utils/errors";
-import { concatBytes } from "../../utils/formats/bytes";
 import { inspectImage, undecodableError } from "../../utils/formats/imageFile";
-import { isWholeJpeg, JPEG_END } from "../../utils/formats/jpeg";
-import {
-  checkFileSize,
-  truncatedFileError,
-} from "../../utils/formats/refusals";
-import { THUMBNAIL_SIDE, WORKING_SIDE } from "../../utils/geometry/framing";
+import { checkFileSize } from "../../utils/formats/refusals";
 import { overlayThumbnail, projectFolder } from "../../utils/library/paths";
 import { isDiskFull } from "../storage/diskSpace";
 import {
   deleteTempFile,
   copyToTempFile,
-  writeTempFile,
   readBytes,
   sizeOf,
   moveToStorage,
 } from "../storage/files";
-import { decodableSource } from "./decodableSource";
-import { uprightCopies } from "./uprightCopies";
-
-// It holds no 0xff, which would start a marker.
-const noise = () =>
-  Array.from({ length: 4096 }, (_, at) => (at * at + 89) % 251);
-
-async function copiesOf(source, extension) {
-  const [{ file, width, height }, thumb] = await uprightCopies(
-    source,
-    [WORKING_SIDE, THUMBNAIL_SIDE],
-    extension,
-  );
-  return { extension, width, height, working: file, thumb: thumb.file };
-}
-
-/** An upright JPEG that is small enough is its own working copy, unspoilt. */
-const isOwnWorkingCopy = ({ type, orientation, width, height }) =>
-  type === "jpg" &&
-  orientation === 1 &&
-  Math.max(width, height) <= WORKING_SIDE;
-
-async function thumbnailOnly(file, info) {
-  const [thumb] = await uprightCopies(
-    { ...info, file },
-    [THUMBNAIL_SIDE],
-    "jpg",
-  );
-  const { width, height } = info;
-  return { extension: "jpg", width, height, thumb: thumb.file };
-}
-
-/** A JPEG with no end marker is whole if more data would not change its picture. */
-async function copiesOfUnendedJpeg(bytes, info) {
-  async function copiesEndingIn(tail) {
-    const file = await writeTempFile(
-      concatBytes([bytes, tail, JPEG_END]),
-      "jpg",
-    );
-    return copiesOf({ ...info, file, orientation: 1 }, "jpg").finally(() =>
-      deleteTempFile(file),
-    );
-  }
-  const sizesOf = ({ working, thumb }) => [working, thumb].map(sizeOf).join();
-
-  const withNoise = await copiesEndingIn([0, ...noise()]);
-  const noisySizes = sizesOf(withNoise);
-  discardDraft(withNoise);
-  const copies = await copiesEndingIn([]);
-  if (sizesOf(copies) === noisySizes) return copies;
-  discardDraft(copies);
-  throw truncatedFileError();
-}
-
-async function drawableCopies(original, bytes, info, signal) {
-  if (info.type === "jpg" && !isWholeJpeg(bytes))
-    return copiesOfUnendedJpeg(bytes, info);
-  if (isOwnWorkingCopy(info)) return thumbnailOnly(original, info);
-  const source = await decodableSource(original, bytes, info, signal);
-  try {
-    return await copiesOf(source, info.mayHaveAlpha ? "png" : "jpg");
-  } finally {
-    if (source.file !== original) deleteTempFile(source.file);
-  }
-}
+import { drawableCopies } from "./drawableCopies";
 
 /** `signal` stops the long part, which is converting a TIFF. */
 export async function draftOverlay(original, { signal } = {}) {

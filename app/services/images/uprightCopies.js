@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { FlipType } from "expo-image-manipulator";
 import { Platform } from "react-native";
 import { uprightTurn } from "../../utils/formats/orientation";
+import { THUMBNAIL_SIDE } from "../../utils/geometry/framing";
 import { deleteTempFile } from "../storage/files";
 import { encodeWithin, withRendered } from "./manipulator";
 
@@ -47,3 +48,7 @@ export async function uprightCopies(source, limits, extension) {
     }
   }
 }
+
+/** A temp file, from a source that is an upright JPEG. */
+export const thumbnailOfJpeg = async (source) =>
+  (await uprightCopies(source, [THUMBNAIL_SIDE], "jpg"))[0].file;
