@@ -145,6 +145,27 @@ for (const textScale of [1, 2])
       await expect(phone.byId(id)).toBeInViewport({ ratio: 1 });
   });
 
+test("the Camera names its less usual controls, in text of 11 px or more with room for descenders", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera();
+  for (const word of [
+    /^Reset$/,
+    /^Hide$/,
+    /^Blink$/,
+    /^PRO$/,
+    /^Turn the phone/,
+  ]) {
+    const { size, height } = await phone.byText(word).evaluate((text) => ({
+      size: parseFloat(getComputedStyle(text).fontSize),
+      height:
+        parseFloat(getComputedStyle(text).lineHeight) || text.offsetHeight,
+    }));
+    expect(size).toBeGreaterThanOrEqual(11);
+    expect(height / size).toBeGreaterThan(1.2);
+  }
+});
+
 test("the focused field stays in view when a keyboard takes half of the screen", async ({
   launch,
 }) => {
