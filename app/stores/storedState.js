@@ -1,15 +1,17 @@
 import pLimit from "p-limit";
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 import {
   readRecord,
   backUpRecord,
   writeRecord,
 } from "../services/storage/recordStorage";
+import { readSidecar, writeSidecar } from "../services/storage/sidecars";
 import { UserError } from "../utils/errors";
 
 /**
  * A small zustand store kept under one key. It changes only once the change is stored.
- * A field that cannot be read takes its value from `ifUnreadable`, or else its default.
+ * A field that cannot be read takes its sidecar's value, that of `ifUnreadable`, or its default.
  */
 export function createStoredState(key, defaults, isValid, ifUnreadable) {
   const useStored = create(() => defaults);
@@ -20,15 +22,26 @@ export function createStoredState(key, defaults, isValid, ifUnreadable) {
     (defaults[field] === null || typeof value === typeof defaults[field]) &&
     isValid({ ...defaults, [field]: value });
 
+  const validFields = ({ record = {} }) =>
+    Object.fromEntries(Object.entries(record).filter(isValidField));
+
+  // One that fails is written at the next launch.
+  const updateSidecar = () =>
+    writeSidecar(key, useStored.getState()).catch(() => {});
+
   const load = () =>
     serially(async () => {
+      const reading = readSidecar(key).catch(() => ({}));
       stored = await readRecord(key);
-      const fields = Object.entries(stored.record ?? {}).filter(isValidField);
+      const sidecar = await reading;
       useStored.setState({
         ...defaults,
         ...(stored.text !== null && ifUnreadable),
-        ...Object.fromEntries(fields),
+        ...validFields(sidecar),
+        ...validFields(stored),
       });
+      if (stored.record && !shallow(sidecar.record, useStored.getState()))
+        await updateSidecar();
     });
 
   const save = (changes) =>
@@ -45,6 +58,7 @@ export function createStoredState(key, defaults, isValid, ifUnreadable) {
       const previous = useStored.getState();
       await writeRecord(key, { ...previous, ...changes }, previous);
       useStored.setState(changes);
+      await updateSidecar();
     });
 
   return [useStored, load, save];

@@ -40,3 +40,11 @@ test("settings from a newer version are left untouched, and a change says so", a
   expect(useSettings.getState().defaultGrid).toBe("thirds");
   expect([...phone.records]).toEqual([[KEY, text]]);
 });
+
+test("location stays off when the records empty themselves", async () => {
+  await relaunch();
+  await saveSettings({ embedLocation: false });
+  phone.records.clear();
+  await relaunch();
+  expect(useSettings.getState().embedLocation).toBe(false);
+});

@@ -21,6 +21,13 @@ export const writeCaptureSidecar = (capture) =>
     stringifyRecord("captureSidecar", capture),
   );
 
+/** Of a record that there is only one of, such as the settings. */
+export const readSidecar = async (key) =>
+  parseRecord(key, await readText(`${key}.json`));
+
+export const writeSidecar = (key, record) =>
+  writeText(`${key}.json`, stringifyRecord(key, record));
+
 const undated = ({ project, alignment, trash } = {}) =>
   JSON.stringify([{ ...project, updatedAt: null }, alignment, trash]);
 

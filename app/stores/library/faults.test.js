@@ -67,7 +67,9 @@ function faultsOnDisk() {
     ),
     outOfReach: storedPaths().filter(
       (path) =>
-        !named.includes(path) && !overlayFolders.includes(folderOf(path)),
+        path !== "settings.json" &&
+        !named.includes(path) &&
+        !overlayFolders.includes(folderOf(path)),
     ),
   };
 }

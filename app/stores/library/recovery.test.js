@@ -313,6 +313,7 @@ test("recovered projects open beyond the free limit, and deleted ones stay delet
   await saveEntitlement({ isPro: true });
   for (const name of "ABCD") await addProject(name);
   await deleteProject(await addProject("E"));
+  await saveEntitlement({ isPro: false });
   phone.records.clear();
   await relaunch();
   expect(
