@@ -8,6 +8,7 @@ import {
 } from "react";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
+import { startEncoding } from "../images/encoder.web";
 import { recordVideo } from "./recorder.web";
 
 // Ideals above any sensor's size give its largest picture.
@@ -122,7 +123,7 @@ export default function CameraFeed({
     const cropNow = () =>
       cropOf(pictureSize(video), orientationOf(frame), latestZoom.current);
     return {
-      async grab() {
+      async grab({ silent } = {}) {
         // A stream that has ended still gives a picture: a black one.
         if (!video.srcObject?.active) throw new Error(DISCONNECTED);
         const { originX, originY, width, height } = cropNow();
@@ -131,7 +132,8 @@ export default function CameraFeed({
         canvas
           .getContext("2d", { alpha: false })
           .drawImage(video, -originX, -originY);
-        return { picture: canvas.transferToImageBitmap() };
+        const picture = canvas.transferToImageBitmap();
+        return silent ? { picture } : { encoding: startEncoding(picture) };
       },
       async record(onChunk) {
         recording.current = new AbortController();

@@ -13,9 +13,11 @@ export const thumbnailFrom = (canvas) =>
     .then((picture) => encodePreview({ picture }, THUMBNAIL_SIDE))
     .catch(() => null);
 
-// The feed has cropped the picture already.
-export async function encodeShot({ picture }) {
+/** The feed calls this within the press, since React would render before the queue's turn came. */
+export async function startEncoding(picture) {
   const photo = worker.call("encodeShot", handOver(picture));
   const thumb = worker.call("thumbnailOfLastShot").then(fileOf, () => null);
   return { ...(await photo), thumb };
 }
+
+export const encodeShot = ({ encoding }) => encoding;

@@ -86,11 +86,11 @@ async function addCapture(fields, file, thumbnail, onStored) {
   const capture = { ...fields, thumbUri, registration: null };
   async function write() {
     // First, so that the file never lies there without what is known of it.
-    await writeCaptureSidecar(capture).catch((error) => {
-      deleteTempFile(file);
+    await writeCaptureSidecar(capture).catch(async (error) => {
+      deleteTempFile(await file);
       throw error;
     });
-    await moveToStorage(file, capture.fileUri);
+    await moveToStorage(await file, capture.fileUri);
     await changeRecord(capture.projectId, (record) =>
       markUpdated({ ...record, captures: [capture, ...record.captures] }),
     );
@@ -113,8 +113,11 @@ export async function addPhoto(pending, photo, fix, onStored) {
     durationMs: null,
     ...placeOf(fix),
   };
+  // Stamped while the sidecar is written; a fault is thrown from there.
+  const stamping = stamped(file, fields, fix);
+  stamping.catch(() => {});
   try {
-    await addCapture(fields, await stamped(file, fields, fix), thumb, onStored);
+    await addCapture(fields, stamping, thumb, onStored);
   } finally {
     deleteTempFile(await thumb);
   }
