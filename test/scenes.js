@@ -17,12 +17,12 @@ const FOCAL_LENGTH = 0.75;
 
 /** Gives a function that draws evenly between its two arguments. */
 export function seededRandom(seed) {
-  let state = Math.imul(seed + 1, 0x9e3779b1);
+  let state = seed;
   return (low, high) => {
-    state ^= state << 13;
-    state ^= state >>> 17;
-    state ^= state << 5;
-    return low + ((high - low) * (state >>> 0)) / 2 ** 32;
+    state = (state + 0x9e3779b9) | 0;
+    const once = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
+    const twice = Math.imul(once ^ (once >>> 13), 0xc2b2ae35);
+    return low + ((high - low) * (twice >>> 0)) / 2 ** 32;
   };
 }
 
@@ -58,6 +58,7 @@ function house(random, left, ground, wide) {
   const roof = wide * random(0.2, 0.6);
   const [bays, floors] = [random(2, 5), random(2, 5)].map(Math.floor);
   const glass = random(10, 70);
+  const [paneWide, paneTall] = [random(0.25, 0.7), random(0.25, 0.7)];
   return [
     { left, top, wide, tall, level: random(110, 220) },
     {
@@ -69,10 +70,10 @@ function house(random, left, ground, wide) {
       holds: gable,
     },
     ...Array.from({ length: bays * floors }, (_, at) => ({
-      left: left + (((at % bays) + 0.28) * wide) / bays,
+      left: left + (((at % bays) + (1 - paneWide) / 2) * wide) / bays,
       top: top + ((Math.floor(at / bays) + 0.2) * tall) / floors,
-      wide: (0.44 * wide) / bays,
-      tall: (0.5 * tall) / floors,
+      wide: (paneWide * wide) / bays,
+      tall: (paneTall * tall) / floors,
       level: glass,
     })),
   ];

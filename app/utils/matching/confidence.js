@@ -5,19 +5,18 @@ import { clamp } from "../numbers";
 import { corrected } from "./correction";
 import { boxOf, cornersOf } from "./levels";
 
-// The lead in evidence that gives a confidence of one half. Unrelated pictures stay below it.
-const LEAST_LEAD = 7;
+// Unrelated pictures seldom give more evidence than this.
+const CHANCE = 3;
+// The lead in evidence that gives a confidence of one half.
+const LEAST_LEAD = 4;
 // Like windows match nearly as well one window along, so a lead must also be a share of the rival's evidence.
-const RIVAL_WEIGHT = 1.15;
+const MARGIN_SHARE = 0.33;
+
 // In radii: fits closer than the first always agree, and fits further than the second never do.
 const AGREEING = 0.02;
 const DISAGREEING = 0.06;
 // No corner of either picture may come nearer to the fold than this share of the centre's depth.
 const LEAST_DEPTH = 0.25;
-
-export function bestOf(fits) {
-  return fits.reduce((a, b) => (b.evidence > a.evidence ? b : a));
-}
 
 /** How far from where a fit sighted its patches `matrix` lays them, in radii. */
 function missOf(matrix, { sightings }, radius) {
@@ -32,21 +31,35 @@ function missOf(matrix, { sightings }, radius) {
 }
 
 /**
+ * How far the best fit could lead a rival by luck. As in Vuong's test, a lead that rests
+ * on a few patches counts for less than one on which many agree.
+ */
+function marginOver(rival, best) {
+  const variance = best.sightings.reduce((sum, { from, evidence }) => {
+    const theirs = rival.sightings.find((each) => each.from === from);
+    return sum + (evidence - (theirs?.evidence ?? 0)) ** 2;
+  }, 0);
+  return Math.max(Math.sqrt(variance), MARGIN_SHARE * rival.evidence);
+}
+
+/**
  * From 0 to 1, by the best fit's lead over chance and over its rivals. A rival is a fit
  * by which the best would be no better than the start: another window, or another depth.
  */
-export function confidenceOf(level, fits) {
+export function confidenceOf(level, best, fits) {
   const { start, radius } = level;
-  const best = bestOf(fits);
+
   const matrix = corrected(level, best.terms);
   const isRival = (other) =>
     missOf(matrix, other, radius) >
     clamp(missOf(start, other, radius), AGREEING, DISAGREEING);
   const rival = Math.max(
-    0,
-    ...fits.filter(isRival).map(({ evidence }) => evidence),
+    CHANCE,
+    ...fits
+      .filter(isRival)
+      .map((other) => other.evidence + marginOver(other, best)),
   );
-  const lead = Math.max(0, best.evidence - RIVAL_WEIGHT * rival);
+  const lead = Math.max(0, best.evidence - rival);
   return lead / (lead + LEAST_LEAD);
 }
 

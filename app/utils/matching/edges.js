@@ -12,9 +12,9 @@ const STRENGTHS = 8;
 // The strength of a slope that equals its neighbourhood's mean.
 const AVERAGE_STRENGTH = 5;
 const STRONG = AVERAGE_STRENGTH * ANGLES;
-const NEIGHBOURHOOD = 6;
+const NEIGHBOURHOOD = 7;
 // Slopes below this share of the picture's mean, or this many grey levels a pixel, are grain.
-const GRAIN_SHARE = 0.13;
+const GRAIN_SHARE = 0.1;
 const LEAST_GRAIN = 0.25;
 // A map's value where the scene has no edge, and beyond the scene.
 const NEUTRAL = 7;
@@ -79,13 +79,12 @@ function eraseBorder(edges, angle, lines, along) {
   }
 }
 
-/** Takes every other pixel, as on a chessboard, since neighbours say much the same. */
-function patchWithin(edges, width, { left, top, right, bottom }) {
+function patchWithin(edges, width, { left, top, right, bottom }, step) {
   const points = [];
   let sumX = 0;
   let sumY = 0;
   for (let y = top; y < bottom; y++)
-    for (let x = left + ((left + y) % 2); x < right; x += 2) {
+    for (let x = left + ((left + y) % step); x < right; x += step) {
       const edge = edges[y * width + x];
       if (edge < STRONG) continue;
       points.push(x + 0.5, y + 0.5, ((edge % ANGLES) * DIRECTIONS) / ANGLES);
@@ -97,17 +96,18 @@ function patchWithin(edges, width, { left, top, right, bottom }) {
 }
 
 /**
- * Cuts the old photo into squares of about `side`. A patch's `points` are the x, y and
+ * Cuts the old photo into squares of about `patchSide`. A patch's `points` are the x, y and
  * direction of each of its stronger edge pixels in turn, and (x, y) is their mean.
+ * A `pixelStep` of 2 takes them as on a chessboard, since neighbours say much the same.
  */
-export function edgePatches(image, side, checkpoint) {
+export function edgePatches(image, { patchSide, pixelStep = 2 }, checkpoint) {
   const edges = edgesOf(image, checkpoint);
   const rows = { count: image.height, stride: image.width };
   const columns = { count: image.width, stride: 1 };
   eraseBorder(edges, ANGLES / 2, rows, columns);
   eraseBorder(edges, 0, columns, rows);
   const spansOf = (length) => {
-    const count = Math.max(1, Math.round(length / side));
+    const count = Math.max(1, Math.round(length / patchSide));
     const cut = (at) => Math.round((at * length) / count);
     return Array.from({ length: count }, (_, at) => [cut(at), cut(at + 1)]);
   };
@@ -115,7 +115,12 @@ export function edgePatches(image, side, checkpoint) {
     .flatMap(([top, bottom]) => {
       checkpoint();
       return spansOf(image.width).map(([left, right]) =>
-        patchWithin(edges, image.width, { left, top, right, bottom }),
+        patchWithin(
+          edges,
+          image.width,
+          { left, top, right, bottom },
+          pixelStep,
+        ),
       );
     })
     .filter(({ points }) => points.length > 0);

@@ -2,12 +2,11 @@
 // docs/matching.md gives the method.
 "worklet";
 import { compose, scaling } from "../geometry/matrix";
-import { clamp } from "../numbers";
-import { bestOf, confidenceOf, isUnfolded } from "./confidence";
-import { corrected, similarPart, termsOf } from "./correction";
+import { bestOf, candidateFits, CAREFUL_HAND } from "./candidates";
+import { confidenceOf, isUnfolded } from "./confidence";
+import { corrected, termsOf } from "./correction";
 import { fit, nearestSimilarity } from "./fit";
 import { levelBuilders, overlapOf } from "./levels";
-import { areDistinct, search } from "./search";
 
 /** The long side at which to read both pictures. */
 export const MATCH_SIDE = { shot: 768, snap: 512 };
@@ -17,9 +16,10 @@ const LEAST_CONFIDENCE = 0.5;
 // The levels, in their own pixels. `sigmas` are how far a patch may be from its place at each step of a fit.
 const FINE = {
   radius: 256,
-  patchSide: 36,
+  patchSide: 34,
+  pixelStep: 1,
   tableSide: 20,
-  sigmas: [3, 3, 2.5, 2, 2, 1.5, 1.5, 1.5],
+  sigmas: [3, 2.5, 2, 2, 1.5, 1.5, 1.5, 1.5, 1.5],
 };
 const MIDDLE = {
   radius: 160,
@@ -31,30 +31,25 @@ const COARSE = {
   radius: 80,
   patchSide: 19,
   tableSide: 16,
-  sigmas: [0.7],
+  sigmas: [1, 0.7],
   isSearched: true,
 };
-const ROUGH = { radius: 64, patchSide: 15, isSearched: true };
+const ROUGH = { radius: 68, patchSide: 14, isSearched: true };
 
-// The searches, in a correction's terms.
+const USUAL_SHAPE = { stretch: 0.017, shear: 0.013, pan: 0.013, tilt: 0.018 };
 
-const AFTER_SHOT = {
-  move: 0.14,
-  size: 0.08,
-  turn: 0.06,
-  stretch: 0.04,
-  tilt: 0.09,
-  count: 8,
-};
-const FOR_SNAP = { move: 0.36, size: 0.26, turn: 0.11, count: 5 };
-const NEARBY = { ...AFTER_SHOT, move: 0.09, count: 4 };
-const FOR_RIVALS = { move: 0.2, count: 3 };
-
-// What a correction's terms usually come to.
-const USUAL_SHAPE = { stretch: 0.017, shear: 0.013, pan: 0.014, tilt: 0.018 };
-const USUAL = {
-  shot: termsOf({ move: 0.06, size: 0.022, turn: 0.018, ...USUAL_SHAPE }),
-  snap: termsOf({ move: 0.3, size: 0.2, turn: 0.07, ...USUAL_SHAPE }),
+// Each mode's levels, the `range` of its first search, and the `usual` sizes of a correction's terms.
+const MODES = {
+  shot: {
+    plans: [FINE, MIDDLE, COARSE],
+    range: { ...CAREFUL_HAND, count: 12, keep: 6 },
+    usual: termsOf({ move: 0.06, size: 0.022, turn: 0.018, ...USUAL_SHAPE }),
+  },
+  snap: {
+    plans: [MIDDLE, COARSE, ROUGH],
+    range: { move: 0.35, size: 0.26, turn: 0.11, count: 10, keep: 3 },
+    usual: termsOf({ move: 0.3, size: 0.2, turn: 0.07, ...USUAL_SHAPE }),
+  },
 };
 
 // A hand errs by a share of the frame, so a small overlay is sought up to this many times further.
@@ -65,55 +60,25 @@ const OVERSHOOT = 1.5;
 /** Gives `{ terms, confidence }`, or null. */
 function correctionFor(overlap, mode, checkpoint) {
   const isSnap = mode === "snap";
+  const { plans, range, usual } = MODES[mode];
   const { scene, radius } = overlap;
-  const widest = isSnap ? FOR_SNAP : AFTER_SHOT;
   const frameSize = Math.max(scene.width, scene.height) / (2 * radius);
-  const range = {
-    ...widest,
-    move: widest.move * clamp(frameSize, 1, MOST_REACH),
-  };
-  const plans = isSnap ? [MIDDLE, COARSE, ROUGH] : [FINE, MIDDLE, COARSE];
-  const builders = levelBuilders(
-    overlap,
-    OVERSHOOT * range.move,
-    plans,
-    checkpoint,
-  );
-  const build = (plan) => ({
-    ...builders[plans.indexOf(plan)](),
-    usual: USUAL[mode],
-  });
+  const move = range.move * Math.min(frameSize, MOST_REACH);
+  const builders = levelBuilders(overlap, OVERSHOOT * move, plans, checkpoint);
+  const build = (plan) => ({ ...builders[plans.indexOf(plan)](), usual });
   const middle = build(MIDDLE);
   const coarse = build(COARSE);
+  const rough = isSnap ? build(ROUGH) : null;
 
-  const fits = [];
-  const judge = (guess) => {
-    const found = fit(middle, guess, checkpoint);
-    found.evidence += fit(coarse, found.terms, checkpoint).evidence;
-    fits.push(found);
-  };
-  const isNew = (guess) =>
-    fits.every(({ terms }) => areDistinct(coarse, guess, terms));
-
-  search(
-    isSnap ? build(ROUGH) : coarse,
-    termsOf({}),
-    range,
+  const fits = candidateFits(
+    { rough, coarse, middle },
+    { ...range, move },
     checkpoint,
-  ).forEach(judge);
+  );
   if (fits.length === 0) return null;
-  if (isSnap)
-    search(coarse, similarPart(bestOf(fits).terms), NEARBY, checkpoint).forEach(
-      judge,
-    );
-  search(coarse, bestOf(fits).terms, FOR_RIVALS, checkpoint)
-    .filter(isNew)
-    .forEach(judge);
-  judge(bestOf(fits).terms);
-
-  const confidence = confidenceOf(middle, fits);
-  if (confidence < LEAST_CONFIDENCE) return null;
   const best = bestOf(fits);
+  const confidence = confidenceOf(middle, best, fits);
+  if (confidence < LEAST_CONFIDENCE) return null;
   const terms = isSnap
     ? nearestSimilarity(middle, best.sightings)
     : fit(build(FINE), best.terms, checkpoint).terms;

@@ -15,8 +15,9 @@ import { resize } from "./greyImage";
 
 // Makes a 4:3 picture two radii wide.
 const RADIUS_A_DIAGONAL = 0.4;
-// In pixels. With less there is nothing to recognise.
+// In pixels, and in radii. With less there is nothing to recognise.
 const LEAST_RADIUS = 24;
+const LEAST_BREADTH = 0.2;
 
 export function cornersOf({ left, top, right, bottom }) {
   return [left, right].flatMap((x) => [top, bottom].map((y) => ({ x, y })));
@@ -48,8 +49,11 @@ export function overlapOf(reference, scene, start) {
   const down = box.bottom - box.top;
   const radius = RADIUS_A_DIAGONAL * Math.hypot(across, down);
   const enlargement = Math.sqrt(Math.abs(determinant(start)));
-  const hasArea = across * down * enlargement > 0;
-  if (!hasArea || radius < LEAST_RADIUS * Math.max(1, enlargement)) return null;
+  const isEnough =
+    enlargement > 0 &&
+    radius >= LEAST_RADIUS * Math.max(1, enlargement) &&
+    Math.min(across, down) >= LEAST_BREADTH * radius;
+  if (!isEnough) return null;
   const centre = { x: box.left + across / 2, y: box.top + down / 2 };
   return { reference, scene, start, box, centre, radius, enlargement };
 }
@@ -110,7 +114,7 @@ export function levelBuilders(overlap, reach, plans, checkpoint) {
     ...plan,
     start: compose(invert(olds[at].matrix), start, nows[at].matrix),
     centre: transformPoint(nows[at].matrix, centre),
-    patches: edgePatches(olds[at].image, plan.patchSide, checkpoint),
+    patches: edgePatches(olds[at].image, plan, checkpoint),
     maps: directionMaps(
       nows[at].image,
       plan.isSearched ? Math.ceil(2 * reach * plan.radius) : plan.tableSide / 2,

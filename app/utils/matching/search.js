@@ -8,11 +8,13 @@ import { correlate } from "./correlate";
 import { MAP_MAX, packMap, sumWindows, wholeWords } from "./windowSums";
 
 // A patch's vote grows between these many standard deviations above its mean score.
-const VOTE_FROM = 0.5;
-const VOTE_TO = 4;
+const VOTE_FROM = 0.8;
+const VOTE_TO = 4.5;
 const VOTES_A_RARITY = 1.5;
 // From one trial to the next, a patch at the radius moves about this many pixels.
-const STEP = { size: 2, turn: 2, stretch: 2, tilt: 5 };
+const STEP = { size: 2.5, turn: 2.5, stretch: 2, tilt: 5 };
+// Of the moves tried with one size, turn and shape, those with less than this share of the most votes are dropped.
+const PEAK_SHARE = 0.87;
 // A patch's table holds while its size is off by this much.
 const SIZE_TOLERANCE = 0.09;
 // Corrections closer than this many pixels are one.
@@ -65,8 +67,8 @@ function ballotsOf(tables, side, checkpoint) {
   return packMap(bytes, side, side);
 }
 
-/** The local maxima within an eighth of the highest, as shifts from the middle. */
-function peaksOf(votes, side) {
+/** The local maxima above a `share` of the highest, as shifts from the middle. */
+function peaksOf(votes, side, share) {
   const peaks = [];
   let least = 0;
   for (let at = side, end = votes.length - side; at < end; at++) {
@@ -74,7 +76,7 @@ function peaksOf(votes, side) {
     if (vote <= least || vote < votes[at - 1] || vote < votes[at - side])
       continue;
     if (vote <= votes[at + 1] || vote <= votes[at + side]) continue;
-    least = Math.max(least, vote - (vote >> 3) - 1);
+    least = Math.max(least, Math.floor(share * vote));
     peaks.push({
       vote,
       x: (at % side) - side / 2,
@@ -104,15 +106,17 @@ function searchBand(level, around, range, checkpoint) {
       return (index * side + top) * side + left;
     });
     const votes = sumWindows(ballots, corners, votesSide);
-    return peaksOf(votes, votesSide).map(({ vote, x, y }) => {
-      const moved = [terms[0] + x / radius, terms[1] + y / radius].concat(
-        terms.slice(2),
-      );
-      return {
-        terms: moved,
-        vote: vote - VOTES_A_RARITY * rarityOf(moved, usual),
-      };
-    });
+    return peaksOf(votes, votesSide, range.peakShare ?? PEAK_SHARE).map(
+      ({ vote, x, y }) => {
+        const moved = [terms[0] + x / radius, terms[1] + y / radius].concat(
+          terms.slice(2),
+        );
+        return {
+          terms: moved,
+          vote: vote - VOTES_A_RARITY * rarityOf(moved, usual),
+        };
+      },
+    );
   });
 }
 

@@ -10,6 +10,8 @@ const MOST_DEVIATIONS = 6;
 const STEPS_A_DEVIATION = 16;
 // The share of an old photo's patches that are expected to be recognisable.
 const SURVIVING = 0.09;
+// The odds at which a patch pulls with half its force. At chance, which is 1, it hardly pulls.
+const EVEN_BELIEF = 3.6;
 // No one patch may settle a match.
 const MOST_EVIDENCE = 4;
 // These damp a fit's steps along a straight edge, where a table says nothing.
@@ -66,8 +68,7 @@ function momentsAbout({ scores, side, mean, spread, x, y }, to, sigma) {
 function sightingOf(table, to, sigma) {
   const { total, x, y, xx, xy, yy } = momentsAbout(table, to, sigma);
   const variance = sigma * sigma;
-  const present = (SURVIVING * total) / (2 * Math.PI * variance);
-  const likelihood = 1 - SURVIVING + present;
+  const odds = total / (2 * Math.PI * variance);
   const pull = { x: x / total, y: y / total };
   const firmX = Math.max(
     LEAST_FIRMNESS,
@@ -82,8 +83,11 @@ function sightingOf(table, to, sigma) {
   return {
     from: table.patch,
     to,
-    evidence: Math.min(MOST_EVIDENCE, Math.log(likelihood)),
-    belief: present / likelihood,
+    evidence: Math.min(
+      MOST_EVIDENCE,
+      Math.log(1 - SURVIVING + SURVIVING * odds),
+    ),
+    belief: odds ** 2 / (odds ** 2 + EVEN_BELIEF ** 2),
     pull,
     firmness: { xx: firmX, xy: firmXY, yy: firmY },
   };
@@ -91,7 +95,7 @@ function sightingOf(table, to, sigma) {
 
 /**
  * For each patch that `matrix` carries `from` the old photo `to` the scene, give or take
- * `sigma` pixels: the log-likelihood ratio `evidence`, the chance `belief` that it is there,
+ * `sigma` pixels: the log-likelihood ratio `evidence`, a `belief` from 0 to 1 that it is there,
  * its `pull` toward a better place, and the `firmness` of that pull in each direction.
  */
 export function sightingsOf(tables, matrix, sigma) {
