@@ -17,21 +17,23 @@ export function watchWheel(view, onWheel) {
   return () => view.removeEventListener("wheel", listener);
 }
 
-// Chromium takes a quick drag for a fling, and drops the tap after it.
-const withoutFling = (isForReact) => (view) =>
+const keepMoves = (isForReact) => (view) => {
+  view?.addEventListener("pointermove", (event) => event.stopPropagation());
   view?.addEventListener(
     "touchmove",
     (event) => {
+      // Chromium takes a quick drag for a fling, and drops the tap after it.
       event.preventDefault();
       if (!isForReact(event, view)) event.stopPropagation();
     },
     { passive: false },
   );
+};
 
 /** A ref for a view with a gesture, whose moves React need not hear of at all. */
-export const keepTouches = withoutFling(() => false);
+export const keepTouches = keepMoves(() => false);
 
 /** A ref for a view around a slider, which would take any finger that moves for its own. */
-export const keepToSlider = withoutFling((event, view) =>
+export const keepToSlider = keepMoves((event, view) =>
   view.contains(event.changedTouches[0].target),
 );
