@@ -7,6 +7,7 @@ import {
   solve,
   transformPoint,
 } from "../geometry/matrix";
+import { clamp } from "../numbers";
 import {
   corrected,
   jacobianAt,
@@ -21,15 +22,30 @@ import { sightingsOf } from "./sightings";
 const LEAST_BELIEF = 0.04;
 // How much a correction's rarity counts against its evidence.
 const RARITY_WEIGHT = 0.5;
+// A pull is measured under a Gaussian, so its square understates the error by about this much.
+const PULL_SHRINKAGE = 6;
+const LEAST_VARIANCE = 0.1;
+
+/** The variance of the patches' places: that of `sigma`, or less where they agree closely, which frees the fit from its prior. */
+function varianceOf(sightings, sigma) {
+  let sum = 0;
+  let total = Number.EPSILON;
+  sightings.forEach(({ belief, pull }) => {
+    sum += belief * (pull.x ** 2 + pull.y ** 2);
+    total += belief;
+  });
+  return clamp((PULL_SHRINKAGE * sum) / total, LEAST_VARIANCE, sigma ** 2);
+}
 
 function newtonStep(level, terms, sightings, sigma) {
   const { radius, usual } = level;
   const inward = toRadii(level);
   const placed = compose(level.start, inward);
   const count = terms.length;
+  const variance = varianceOf(sightings, sigma) / radius ** 2;
   const rows = stiffnessOf(terms, usual).map((stiffness, row) => {
     const sums = new Array(count + 1).fill(0);
-    sums[row] = stiffness * (sigma / radius) ** 2;
+    sums[row] = stiffness * variance;
     sums[count] = -sums[row] * terms[row];
     return sums;
   });
@@ -85,7 +101,7 @@ export function nearestSimilarity(level, sightings) {
     sightings.map(({ from, to, belief }) => ({
       from: transformPoint(placed, from),
       to: transformPoint(inward, to),
-      weight: belief * belief,
+      weight: belief,
     })),
   );
   return (
