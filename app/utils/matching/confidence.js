@@ -11,7 +11,6 @@ const CHANCE = 3;
 const LEAST_LEAD = 4;
 // Like windows match nearly as well one window along, so a lead must also be a share of the rival's evidence.
 const MARGIN_SHARE = 0.33;
-
 // In radii: fits closer than the first always agree, and fits further than the second never do.
 const AGREEING = 0.02;
 const DISAGREEING = 0.06;
@@ -48,7 +47,6 @@ function marginOver(rival, best) {
  */
 export function confidenceOf(level, best, fits) {
   const { start, radius } = level;
-
   const matrix = corrected(level, best.terms);
   const isRival = (other) =>
     missOf(matrix, other, radius) >

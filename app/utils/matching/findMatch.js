@@ -34,19 +34,23 @@ const COARSE = {
   sigmas: [1, 0.7],
   isSearched: true,
 };
-const ROUGH = { radius: 68, patchSide: 14, isSearched: true };
+const ROUGH = { radius: 62, patchSide: 13, isSearched: true };
 
 const USUAL_SHAPE = { stretch: 0.017, shear: 0.013, pan: 0.013, tilt: 0.018 };
 
-// Each mode's levels, the `range` of its first search, and the `usual` sizes of a correction's terms.
+// Each mode's levels, finest first, the `range` of its first search, and the `usual` sizes of a correction's terms.
 const MODES = {
   shot: {
-    plans: [FINE, MIDDLE, COARSE],
+    plans: { fine: FINE, middle: MIDDLE, coarse: COARSE },
     range: { ...CAREFUL_HAND, count: 12, keep: 6 },
     usual: termsOf({ move: 0.06, size: 0.022, turn: 0.018, ...USUAL_SHAPE }),
   },
   snap: {
-    plans: [MIDDLE, COARSE, ROUGH],
+    plans: {
+      middle: { ...MIDDLE, radius: 144, patchSide: 26 },
+      coarse: COARSE,
+      rough: ROUGH,
+    },
     range: { move: 0.35, size: 0.26, turn: 0.11, count: 10, keep: 3 },
     usual: termsOf({ move: 0.3, size: 0.2, turn: 0.07, ...USUAL_SHAPE }),
   },
@@ -64,11 +68,19 @@ function correctionFor(overlap, mode, checkpoint) {
   const { scene, radius } = overlap;
   const frameSize = Math.max(scene.width, scene.height) / (2 * radius);
   const move = range.move * Math.min(frameSize, MOST_REACH);
-  const builders = levelBuilders(overlap, OVERSHOOT * move, plans, checkpoint);
-  const build = (plan) => ({ ...builders[plans.indexOf(plan)](), usual });
-  const middle = build(MIDDLE);
-  const coarse = build(COARSE);
-  const rough = isSnap ? build(ROUGH) : null;
+  const builders = levelBuilders(
+    overlap,
+    OVERSHOOT * move,
+    Object.values(plans),
+    checkpoint,
+  );
+  const build = (name) => ({
+    ...builders[Object.keys(plans).indexOf(name)](),
+    usual,
+  });
+  const middle = build("middle");
+  const coarse = build("coarse");
+  const rough = isSnap ? build("rough") : null;
 
   const fits = candidateFits(
     { rough, coarse, middle },
@@ -81,7 +93,7 @@ function correctionFor(overlap, mode, checkpoint) {
   if (confidence < LEAST_CONFIDENCE) return null;
   const terms = isSnap
     ? nearestSimilarity(middle, best.sightings)
-    : fit(build(FINE), best.terms, checkpoint).terms;
+    : fit(build("fine"), best.terms, checkpoint).terms;
   return terms && { terms, confidence };
 }
 
