@@ -1,5 +1,8 @@
 import { shrunkTo } from "../../utils/geometry/framing";
 
+// Down to this scale a linear filter reads every pixel, and is far quicker.
+const LINEAR_DOWN_TO = 0.7;
+
 /** A 2D context with the picture drawn upright on it, at most `maxSide` on its long side. */
 export function drawWithin(picture, maxSide, background) {
   const { width, height } = shrunkTo(picture, maxSide);
@@ -10,7 +13,8 @@ export function drawWithin(picture, maxSide, background) {
     context.fillStyle = background;
     context.fillRect(0, 0, width, height);
   }
-  context.imageSmoothingQuality = "high";
+  context.imageSmoothingQuality =
+    width < picture.width * LINEAR_DOWN_TO ? "high" : "low";
   context.drawImage(picture, 0, 0, width, height);
   return context;
 }

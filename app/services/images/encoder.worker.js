@@ -15,8 +15,15 @@ function canvasFrom(bitmap) {
 }
 
 // The collector is slow to notice pixels, and a burst would pile them up.
-const release = (canvas) =>
-  canvas.getContext("bitmaprenderer").transferFromImageBitmap(null);
+function release(canvas) {
+  // Given null, Chromium would fill a blank picture of the same size.
+  const pixel = new OffscreenCanvas(1, 1).getContext("2d", {
+    willReadFrequently: true,
+  });
+  canvas
+    .getContext("bitmaprenderer")
+    .transferFromImageBitmap(pixel.canvas.transferToImageBitmap());
+}
 
 async function encode(canvas, type) {
   const { width, height } = canvas;
