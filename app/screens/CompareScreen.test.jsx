@@ -104,7 +104,12 @@ test("a rough shot is matched behind the Camera, and comes out as Then and Now i
 });
 
 test("an earlier shot is searched when Compare opens, once, and stays as shot if nothing is sure", async () => {
-  await openCompare();
+  await openProject(async (id) => {
+    await replaceOverlay(id, await streetLongAgo());
+    await addShot(id);
+  });
+  await tapId("capture-compare");
+  await showStage();
   await seeText(/No sure match/);
   await tapId("back");
   phone.steps.length = 0;
