@@ -9,7 +9,7 @@ const METADATA = ["eXIf", "iTXt", "tEXt", "zTXt"];
 export const isPng = (bytes) => textAt(bytes, 0, 4) === "\x89PNG";
 
 /** Each chunk up to IEND, as its name and where its body lies. */
-export function listPngChunks(bytes) {
+function listPngChunks(bytes) {
   const view = viewOf(bytes);
   const chunks = [];
   for (let at = 8; at + 12 <= bytes.length && chunks.at(-1)?.name !== "IEND";) {
