@@ -156,7 +156,7 @@ describe("the shutter", () => {
     expect(screen.queryByTestId("capture-toast")).toBeNull();
     await release();
     await tapId("capture-toast");
-    await seeText(/this is as shot/);
+    await seeText("Matched to the old photo.");
     expect(recordOf(id).captures).toHaveLength(1);
   });
 
