@@ -67,9 +67,11 @@ async function importedLook(phone, file, name) {
 /** Picks the file in the form that is open, and gives the look of its preview. */
 async function previewLook(phone, file) {
   const preview = phone.byId("overlay-preview");
-  const [earlier] = await preview.elementHandles();
+  const earlier = await preview
+    .locator("img")
+    .evaluateAll(([image]) => image?.src);
   await phone.pick(file);
-  await earlier?.waitForElementState("hidden");
+  await preview.locator(`img[src]:not([src="${earlier}"])`).waitFor();
   return lookOfElement(preview);
 }
 
