@@ -2,7 +2,7 @@
 import {
   discardDraft,
   draftOverlay,
-} from "../app/services/images/overlayImport";
+} from "../app/services/import/overlayImport";
 import {
   queuePhoto,
   queueVideo,

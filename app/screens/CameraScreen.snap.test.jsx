@@ -19,7 +19,7 @@ import {
   until,
 } from "../../test/screens";
 import StoredImage from "../components/ui/StoredImage";
-import * as matching from "../services/images/matchPictures";
+import * as matching from "../services/background/matchPictures";
 import { saveEntitlement } from "../stores/entitlement";
 import { recordOf } from "../stores/library/records";
 import { compose, translation } from "../utils/geometry/matrix";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
-import WarpedImage from "../../services/images/WarpedImage";
+import WarpedImage from "../../services/drawing/WarpedImage";
 import { compose, invert } from "../../utils/geometry/matrix";
 import styles from "./Blend.styles";
 

@@ -5,7 +5,7 @@ import Animated, {
   useDerivedValue,
 } from "react-native-reanimated";
 import useDividerDrag from "../../hooks/compare/useDividerDrag";
-import WarpedImage from "../../services/images/WarpedImage";
+import WarpedImage from "../../services/drawing/WarpedImage";
 import { layOutPanes } from "../../utils/compare/panes";
 import { compose } from "../../utils/geometry/matrix";
 import Divider from "./Divider";

@@ -1,5 +1,5 @@
 import { ActivityIndicator, Text, View } from "react-native";
-import { pickFromFiles, pickFromGallery } from "../../services/images/pickers";
+import { pickFromFiles, pickFromGallery } from "../../services/import/pickers";
 import { colors } from "../../theme";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";

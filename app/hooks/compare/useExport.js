@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
-import { withWarped } from "../../services/images/pixels";
-import { withPictureOf } from "../../services/images/viewShot";
+import { withWarped } from "../../services/drawing/pixels";
+import { withPictureOf } from "../../services/drawing/viewShot";
 import { shareFile } from "../../services/sharing/share";
 import { showError } from "../../stores/messages";
 import { abortable } from "../../utils/abort";

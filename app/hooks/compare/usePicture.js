@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { retainPicture } from "../../services/images/WarpedImage";
+import { retainPicture } from "../../services/drawing/WarpedImage";
 
 /** `{ picture }` for WarpedImage, or `{ error }`; `{}` while it loads. */
 export default function usePicture(file) {

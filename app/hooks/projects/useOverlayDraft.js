@@ -3,7 +3,7 @@ import { toUserError } from "../../services/storage/diskSpace";
 import {
   discardDraft,
   draftOverlay,
-} from "../../services/images/overlayImport";
+} from "../../services/import/overlayImport";
 
 // Time to hand the file to the decoder, which then works while the form renders.
 const HEAD_START_MS = 8;

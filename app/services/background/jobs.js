@@ -2,6 +2,6 @@
 // gives plain data. For a phone, it and all that it calls must be worklets.
 import { findMatch } from "../../utils/matching/findMatch";
 import { drawOutline } from "../../utils/outline/drawOutline";
-import * as pixelJobs from "../images/pixelJobs";
+import * as pixelJobs from "../drawing/pixelJobs";
 
 export default { ...pixelJobs, drawOutline, findMatch };

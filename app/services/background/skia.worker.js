@@ -3,7 +3,7 @@ import * as headless from "@shopify/react-native-skia/lib/module/headless";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb";
 import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { expose } from "comlink";
-import { warpWithSkia } from "../images/skiaDrawing";
+import { warpWithSkia } from "../drawing/skiaDrawing";
 
 expose({
   async warp(input) {

@@ -8,7 +8,7 @@ import {
 } from "react";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
-import { startEncoding } from "../images/encoder.web";
+import { startEncoding } from "../encoding/encoder.web";
 import { recordVideo } from "./recorder.web";
 
 // Ideals above any sensor's size give its largest picture.

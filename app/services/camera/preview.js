@@ -1,5 +1,5 @@
 import { throwIfAborted } from "../../utils/abort";
-import { encodePreview } from "../images/encoder";
+import { encodePreview } from "../encoding/encoder";
 import { deleteTempFile } from "../storage/files";
 
 /** A small temp JPEG of what a shot would keep, taken in silence. An abort leaves no file. */

@@ -3,7 +3,7 @@ import { frameOf } from "../../utils/geometry/alignment";
 import { noSpaceError } from "../../utils/errors";
 import { extensionOf } from "../../utils/library/paths";
 import { sleep } from "../../utils/timeout";
-import { thumbnailFrom } from "../images/encoder";
+import { thumbnailFrom } from "../encoding/encoder";
 import { hasRoomForVideo, videoRoomBytes } from "./recordingSpace";
 
 // Android takes the limit as a 32-bit integer.

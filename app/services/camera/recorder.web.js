@@ -1,5 +1,5 @@
 import { shrunkTo } from "../../utils/geometry/framing";
-import { thumbnailFrom } from "../images/encoder";
+import { thumbnailFrom } from "../encoding/encoder";
 import { joinChunks } from "./videoChunks.web";
 
 const VIDEO_SIDE = 1440;

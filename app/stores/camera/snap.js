@@ -1,4 +1,4 @@
-import { matchPictures } from "../../services/images/matchPictures";
+import { matchPictures } from "../../services/background/matchPictures";
 import { deleteTempFile } from "../../services/storage/files";
 import { orientationOf, overlayMatrix } from "../../utils/geometry/alignment";
 import { snapOverlay } from "../../utils/geometry/snap";

@@ -1,7 +1,7 @@
 // The queue behind the shutter. It outlives the Camera screen, so leaving loses nothing.
 import pLimit from "p-limit";
 import { create } from "zustand";
-import { encodeShot } from "../../services/images/encoder";
+import { encodeShot } from "../../services/encoding/encoder";
 import { addPhoto, addPosition, addVideo } from "./captures";
 import { withGalleryCopy } from "./galleryCopies";
 import { showError, showNotice } from "../messages";

@@ -1,6 +1,6 @@
 // Who sets a capture's registration: the matcher once, then the user.
 import pLimit from "p-limit";
-import { matchPictures } from "../../services/images/matchPictures";
+import { matchPictures } from "../../services/background/matchPictures";
 import {
   autoRegistration,
   registrationWithPins,

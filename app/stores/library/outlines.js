@@ -1,6 +1,6 @@
 // Each overlay's outline is a cache in the overlay's folder. No record names it.
 import { runInBackground } from "../../services/background/runInBackground";
-import { readGrey, writePng } from "../../services/images/pixels";
+import { readGrey, writePng } from "../../services/drawing/pixels";
 import {
   deleteTempFile,
   moveToStorage,

@@ -1,5 +1,5 @@
 import { v4 as uuid } from "uuid";
-import { placeDraft } from "../../services/images/overlayImport";
+import { placeDraft } from "../../services/import/overlayImport";
 import { writeProjectSidecar } from "../../services/storage/sidecars";
 import {
   DEFAULT_PLACEMENT,

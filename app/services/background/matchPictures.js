@@ -1,6 +1,6 @@
 import { MATCH_SIDE } from "../../utils/matching/findMatch";
-import { runInBackground } from "../background/runInBackground";
-import { readGrey } from "./pixels";
+import { runInBackground } from "./runInBackground";
+import { readGrey } from "../drawing/pixels";
 
 /** `findMatch` in the background, for two files or promises of them. `options` may hold an abort `signal`. */
 export async function matchPictures({ start, mode, ...files }, options) {

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { uprightTurn } from "../../utils/formats/orientation";
 import { THUMBNAIL_SIDE } from "../../utils/geometry/framing";
 import { deleteTempFile } from "../storage/files";
-import { encodeWithin, withRendered } from "./manipulator";
+import { encodeWithin, withRendered } from "../encoding/manipulator";
 
 export const SYSTEM_READS_TIFF = Platform.OS === "ios";
 

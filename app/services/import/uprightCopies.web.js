@@ -1,6 +1,6 @@
 import { shrunkTo, THUMBNAIL_SIDE } from "../../utils/geometry/framing";
 import { mimeTypeOf } from "../../utils/library/paths";
-import worker from "./encoderWorker.web";
+import worker from "../encoding/encoderWorker.web";
 
 export const SYSTEM_READS_TIFF = false;
 

@@ -1,6 +1,6 @@
 // The browser's own canvas does these two. `warp` is in background/skia.worker.js.
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
-import { decodeWithin } from "./canvas.web";
+import { decodeWithin } from "../encoding/canvas.web";
 
 export async function decodeRgba({ bytes, maxSide }) {
   const context = await decodeWithin(new Blob([bytes]), maxSide, MID_GREY);
