@@ -6,6 +6,7 @@ import { isIOS } from "./fakes/phone";
 const root = path.join(__dirname, "..");
 const read = (...parts) => fs.readFileSync(path.join(root, ...parts), "utf8");
 const manifest = JSON.parse(read("package.json"));
+const { packages } = JSON.parse(read("package-lock.json"));
 
 const config = JSON.parse(
   execFileSync(
@@ -30,7 +31,24 @@ test("it is dark, turns both ways, and names no hosted service", () => {
   expect([config.extra?.eas, config.updates]).toEqual([undefined, undefined]);
 });
 
+test("npm may run each install script, without which Skia has no native libraries", () => {
+  const scripted = Object.entries(packages)
+    .filter(([, each]) => each.hasInstallScript && !each.optional)
+    .map(([folder]) => folder.split("node_modules/").at(-1));
+  expect(scripted).toContain("@shopify/react-native-skia");
+  expect(scripted.filter((name) => !manifest.allowScripts[name])).toEqual([]);
+});
+
 if (isIOS) {
+  test("iOS adopts the scene life cycle, without which iOS 27 ends it at launch", () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+      expect.objectContaining({
+        UISceneDelegateClassName: "EXExpoAppSceneDelegate",
+      }),
+    ]);
+  });
+
   // App Store Connect rejects a binary that names one of these and lacks its sentence, used or not.
   const GUARDED_CALLS = {
     BluetoothAlways: /CB(Central|Peripheral)Manager/,
@@ -48,9 +66,7 @@ if (isIOS) {
     UserTracking: /ATTrackingManager/,
   };
 
-  const appleSources = Object.entries(
-    JSON.parse(read("package-lock.json")).packages,
-  )
+  const appleSources = Object.entries(packages)
     .filter(([folder, { dev }]) => folder && !dev)
     .flatMap(([folder]) => [`${folder}/ios`, `${folder}/apple`])
     .filter((folder) => fs.existsSync(path.join(root, folder)))
