@@ -105,7 +105,7 @@ export default function CaptureRow({ project, capture, take }) {
             label="Delete"
             onPress={askToDelete}
           />
-        </View>{" "}
+        </View>
       </View>
     </View>
   );
