@@ -4,15 +4,9 @@ import { create } from "zustand";
 import { encodeShot } from "../../services/encoding/encoder";
 import { addPhoto, addPosition, addVideo } from "./captures";
 import { withGalleryCopy } from "./galleryCopies";
-import { showError, showNotice } from "../messages";
-import { saveSettings, useSettings } from "../settings";
-
-const NO_POSITION = {
-  denied: "Saved without location: access is denied.",
-  off: "Saved without location: it is switched off.",
-  late: "Saved without location: no fix came in 5 s.",
-  unwritten: "Saved without location: it could not be written.",
-};
+import { tellOnce } from "../locationNotice";
+import { showError } from "../messages";
+import { useSettings } from "../settings";
 
 /** `waiting` counts captures not yet stored; `stored` is the press of the last that was. */
 export const useCaptureQueue = create(() => ({ waiting: 0, stored: null }));
@@ -37,13 +31,6 @@ async function enqueue(pending, failure, work) {
   } finally {
     count(-1);
   }
-}
-
-async function tellOnce(reason) {
-  if (useSettings.getState().locationNoticeShown) return;
-  showNotice(NO_POSITION[reason]);
-  useSettings.setState({ locationNoticeShown: true });
-  await saveSettings({}).catch(() => {});
 }
 
 async function addLatePosition(pending, location) {
