@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import { format } from "node:util";
 import { AppState, Linking } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 import phone from "./fakes/phone";
@@ -56,3 +57,10 @@ beforeEach(() => {
   phone.reset();
   Linking.openSettings = jest.fn(async () => {});
 });
+
+// Noted and not thrown, since React and the app's own handlers would catch a throw.
+const consoleErrors = [];
+console.error = (...parts) => consoleErrors.push(format(...parts));
+const expectNoConsoleErrors = () => expect(consoleErrors.splice(0)).toEqual([]);
+afterEach(expectNoConsoleErrors);
+afterAll(expectNoConsoleErrors);

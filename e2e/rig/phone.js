@@ -162,6 +162,11 @@ async function openPhone({ scene, onDisk, site = DIST, ...options }) {
     await context.addInitScript(() => delete Navigator.prototype.canShare);
     const page = await context.newPage();
     page.on("pageerror", (error) => phone.faults.push(error.message));
+    context.on("console", (message) => {
+      // The browser's own remarks, as on a failed request, have no arguments.
+      if (message.type() === "error" && message.args().length > 0)
+        phone.faults.push(message.text());
+    });
     context.on("request", (request) => phone.requests.push(request.url()));
     page.on("download", (file) =>
       phone.downloads.push(file.suggestedFilename()),

@@ -4,7 +4,7 @@ const { distance } = require("./pixels");
 const { dottedPhoto, dottedScene } = require("./targets");
 
 const test = base.test.extend({
-  /** Starts the app. Every test also checks that nothing threw and nothing left the page's own server. */
+  /** Starts the app. Every test also checks that nothing threw, logged an error or left the page's own server. */
   async launch({}, use) {
     const phones = [];
     await use(async (options) => {
