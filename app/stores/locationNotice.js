@@ -1,4 +1,4 @@
-import { showNotice } from "./messages";
+import { hideNotice, showNotice } from "./messages";
 import { saveSettings, useSettings } from "./settings";
 
 const NO_POSITION = {
@@ -8,10 +8,17 @@ const NO_POSITION = {
   unwritten: "Saved without location: it could not be written.",
 };
 
-/** Says why a photo has no position, once in the app's life. */
-export async function tellOnce(reason) {
-  if (useSettings.getState().locationNoticeShown) return;
-  showNotice(NO_POSITION[reason]);
+const wasSeen = () => useSettings.getState().locationNoticeShown;
+
+function markSeen() {
+  if (wasSeen()) return;
   useSettings.setState({ locationNoticeShown: true });
-  await saveSettings({}).catch(() => {});
+  saveSettings({}).catch(() => {});
+}
+
+/** Says why a photo has no position, until the user has seen that once. */
+export function tellOnce(reason) {
+  if (wasSeen()) return;
+  Object.values(NO_POSITION).forEach(hideNotice);
+  showNotice(NO_POSITION[reason], markSeen);
 }

@@ -3,8 +3,11 @@ import { toUserError } from "../services/storage/diskSpace";
 
 const NOTICE_MS = 8000;
 
-/** Dialogs wait for an answer, one at a time. A notice passes by itself. */
-export const useMessages = create(() => ({ dialogs: [], notice: null }));
+/**
+ * Dialogs wait for an answer, oldest first. Notices show newest first, and each
+ * passes by itself once it has had its time in view.
+ */
+export const useMessages = create(() => ({ dialogs: [], notices: [] }));
 
 /** An action is `{ label, danger?, run? }`. Every dialog can also be dismissed. */
 export function showDialog({
@@ -43,15 +46,26 @@ export async function withErrorDialog(title, work) {
   }
 }
 
-let noticeTimer;
+const noticesBut = (text) =>
+  useMessages.getState().notices.filter((notice) => notice.text !== text);
 
-export function hideNotice(notice) {
-  if (useMessages.getState().notice === notice)
-    useMessages.setState({ notice: null });
+export function hideNotice(text) {
+  useMessages.setState({ notices: noticesBut(text) });
 }
 
-export function showNotice(notice) {
-  clearTimeout(noticeTimer);
-  useMessages.setState({ notice });
-  noticeTimer = setTimeout(() => hideNotice(notice), NOTICE_MS);
+export function showNotice(text, onSeen) {
+  useMessages.setState({
+    notices: [{ text, onSeen, msLeft: NOTICE_MS }, ...noticesBut(text)],
+  });
+}
+
+/** Says that a notice is in view, until the returned function is called. */
+export function viewNotice(notice) {
+  const since = Date.now();
+  const timer = setTimeout(() => hideNotice(notice.text), notice.msLeft);
+  notice.onSeen?.();
+  return () => {
+    clearTimeout(timer);
+    notice.msLeft -= Date.now() - since;
+  };
 }

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useStore } from "zustand";
+import useIsRecent from "../../hooks/ui/useIsRecent";
 import useNotice from "../../hooks/ui/useNotice";
 import {
   FEED_STATUS,
@@ -13,6 +14,8 @@ import styles from "./StatusLine.styles";
 
 // More letters than this may take three lines, which leave no room to grow.
 const TWO_LINES = 40;
+// How long Snap's answer keeps a notice waiting.
+const ANSWER_MS = 3000;
 
 /** One slot off the picture for what matters most now: Snap's answer, a notice, a warning or a hint. */
 export default function StatusLine({
@@ -22,12 +25,15 @@ export default function StatusLine({
   isCentred,
   ...scene
 }) {
-  const notice = useNotice();
+  const snap = SNAP_STATUS[snapStatus];
+  const isSnapNew = useIsRecent(snap, ANSWER_MS);
+  const notice = useNotice({
+    isCovered: snapStatus === "searching" || isSnapNew,
+  });
   const warning = useStore(session, (state) => warningFor(state, camera));
   const hint = useStore(session, (state) => hintFor(state, scene, camera));
-  const snap = SNAP_STATUS[snapStatus];
   const feed = FEED_STATUS[camera.feed.status];
-  const alert = snap ?? notice ?? (feed ? null : warning);
+  const alert = notice ?? snap ?? (feed ? null : warning);
   const text = alert ?? feed ?? hint;
 
   useEffect(() => {

@@ -1,16 +1,23 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
-import { useMessages } from "../../stores/messages";
+import { useMessages, viewNotice } from "../../stores/messages";
+import useIsForeground from "../useIsForeground";
 
-/** The current notice, for the screen in front only. Screen readers hear it. */
-export default function useNotice() {
+/**
+ * The text of the notice that the caller must now show, and that screen readers hear.
+ * A notice waits while nobody could see it.
+ */
+export default function useNotice({ isCovered = false } = {}) {
   const isFocused = useIsFocused();
-  const notice = useMessages((messages) =>
-    isFocused ? messages.notice : null,
+  const isInView = useIsForeground() && isFocused && !isCovered;
+  const notice = useMessages(({ dialogs, notices }) =>
+    isInView && dialogs.length === 0 ? notices[0] : undefined,
   );
   useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice);
+    if (!notice) return undefined;
+    AccessibilityInfo.announceForAccessibility(notice.text);
+    return viewNotice(notice);
   }, [notice]);
-  return notice;
+  return notice?.text;
 }
