@@ -1,8 +1,15 @@
 // What can be told of a picked file before any pixel is decoded.
 import { imageMeta } from "image-meta";
+import { UserError } from "../errors";
 import { hasBmpProfile, isWholeBmp } from "./bmp";
 import { textAt, viewOf } from "./bytes";
-import { endsInLastScan, isWholeJpeg, rareJpegCoding } from "./jpeg";
+import { MAX_EXPANSION } from "./expansion";
+import {
+  endsInLastScan,
+  isWholeJpeg,
+  maxJpegPixels,
+  rareJpegCoding,
+} from "./jpeg";
 import { pngChunks } from "./png";
 import {
   checkPixelCount,
@@ -51,11 +58,14 @@ const FORMATS = {
   jpg: {
     signature: /^\xff\xd8/,
     isWhole: (bytes) => isWholeJpeg(bytes) || endsInLastScan(bytes),
+    maxPixels: maxJpegPixels,
     mayHaveAlpha: never,
   },
   png: {
     signature: /^\x89PNG/,
     isWhole: (bytes) => pngChunks(bytes).has("IEND"),
+    maxPixels: (bytes) =>
+      (bytes.length * MAX_EXPANSION.Deflate * 8) / bytes[24],
     mayHaveAlpha: (bytes) =>
       Boolean(bytes[25] & 4) || pngChunks(bytes).has("tRNS"),
   },
@@ -125,30 +135,36 @@ function inspectTiff(bytes) {
   };
 }
 
-/** Judges by content, never by name. */
-export function inspectImage(bytes) {
-  const head = textAt(bytes, 0, 18);
-  if (TIFF_SIGNATURE.test(head)) return inspectTiff(bytes);
-  const type = Object.keys(FORMATS).find((name) =>
-    FORMATS[name].signature.test(head),
-  );
-  if (!type) throw unknownFormatError(head);
-  if (!FORMATS[type].isWhole(bytes)) throw truncatedFileError();
+function inspectAs(type, bytes) {
+  const { isWhole, maxPixels, mayHaveAlpha } = FORMATS[type];
+  if (!isWhole(bytes)) throw truncatedFileError();
   if (type === "bmp" && hasBmpProfile(bytes))
     throw unsupportedError("a BMP with a colour profile");
-  let meta;
-  try {
-    meta = imageMeta(bytes);
-  } catch {
-    throw undecodableError({ type }, bytes);
-  }
-  checkPixelCount(meta);
-  const { width, height, orientation = 1 } = meta;
+  const { width, height, orientation = 1 } = imageMeta(bytes);
+  checkPixelCount({ width, height });
+  if (maxPixels && width * height > maxPixels(bytes))
+    throw truncatedFileError();
   return {
     type,
     width,
     height,
     orientation,
-    mayHaveAlpha: FORMATS[type].mayHaveAlpha(bytes),
+    mayHaveAlpha: mayHaveAlpha(bytes),
   };
+}
+
+/** Judges by content, never by name. */
+export function inspectImage(bytes) {
+  const head = textAt(bytes, 0, 18);
+  const type = TIFF_SIGNATURE.test(head)
+    ? "tif"
+    : Object.keys(FORMATS).find((name) => FORMATS[name].signature.test(head));
+  if (!type) throw unknownFormatError(head);
+  try {
+    return type === "tif" ? inspectTiff(bytes) : inspectAs(type, bytes);
+  } catch (error) {
+    throw error instanceof UserError
+      ? error
+      : undecodableError({ type }, bytes);
+  }
 }

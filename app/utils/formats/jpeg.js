@@ -1,4 +1,5 @@
 import { concatBytes, piecesOf, textAt, textBytes, uint16 } from "./bytes";
+import { MAX_EXPANSION } from "./expansion";
 
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
@@ -71,6 +72,12 @@ export function rareJpegCoding(bytes) {
   if (marker >= 0xc9) return "arithmetic-coded";
   return bytes[start + 4] === 12 ? "12-bit" : null;
 }
+
+/** The most pixels that a file of this length can hold. */
+export const maxJpegPixels = (bytes) =>
+  rareJpegCoding(bytes) === "arithmetic-coded"
+    ? Infinity
+    : bytes.length * MAX_EXPANSION.JPEG;
 
 export const segment = (marker, body) =>
   concatBytes([[0xff, marker, ...uint16(body.length + 2)], body]);

@@ -1,10 +1,12 @@
 import CRC32 from "crc-32";
-import { inflate } from "pako";
+import { Inflate } from "pako";
 import { concatBytes, piecesOf, textAt, viewOf } from "./bytes";
 
 // Decoders skip any other chunk whose checksum is wrong.
 const CRITICAL = ["IHDR", "PLTE", "IDAT"];
 const METADATA = ["eXIf", "iTXt", "tEXt", "zTXt"];
+// About what a JPEG can carry.
+const MAX_PROFILE_BYTES = 15e6;
 
 export const isPng = (bytes) => textAt(bytes, 0, 4) === "\x89PNG";
 
@@ -29,13 +31,20 @@ export const pngChunks = (bytes) =>
     ]),
   );
 
-/** The ICC profile; empty where there is none. */
+/** The ICC profile; empty where there is none, or it is damaged or too large. */
 export function pngProfile(bytes) {
-  const chunk = pngChunks(bytes).get("iCCP");
+  const chunk = pngChunks(bytes).get("iCCP") ?? new Uint8Array();
+  const inflater = new Inflate();
+  const parts = [];
+  let length = 0;
+  inflater.onData = (part) => {
+    parts.push(part);
+    length += part.length;
+  };
   // After its name and the compression's number.
-  return chunk
-    ? inflate(chunk.subarray(chunk.indexOf(0) + 2))
-    : new Uint8Array();
+  for (const piece of piecesOf(chunk.subarray(chunk.indexOf(0) + 2), 1024))
+    if (length <= MAX_PROFILE_BYTES) inflater.push(piece);
+  return concatBytes(inflater.ended && !inflater.err ? parts : []);
 }
 
 /** Some decoders show a damaged PNG as far as they get, and say nothing. */

@@ -3,6 +3,7 @@ import { UserError } from "../errors";
 
 const MAX_BYTES = 50 * 1024 * 1024;
 const MAX_MEGAPIXELS = 200;
+const MAX_SIDE = 65535;
 const CONVERT_IT =
   "Save it as JPEG or PNG in a photo app, then choose that copy.";
 
@@ -48,5 +49,10 @@ export function checkPixelCount({ width, height }) {
     throw new UserError(
       "The picture has too many pixels",
       `It is ${width} × ${height}, and the limit is ${MAX_MEGAPIXELS} megapixels. Choose a smaller copy.`,
+    );
+  if (Math.max(width, height) > MAX_SIDE)
+    throw new UserError(
+      "The picture is too long",
+      `It is ${width} × ${height}, and the limit is ${MAX_SIDE} pixels a side. Choose a smaller copy.`,
     );
 }

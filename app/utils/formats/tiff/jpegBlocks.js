@@ -1,20 +1,42 @@
 // A block with JPEG compression is made a JPEG file, for the system to decode.
-import { concatBytes, textAt, textBytes } from "../bytes";
+import { concatBytes, textAt, textBytes, viewOf } from "../bytes";
 import {
   frameOf,
   headerSegments,
   isJpeg,
   JPEG_END,
   JPEG_START,
-  segment,
+  maxJpegPixels,
   partsWithoutMetadata,
+  segment,
 } from "../jpeg";
-import { damagedFileError, unsupportedError } from "../refusals";
+import {
+  checkPixelCount,
+  damagedFileError,
+  unsupportedError,
+} from "../refusals";
 import { channel, copyChannel, levelTable } from "./channels";
 
 const ADOBE = 0xee;
 const QUANTISATION_TABLE = 0xdb;
 const DOUBLED = levelTable((level) => (level * 255) / 128);
+// A JPEG may be padded to its own blocks.
+const MAX_PADDING = 32;
+
+/** The decoder sets aside room for the size that the JPEG states, not the TIFF. */
+function checkJpegSize(jpeg, page) {
+  const frame = frameOf(jpeg);
+  if (!frame) throw damagedFileError("TIFF");
+  const [height, width] = [5, 7].map((at) =>
+    viewOf(jpeg).getUint16(frame.start + at),
+  );
+  checkPixelCount({ width, height });
+  const overflows =
+    page.blocks.length > 1 &&
+    Math.max(width - page.blockWidth, height - page.blockHeight) > MAX_PADDING;
+  if (overflows || width * height > maxJpegPixels(jpeg))
+    throw damagedFileError("TIFF");
+}
 
 export function jpegOfBlock(bytes, page, { start, end }) {
   const isOldStyle = page.compression === "old-style JPEG";
@@ -23,6 +45,7 @@ export function jpegOfBlock(bytes, page, { start, end }) {
     throw isOldStyle
       ? unsupportedError("a TIFF with old-style JPEG compression")
       : damagedFileError("TIFF");
+  checkJpegSize(block, page);
   // A whole JFIF file in a strip is YCbCr, whatever the tags say.
   const isYCbCr =
     page.colour === "YCbCr" || isOldStyle || textAt(block, 6, 4) === "JFIF";

@@ -1,11 +1,13 @@
 // What a TIFF's tags say of its main picture. Strips and tiles are both "blocks".
 import { colourSpaceOf } from "../colourProfile";
+import { MAX_EXPANSION } from "../expansion";
 import {
   checkPixelCount,
   damagedFileError,
   truncatedFileError,
   unsupportedError,
 } from "../refusals";
+import { unsupportedFeature } from "./support";
 import { isLittleEndian, readTags } from "./tags";
 
 const COMPRESSIONS = {
@@ -44,6 +46,7 @@ const SAMPLE_FORMATS = {
 };
 const [PREMULTIPLIED, STRAIGHT] = [1, 2];
 const MAX_PREVIEWS = 4;
+const MIN_TILE_WIDTH = 16;
 
 function tagsAt(bytes, index) {
   try {
@@ -130,8 +133,20 @@ const isConsistent = (page) =>
     page.bits,
     page.samples,
   ].every(isCount) &&
+  (page.across === 1 || page.blockWidth >= MIN_TILE_WIDTH) &&
   page.blocks.length >= page.across * page.down * page.planes &&
   (page.colour !== "palette" || page.palette?.length >= 3 * 2 ** page.bits);
+
+/** The fewest bytes in which its compression could hold the page. */
+function leastBytes(page) {
+  const { compression, across, blockWidth, height, samples, bits } = page;
+  const pixels = across * blockWidth * height;
+  if (compression.endsWith("JPEG")) return pixels / MAX_EXPANSION.JPEG;
+  if (compression in MAX_EXPANSION)
+    return (pixels * samples * bits) / 8 / MAX_EXPANSION[compression];
+  // A fax codes black and white only, and a row in as little as one bit.
+  return samples * bits === 1 ? (across * height) / 8 : Infinity;
+}
 
 export function readPage(bytes) {
   const { tags, isFirst } = mainDirectory(bytes);
@@ -151,5 +166,7 @@ export function readPage(bytes) {
   if (!isConsistent(page)) throw damagedFileError("TIFF");
   checkPixelCount(page);
   checkPixelCount({ width: page.blockWidth, height: page.blockHeight });
+  if (!unsupportedFeature(page) && leastBytes(page) > bytes.length)
+    throw damagedFileError("TIFF");
   return page;
 }

@@ -23,12 +23,7 @@ async function withReversedBits(bytes, pause) {
 }
 
 /** Gives a function that reads the block's row `y`, from the top down. */
-async function openBlock(
-  bytes,
-  page,
-  { block, height },
-  { pause, decodeJpeg },
-) {
+async function openBlock(bytes, page, { block, height }, { decodeJpeg }) {
   const { blockWidth: width, compression } = page;
   const samples = page.samples / page.planes;
   if (compression.endsWith("JPEG"))
@@ -38,10 +33,7 @@ async function openBlock(
       decodeJpeg,
     );
 
-  const stored = bytes.subarray(block.start, block.end);
-  const input = page.isLowBitFirst
-    ? await withReversedBits(stored, pause)
-    : stored;
+  const input = bytes.subarray(block.start, block.end);
   const rowBytes = Math.ceil((width * samples * page.bits) / 8);
   const output = new Uint8Array(rowBytes * height);
   const fillTo = DECODERS[compression](input, output, page);
@@ -57,7 +49,11 @@ async function openBlock(
 }
 
 /** Awaits `onRow(levels)` for each row, with a pixel's samples side by side. */
-export async function forEachRow(bytes, page, tools, onRow) {
+export async function forEachRow(file, page, tools, onRow) {
+  const bytes =
+    page.isLowBitFirst && !page.compression.endsWith("JPEG")
+      ? await withReversedBits(file, tools.pause)
+      : file;
   const { width, samples, planes, across, down, blockHeight } = page;
   const blockSamples = page.blockWidth * samples;
   for (let band = 0; band < down; band++) {
