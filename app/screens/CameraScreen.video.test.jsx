@@ -106,7 +106,8 @@ test("a recording that the camera drops says why", async () => {
   await act(async () =>
     phone.camera.recording.fail(new Error("The encoder failed")),
   );
-  await seeText("The encoder failed");
+  await seeText("The video could not be recorded");
+  expect(screen.queryByText(/encoder/)).toBeNull();
   expect(recordOf(id).captures).toEqual([]);
 });
 

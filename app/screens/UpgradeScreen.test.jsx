@@ -84,8 +84,8 @@ test.each([
 test.each([
   [
     "unreachable",
-    () => Promise.reject(new Error("There is no connection.")),
-    /no connection/,
+    () => Promise.reject(new Error("BillingResponseCode 12")),
+    /reached. Check the connection, then try again.$/,
   ],
   ["silent", never, /did not answer in time/],
   ["empty", async () => [], /no purchase to restore/],

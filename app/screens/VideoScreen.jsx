@@ -5,11 +5,12 @@ import EmptyState from "../components/ui/EmptyState";
 import Screen from "../components/ui/Screen";
 import useCapture from "../hooks/projects/useCapture";
 import useFileUri from "../hooks/useFileUri";
+import { describeError } from "../utils/errors";
 import { formatDateTime } from "../utils/text";
 import styles from "./VideoScreen.styles";
 
-const Unplayable = ({ error }) => (
-  <EmptyState title="The video cannot be played" text={error.message} />
+const Unplayable = ({ reason }) => (
+  <EmptyState title="The video cannot be played" text={reason} />
 );
 
 function Player({ uri }) {
@@ -19,7 +20,7 @@ function Player({ uri }) {
     player.play();
   }, [player]);
   return error ? (
-    <Unplayable error={error} />
+    <Unplayable reason="Its file is damaged or missing, or in a format that this device cannot play." />
   ) : (
     <VideoView testID="video-player" player={player} style={styles.video} />
   );
@@ -35,7 +36,7 @@ export default function VideoScreen({ route }) {
       }
     >
       {uri && <Player uri={uri} />}
-      {error && <Unplayable error={error} />}
+      {error && <Unplayable reason={describeError(error)} />}
     </Screen>
   );
 }

@@ -4,6 +4,8 @@
 //   restore()    → the purchases that the user owns
 //   onUpdate(cb) → stops when its result is called; cb gets purchases that change later
 // A purchase is { productId, purchaseToken, state: "pending" | "active" | "revoked" }.
+// Only a UserError's words reach the user.
+import { explainedError } from "../utils/errors";
 import { sleep } from "../utils/timeout";
 
 const PRODUCT = { productId: "pro", price: "$4.99" };
@@ -20,7 +22,8 @@ const purchaseIn = (state) => ({
 
 async function answer() {
   await sleep(DELAY_MS);
-  if (outcome === "failed") throw new Error("The store refused the request.");
+  if (outcome === "failed")
+    throw explainedError("The store refused the request.");
 }
 
 export default {

@@ -1,7 +1,8 @@
 import pLimit from "p-limit";
 import { create } from "zustand";
 import Billing from "../services/Billing";
-import { toUserError } from "../services/storage/diskSpace";
+import { causeOf } from "../services/storage/diskSpace";
+import { UserError } from "../utils/errors";
 import { withTimeout } from "../utils/timeout";
 import {
   isPending,
@@ -40,7 +41,7 @@ async function setEntitlement({ productId, purchaseToken, state }) {
     useEntitlement.setState(entitlement);
     showDialog({
       title: "The store's answer could not be saved",
-      message: `${toUserError(error, error.message).title}. Use Restore purchase after you next start the app.`,
+      message: `${causeOf(error)} Use Restore purchase after you next start the app.`,
     });
   }
 }
@@ -90,7 +91,9 @@ function askStore(request) {
   const isLatest = newTurn();
   const report = (message) => isLatest() && replaceStoreMessage(message);
   const answering = request(isLatest).catch((error) =>
-    report(`The store could not be reached. ${error.message}`),
+    report(
+      `The store could not be reached. ${error instanceof UserError ? error.message : "Check the connection, then try again."}`,
+    ),
   );
   return withTimeout(STORE_TIMEOUT_MS, answering).catch(() =>
     report(

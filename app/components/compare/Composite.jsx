@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import { View } from "react-native";
+import { explainedError } from "../../utils/errors";
 import StoredImage from "../ui/StoredImage";
 import styles from "./Composite.styles";
 
@@ -34,7 +35,7 @@ export default function Composite({
     contentFit: "fill",
     cachePolicy: "none",
     onLoad,
-    onError: () => onError(new Error("A part of it could not be loaded.")),
+    onError: () => onError(explainedError("A part of it could not be loaded.")),
   };
 
   return (

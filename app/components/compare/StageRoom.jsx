@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import usePicture from "../../hooks/compare/usePicture";
 import useLayoutSize from "../../hooks/ui/useLayoutSize";
+import { describeError } from "../../utils/errors";
 import EmptyState from "../ui/EmptyState";
 import styles from "./StageRoom.styles";
 
@@ -16,7 +17,7 @@ export default function StageRoom({ pair, children }) {
       {error && (
         <EmptyState
           title={`${then.error ? "The old photo" : "The shot"} could not be loaded`}
-          text={error.message}
+          text={describeError(error)}
         />
       )}
       {room && pictures.then && pictures.now && children(pictures, room)}

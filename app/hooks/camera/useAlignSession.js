@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
-import { toUserError } from "../../services/storage/diskSpace";
+import { causeOf } from "../../services/storage/diskSpace";
 import { createAlignSession } from "../../stores/camera/alignSession";
 import { showNotice } from "../../stores/messages";
 import { saveAlignment } from "../../stores/library/projects";
@@ -18,9 +18,7 @@ function keepSaved(session, projectId) {
     isUnsaved = false;
     saveAlignment(projectId, session.getState().alignment).catch((error) => {
       isUnsaved = true;
-      showNotice(
-        `Alignment not saved. ${toUserError(error, error.message).title}`,
-      );
+      showNotice(`Alignment not saved. ${causeOf(error)}`);
     });
   }
   const unsubscribe = session.live.subscribe((now, before) => {

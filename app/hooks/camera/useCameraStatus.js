@@ -3,6 +3,7 @@ import {
   ensureCameraPermission,
   watchCameraPermission,
 } from "../../services/permissions";
+import { describeError } from "../../utils/errors";
 
 const START_TIMEOUT_MS = 12000;
 
@@ -30,7 +31,7 @@ export default function useCameraStatus(wanted, setup) {
     askedOnTry.current = tries;
     ensureCameraPermission(mayAsk).then(
       (granted) => settle({ status: granted ? "starting" : "denied" }),
-      ({ message }) => settle({ status: "failed", message }),
+      (error) => settle({ status: "failed", message: describeError(error) }),
     );
     return () => {
       current = false;

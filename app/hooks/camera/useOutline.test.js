@@ -65,7 +65,7 @@ test.each([
   [
     "another fault",
     { at: "background", kind: "error" },
-    /outline could not be drawn.*background failed/,
+    /outline could not be drawn.*system reported a fault/,
   ],
 ])("%s is named, and asking again tries again", async (_, fault, words) => {
   phone.fault = fault;

@@ -1,4 +1,5 @@
 import { wrap } from "comlink";
+import { explainedError } from "../../utils/errors";
 
 /** `call(name, ...args)` runs what the worker exposes, and rejects if the worker could not load. */
 export function connectWorker(worker) {
@@ -6,7 +7,7 @@ export function connectWorker(worker) {
   const waiting = new Set();
   let fault;
   worker.onerror = () => {
-    fault = new Error(
+    fault = explainedError(
       "A part of the app did not load. Check the connection, or reload the page.",
     );
     waiting.forEach((reject) => reject(fault));

@@ -2,6 +2,7 @@ import { CameraView } from "expo-camera";
 import pLimit from "p-limit";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { throwIfAborted } from "../../utils/abort";
+import { explainedError } from "../../utils/errors";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { turnToScreen, videoWindow } from "../../utils/geometry/framing";
 import { clamp } from "../../utils/numbers";
@@ -45,7 +46,7 @@ export default function CameraFeed({
       }),
       screenDegrees(),
     ]);
-    if (!picture) throw new Error("The camera gave no picture.");
+    if (!picture) throw explainedError("The camera gave no picture.");
     if (signal?.aborted) picture.release();
     throwIfAborted(signal);
     return {

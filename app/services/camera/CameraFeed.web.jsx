@@ -6,6 +6,7 @@ import {
   useRef,
   useState,
 } from "react";
+import { explainedError } from "../../utils/errors";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
 import { startEncoding } from "../encoding/encoder.web";
@@ -23,7 +24,7 @@ const DISCONNECTED = "The camera was disconnected.";
 
 async function openStream() {
   if (!navigator.mediaDevices)
-    throw new Error(
+    throw explainedError(
       "A browser gives the camera only to https pages and localhost.",
     );
   return navigator.mediaDevices.getUserMedia({ video: WISHES });
@@ -125,7 +126,7 @@ export default function CameraFeed({
     return {
       async grab({ silent } = {}) {
         // A stream that has ended still gives a picture: a black one.
-        if (!video.srcObject?.active) throw new Error(DISCONNECTED);
+        if (!video.srcObject?.active) throw explainedError(DISCONNECTED);
         const { originX, originY, width, height } = cropNow();
         // Drawn, since a bitmap taken from the video may keep its turn as a tag only.
         const canvas = new OffscreenCanvas(width, height);

@@ -1,6 +1,6 @@
 import { createVideoPlayer } from "expo-video";
 import { frameOf } from "../../utils/geometry/alignment";
-import { noSpaceError } from "../../utils/errors";
+import { explainedError, noSpaceError } from "../../utils/errors";
 import { extensionOf } from "../../utils/library/paths";
 import { sleep } from "../../utils/timeout";
 import { thumbnailFrom } from "../encoding/encoder";
@@ -42,7 +42,7 @@ export async function recordVideo(camera, orientation) {
     maxFileSize: Math.min(videoRoomBytes(), MAX_VIDEO_BYTES),
   });
   const durationMs = Date.now() - startedAt;
-  if (!result?.uri) throw new Error("The camera gave no video.");
+  if (!result?.uri) throw explainedError("The camera gave no video.");
   return {
     file: { uri: result.uri },
     extension: extensionOf(result.uri),

@@ -1,3 +1,4 @@
+import { explainedError } from "../../utils/errors";
 import { shrunkTo } from "../../utils/geometry/framing";
 import { thumbnailFrom } from "../encoding/encoder";
 import { joinChunks } from "./videoChunks.web";
@@ -59,6 +60,6 @@ export async function recordVideo(
     stream.getTracks().forEach((track) => track.stop());
   }
   if (chunks.length === 0)
-    throw new Error("The recording ended before its first frame.");
+    throw explainedError("The recording ended before its first frame.");
   return joinChunks(chunks);
 }

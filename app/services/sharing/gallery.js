@@ -1,5 +1,6 @@
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { Platform } from "react-native";
+import { explainedError } from "../../utils/errors";
 import { deleteTempFile, copyToTempFile } from "../storage/files";
 
 /** Asks to add only, never to read. Android 11 and later need no grant for that. */
@@ -10,7 +11,7 @@ export async function ensureGalleryPermission() {
 
 export async function addToGallery(path, name) {
   if (!(await ensureGalleryPermission()))
-    throw new Error("Access to the gallery is denied.");
+    throw explainedError("Access to the gallery is denied.");
   const named = await copyToTempFile(path, name);
   try {
     await Asset.create(named.uri);

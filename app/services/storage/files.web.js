@@ -1,5 +1,6 @@
 // Blobs in IndexedDB, where a write is whole or absent by itself.
 import { createStore, get, promisifyRequest, set } from "idb-keyval";
+import { explainedError } from "../../utils/errors";
 import { mimeTypeOf } from "../../utils/library/paths";
 
 const HEADER_BYTES = 64 * 1024;
@@ -14,7 +15,7 @@ export async function blobOf(source) {
   const blob =
     typeof source === "string" ? await get(source, fileStore) : source.blob;
   if (!blob)
-    throw new Error("Its file is missing from this browser's storage.");
+    throw explainedError("Its file is missing from this browser's storage.");
   return blob;
 }
 

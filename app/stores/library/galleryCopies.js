@@ -2,6 +2,7 @@
 import pLimit from "p-limit";
 import { addToGallery } from "../../services/sharing/gallery";
 import { listFolder, remove, writeText } from "../../services/storage/files";
+import { describeError } from "../../utils/errors";
 import { captureFileName } from "../../utils/fileNames";
 import { showNotice } from "../messages";
 import { useSettings } from "../settings";
@@ -22,7 +23,9 @@ const copyToGallery = (pending) =>
       const { name } = recordOf(pending.projectId).project;
       await addToGallery(capture.fileUri, captureFileName(name, capture)).catch(
         (error) =>
-          showNotice(`Saved here, but not to the gallery. ${error.message}`),
+          showNotice(
+            `Saved here, but not to the gallery. ${describeError(error)}`,
+          ),
       );
     }
     await remove(noteOf(pending)).catch(() => {});
