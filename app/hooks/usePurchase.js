@@ -1,29 +1,24 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useLayoutEffect } from "react";
+import { useEffect } from "react";
 import { isPending, useEntitlement } from "../stores/entitlement";
 import {
   buyPro,
-  clearStoreMessage,
+  PENDING,
   restorePro,
-  useStoreMessage,
+  useStoreRequest,
+  viewStoreMessages,
 } from "../stores/purchases";
-import useExclusiveTask from "./useExclusiveTask";
-
-const PENDING =
-  "Your purchase is pending. Pro unlocks when the store completes it.";
 
 /** Buy and Restore, with their progress and the store's latest message. */
 export default function usePurchase() {
-  const [running, start] = useExclusiveTask();
-  const { message } = useStoreMessage();
+  const { running, message } = useStoreRequest();
   const pending = useEntitlement(isPending);
   const isFocused = useIsFocused();
-  // A message is not carried from one visit to the next.
-  useLayoutEffect(clearStoreMessage, [isFocused]);
+  useEffect(() => (isFocused ? viewStoreMessages() : undefined), [isFocused]);
   return {
     running,
     message: message ?? (pending ? PENDING : null),
-    buy: () => start("buy", buyPro),
-    restore: () => start("restore", restorePro),
+    buy: buyPro,
+    restore: restorePro,
   };
 }

@@ -136,6 +136,39 @@ test.each([
   },
 );
 
+async function buyAndClose() {
+  await launchWith(3);
+  await tapId("new-project");
+  await tapId("buy");
+  await tapLabel("Close");
+}
+
+test("a purchase still runs when its sheet is opened again, and is not sent twice", async () => {
+  const answer = delayAnswer("buy");
+  await buyAndClose();
+  await tapId("new-project");
+  expect(screen.getByTestId("buy")).toBeBusy();
+  await tapId("buy");
+  expect(Billing.buy).toHaveBeenCalledTimes(1);
+  await answer(null);
+  expect(storeMessages()).toEqual(["The purchase was cancelled."]);
+  expect(screen.getByTestId("buy")).not.toBeBusy();
+});
+
+test.each([
+  ["failed", /The store refused/],
+  ["cancelled", /was cancelled/],
+  ["pending", /is pending/],
+])(
+  "a purchase that ends as %s behind a closed sheet is told",
+  async (outcome, words) => {
+    setLocalOutcome(outcome);
+    await buyAndClose();
+    await pass(1000);
+    expect(storeMessages()).toEqual([expect.stringMatching(words)]);
+  },
+);
+
 test("a slow refusal does not overrule a newer answer", async () => {
   const answer = delayAnswer("restore");
   setLocalOutcome("pending");

@@ -15,15 +15,30 @@ import { hideNotice, showDialog, showNotice } from "./messages";
 const STORE_TIMEOUT_MS = 60000;
 const THANKS = "Pro is active. Thank you!";
 
-/** The store's latest answer, or null where the entitlement says it all. */
-export const useStoreMessage = create(() => ({ message: null }));
+export const PENDING =
+  "Your purchase is pending. Pro unlocks when the store completes it.";
 
-export const clearStoreMessage = () =>
-  useStoreMessage.setState({ message: null });
+/**
+ * `running` is "buy", "restore" or null. `message` is the store's latest answer,
+ * or null where the entitlement says it all.
+ */
+export const useStoreRequest = create(() => ({ running: null, message: null }));
+
+let viewers = 0;
+
+/** Says that a screen shows the store's messages, until the returned function is called. */
+export function viewStoreMessages() {
+  viewers += 1;
+  return () => {
+    viewers -= 1;
+    useStoreRequest.setState({ message: null });
+  };
+}
 
 function replaceStoreMessage(message) {
-  hideNotice(THANKS);
-  useStoreMessage.setState({ message });
+  [THANKS, PENDING].forEach(hideNotice);
+  if (viewers > 0) useStoreRequest.setState({ message });
+  else if (message) showNotice(message);
 }
 
 /** What was paid for counts even when it cannot be written down. */
@@ -61,6 +76,7 @@ const applyPurchase = (purchase) =>
     const isFinal = ["active", "revoked"].includes(purchase.state);
     if (!isFinal && useEntitlement.getState().isPro) return;
     newTurn();
+    const wasPending = isPending(useEntitlement.getState());
     await setEntitlement(purchase);
     replaceStoreMessage(
       purchase.state === "revoked"
@@ -68,6 +84,8 @@ const applyPurchase = (purchase) =>
         : null,
     );
     if (purchase.state === "active") showNotice(THANKS);
+    if (isPending(purchase) && !wasPending && viewers === 0)
+      showNotice(PENDING);
   });
 
 async function buy(isLatest) {
@@ -81,12 +99,17 @@ async function restore(isLatest) {
   const purchase = owned.find(({ state }) => state === "active") ?? owned[0];
   if (purchase) return applyPurchase(purchase);
   if (!isLatest()) return;
-  if (isPending(useEntitlement.getState())) await applyPurchase(NO_PURCHASE);
-  replaceStoreMessage("The store has no purchase to restore.");
+  const wasPending = isPending(useEntitlement.getState());
+  if (wasPending) await applyPurchase(NO_PURCHASE);
+  replaceStoreMessage(
+    `${wasPending ? "The pending purchase did not complete. " : ""}The store has no purchase to restore.`,
+  );
 }
 
 /** The wait has an end, but the request has none: its answer counts whenever it comes. */
-function askStore(request) {
+async function askStore(name, request) {
+  if (useStoreRequest.getState().running) return;
+  useStoreRequest.setState({ running: name });
   replaceStoreMessage(null);
   const isLatest = newTurn();
   const report = (message) => isLatest() && replaceStoreMessage(message);
@@ -95,15 +118,16 @@ function askStore(request) {
       `The store could not be reached. ${error instanceof UserError ? error.message : "Check the connection, then try again."}`,
     ),
   );
-  return withTimeout(STORE_TIMEOUT_MS, answering).catch(() =>
+  await withTimeout(STORE_TIMEOUT_MS, answering).catch(() =>
     report(
       "The store did not answer in time. If it confirms a purchase later, that still counts.",
     ),
   );
+  useStoreRequest.setState({ running: null });
 }
 
-export const buyPro = () => askStore(buy);
-export const restorePro = () => askStore(restore);
+export const buyPro = () => askStore("buy", buy);
+export const restorePro = () => askStore("restore", restore);
 
 export const fetchProduct = () =>
   withTimeout(STORE_TIMEOUT_MS, Billing.getProduct(), new Error("No answer."));
