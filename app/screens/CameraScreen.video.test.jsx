@@ -91,6 +91,47 @@ test("a stop straight after the start still ends the recording", async () => {
   await storedCaptures(id, 1);
 });
 
+const OVERDUE = /still finishing the video/;
+
+test.each([
+  ["Stop", () => tapLabel("Stop recording")],
+  ["Back", () => tapId("back")],
+])(
+  "a video that is finished 40 s after %s is kept, with its own length",
+  async (_, stop) => {
+    phone.camera.finishMs = 40000;
+    const id = await startRecording();
+    await stop();
+    await pass(16000);
+    expect(screen.getByText(OVERDUE)).toBeOnTheScreen();
+    await pass(25000);
+    expect((await storedCaptures(id, 1))[0].durationMs).toBe(3000);
+    expect(screen.queryByText(OVERDUE)).toBeNull();
+  },
+);
+
+test("a camera that never finishes does not trap the user", async () => {
+  phone.camera.finishMs = 1e9;
+  await startRecording();
+  await tapLabel("Stop recording");
+  await pass(16000);
+  await tapLabel("Keep waiting");
+  await tapId("back");
+  await tapLabel("Stop waiting");
+  expect(screen.queryByTestId("native-camera")).toBeNull();
+  expect(phone.locks.at(-1)).toBe("DEFAULT");
+});
+
+test("a video that comes after the user has stopped waiting is kept too", async () => {
+  phone.camera.finishMs = 40000;
+  const id = await startRecording();
+  await tapLabel("Stop recording");
+  await pass(16000);
+  await tapLabel("Stop waiting");
+  await pass(25000);
+  await storedCaptures(id, 1);
+});
+
 test("a filling disk stops the recording in time, keeps it and says why; a full one refuses to start", async () => {
   phone.freeBytes = 500e6;
   const id = await startRecording();

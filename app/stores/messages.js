@@ -33,6 +33,13 @@ export function closeDialog() {
   useMessages.setState(({ dialogs }) => ({ dialogs: dialogs.slice(1) }));
 }
 
+/** Takes back a question that needs no answer any more. */
+export function hideDialog(title) {
+  useMessages.setState(({ dialogs }) => ({
+    dialogs: dialogs.filter((dialog) => dialog.title !== title),
+  }));
+}
+
 export function showError(error, title) {
   showDialog(toUserError(error, title));
 }

@@ -1,5 +1,6 @@
 // After the Swift in expo-camera/ios/Current, and ExpoCameraView.kt.
-// `phone.camera` sets faults: mountError, neverReady, silent, and `gate`, a promise that holds each shot.
+// `phone.camera` sets faults: mountError, neverReady, silent, `gate`, a promise that holds each shot,
+// and `finishMs`, the time from a recording's stop to its file.
 import { Component } from "react";
 import { Platform, View } from "react-native";
 import { edit, quarters, rawOf, turned } from "../pictures";
@@ -174,7 +175,9 @@ export class CameraView extends Component {
   }
 
   stopRecording() {
-    phone.camera.recording?.end();
+    const { recording, finishMs } = phone.camera;
+    if (recording && finishMs) setTimeout(recording.end, finishMs);
+    else recording?.end();
     phone.camera.recording = null;
   }
 

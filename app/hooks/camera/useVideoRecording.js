@@ -5,7 +5,24 @@ import { startRecording } from "../../services/camera/recordingSession";
 import { hasRoomForVideo } from "../../services/camera/recordingSpace";
 import { queueVideo } from "../../stores/library/captureQueue";
 import { createPendingCapture } from "../../stores/library/captures";
-import { showNotice, withErrorDialog } from "../../stores/messages";
+import {
+  hideDialog,
+  showDialog,
+  showNotice,
+  withErrorDialog,
+} from "../../stores/messages";
+
+const OVERDUE = "The camera is still finishing the video";
+
+// iOS drops an unfinished video when its camera is unmounted, so only the user may end the wait.
+const askToWait = (recording) =>
+  showDialog({
+    title: OVERDUE,
+    message:
+      "It is saved as soon as it is ready. If you stop waiting, it may be lost.",
+    actions: [{ label: "Stop waiting", danger: true, run: recording.giveUp }],
+    dismiss: "Keep waiting",
+  });
 
 /** `startedAt` is null unless a recording runs. However it ends, what it has is kept. */
 export default function useVideoRecording({
@@ -25,7 +42,10 @@ export default function useVideoRecording({
       orientation,
     );
     const journal = openJournal(pending);
-    const recording = startRecording(feedRef.current, journal.add);
+    const recording = startRecording(feedRef.current, {
+      onChunk: journal.add,
+      onOverdue: () => askToWait(recording),
+    });
     running.current = recording;
     setStartedAt(Date.now());
     recording.video
@@ -34,7 +54,8 @@ export default function useVideoRecording({
         () => false,
       )
       .then(journal.close);
-    await recording.video.finally(() => {
+    await recording.ended.finally(() => {
+      hideDialog(OVERDUE);
       running.current = null;
       setStartedAt(null);
     });
