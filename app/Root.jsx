@@ -25,7 +25,6 @@ import ProjectsScreen from "./screens/ProjectsScreen";
 import SettingsScreen from "./screens/SettingsScreen";
 import UpgradeScreen from "./screens/UpgradeScreen";
 import VideoScreen from "./screens/VideoScreen";
-import { matchNewShots } from "./stores/library/matching";
 import { startUp } from "./stores/startup";
 import { colors } from "./theme";
 
@@ -58,7 +57,6 @@ export default function Root() {
       setReady(true),
     );
   }, []);
-  useEffect(() => matchNewShots(), []);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -18,6 +18,7 @@ import {
   tapLabel,
   until,
 } from "../../test/screens";
+import { PRIORITY } from "../stores/backgroundQueue";
 import { matchCapture, savePins } from "../stores/library/matching";
 import { recordOf } from "../stores/library/records";
 import { transformPoint } from "../utils/geometry/matrix";
@@ -123,7 +124,7 @@ test("a search that ends after the user has pinned leaves the pins alone", async
   const pins = [{ from: { x: 0.5, y: 0.5 }, to: { x: 0.4, y: 0.5 } }];
   await act(() =>
     Promise.all([
-      matchCapture(captureIn(projectId)),
+      matchCapture(captureIn(projectId), { priority: PRIORITY.awaited }),
       savePins(captureIn(projectId), pins),
     ]),
   );

@@ -12,16 +12,18 @@ export default function useOutline({ uri, width, height }, wanted) {
   const [found, setFound] = useState(null);
   useEffect(() => {
     if (!wanted) return undefined;
-    let isCurrent = true;
+    const control = new AbortController();
+    const { signal } = control;
     const settle = (file, error) =>
-      isCurrent && setFound({ uri, outline: { file, error } });
-    ensureOutline({ uri, width, height }, () => settle(null, null)).then(
+      !signal.aborted && setFound({ uri, outline: { file, error } });
+    const onMissing = () => settle(null, null);
+    ensureOutline({ uri, width, height }, { onMissing, signal }).then(
       (file) => settle(file, null),
       (error) =>
         settle(null, toUserError(error, "The outline could not be drawn")),
     );
     return () => {
-      isCurrent = false;
+      control.abort();
       setFound((last) => (last?.outline.error ? null : last));
     };
   }, [uri, width, height, wanted]);

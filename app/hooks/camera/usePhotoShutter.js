@@ -5,8 +5,10 @@ import {
 } from "react-native-reanimated";
 import { takePreview } from "../../services/camera/preview";
 import { lightTap } from "../../services/haptics";
+import { withJobsHeld } from "../../stores/backgroundQueue";
 import { queuePhoto } from "../../stores/library/captureQueue";
 import { createPendingCapture } from "../../stores/library/captures";
+import { matchCapture } from "../../stores/library/matching";
 import { withErrorDialog } from "../../stores/messages";
 import { UserError } from "../../utils/errors";
 import { withTimeout } from "../../utils/timeout";
@@ -54,6 +56,8 @@ export default function usePhotoShutter({
       ),
     );
     queuePhoto(pending, await grabbing, location);
+    // Its turn comes once the shot is stored. If it fails, Compare tries again and tells.
+    matchCapture(pending).catch(() => {});
   }
 
   // By then a shot or a recording may be running on a new feed.
@@ -63,7 +67,7 @@ export default function usePhotoShutter({
     flash,
     shoot: () =>
       startTask("photo", () =>
-        withErrorDialog("No photo was taken", takePhoto),
+        withErrorDialog("No photo was taken", () => withJobsHeld(takePhoto)),
       ),
     grabPreview: (maxSide, { signal } = {}) =>
       answerOf(takePreview(feedRef.current, maxSide, signal), restartIfIdle),

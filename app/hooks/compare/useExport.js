@@ -1,11 +1,26 @@
 import { useEffect, useRef, useState } from "react";
-import { withWarped } from "../../services/drawing/pixels";
+import { warpAll } from "../../services/drawing/pixels";
 import { withPictureOf } from "../../services/drawing/viewShot";
 import { shareFile } from "../../services/sharing/share";
+import { deleteTempFile } from "../../services/storage/files";
+import { PRIORITY, queueJob } from "../../stores/backgroundQueue";
 import { showError } from "../../stores/messages";
 import { abortable } from "../../utils/abort";
 import { exportFileName } from "../../utils/fileNames";
 import useExclusiveTask from "../useExclusiveTask";
+
+/** Lends `consume` a JPEG for each of `warps`, as its arguments. */
+async function withWarped(warps, consume, { signal }) {
+  const files = await queueJob((turn) => warpAll(warps, turn), {
+    priority: PRIORITY.urgent,
+    signal,
+  });
+  try {
+    return await consume(...files);
+  } finally {
+    files.forEach(deleteTempFile);
+  }
+}
 
 /**
  * Makes and shares one picture at a time; leaving the screen stops it. `exporting`

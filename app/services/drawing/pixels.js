@@ -1,6 +1,7 @@
 // Work on a picture's pixels, all of it in the background. A `file` is a stored
 // path or a temp file, and `options` may hold an abort `signal`.
 import { Platform } from "react-native";
+import { throwIfAborted } from "../../utils/abort";
 import { PAPER } from "../../utils/compare/pair";
 import { copyColourProfile } from "../../utils/formats/colourProfile";
 import { runInBackground } from "../background/runInBackground";
@@ -38,12 +39,15 @@ export async function warpToJpeg({ file, matrix, size }, options) {
   );
 }
 
-/** Lends `consume` a JPEG for each of `warps`, as its arguments. */
-export async function withWarped(warps, consume, options) {
-  const warping = warps.map((each) => warpToJpeg(each, options));
-  try {
-    return await consume(...(await Promise.all(warping)));
-  } finally {
-    await Promise.allSettled(warping.map((file) => file.then(deleteTempFile)));
-  }
+/** A JPEG for each of `warps`, or none if one fails or the work is cancelled. */
+export async function warpAll(warps, options) {
+  const results = await Promise.allSettled(
+    warps.map((each) => warpToJpeg(each, options)),
+  );
+  const files = results.map(({ value }) => value);
+  const failure = results.find(({ status }) => status === "rejected");
+  if (failure || options.signal.aborted) files.forEach(deleteTempFile);
+  throwIfAborted(options.signal);
+  if (failure) throw failure.reason;
+  return files;
 }

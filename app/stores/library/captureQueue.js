@@ -2,6 +2,7 @@
 import pLimit from "p-limit";
 import { create } from "zustand";
 import { encodeShot } from "../../services/encoding/encoder";
+import { withJobsHeld } from "../backgroundQueue";
 import { addPhoto, addPosition, addVideo } from "./captures";
 import { withGalleryCopy } from "./galleryCopies";
 import { tellOnce } from "../locationNotice";
@@ -23,7 +24,9 @@ async function enqueue(pending, failure, work) {
   // The toast of the shot before must not pass for this one.
   useCaptureQueue.setState({ stored: null });
   try {
-    await serially(work, () => useCaptureQueue.setState({ stored: pending }));
+    await withJobsHeld(() =>
+      serially(work, () => useCaptureQueue.setState({ stored: pending })),
+    );
     return true;
   } catch (error) {
     showError(error, failure);

@@ -1,17 +1,12 @@
 // Who sets a capture's registration: the matcher once, then the user.
-import pLimit from "p-limit";
 import { matchPictures } from "../../services/background/matchPictures";
 import {
   autoRegistration,
   registrationWithPins,
   snapshotMatrix,
 } from "../../utils/compare/registration";
-import { singleFlight } from "../../utils/singleFlight";
-import { betweenShots, burstOver } from "./betweenShots";
-import { useCaptureQueue } from "./captureQueue";
+import { queueJob } from "../backgroundQueue";
 import { captureOf, saveRegistration } from "./captures";
-
-const oneAtATime = pLimit(1);
 
 async function search(projectId, id, options) {
   const capture = captureOf(projectId, id);
@@ -32,22 +27,12 @@ async function search(projectId, id, options) {
   );
 }
 
-/** Resolves once a photo has a registration. */
-export const matchCapture = singleFlight(
-  ({ id }) => id,
-  ({ projectId, id }) =>
-    betweenShots((options) => search(projectId, id, options)),
-);
-
-function matchIfNew({ stored }, before) {
-  // A search that fails here runs again when Compare opens, which tells of its fault.
-  if (stored && stored !== before.stored)
-    burstOver()
-      .then(() => oneAtATime(matchCapture, stored))
-      .catch(() => {});
-}
-
-export const matchNewShots = () => useCaptureQueue.subscribe(matchIfNew);
+/** Resolves once a photo has a registration. It takes the queue's `priority` and `signal`. */
+export const matchCapture = ({ projectId, id }, options) =>
+  queueJob((turn) => search(projectId, id, turn), {
+    ...options,
+    key: `match:${id}`,
+  });
 
 export const setRegistrationInUse = ({ projectId, id }, inUse) =>
   saveRegistration(projectId, id, (current) =>

@@ -16,7 +16,7 @@ import {
 } from "../../services/storage/files";
 import { overlayOutline } from "../../utils/library/paths";
 import { overlayOf } from "../../utils/library/projectRecord";
-import { useCaptureQueue } from "./captureQueue";
+import { withJobsHeld } from "../backgroundQueue";
 import { ensureOutline } from "./outlines";
 import { deleteProject } from "./projects";
 import { recordOf } from "./records";
@@ -91,9 +91,7 @@ describe.each([
   test("an outline that is under way is not kept", async () => {
     const drawing = ensureOutline(overlay);
     while (jobsRun() === 0) await nextTurn();
-    useCaptureQueue.setState({ waiting: 1 });
-    await drop();
-    useCaptureQueue.setState({ waiting: 0 });
+    await withJobsHeld(drop);
     phone.steps = [];
     await drawing;
     expect(phone.steps).toContain("write");
