@@ -9,7 +9,6 @@ export const colors = {
   raised: "#161616",
   outline: "rgba(255,255,255,0.22)",
   scrim: "rgba(0,0,0,0.7)",
-  nearlyClear: "#00000001",
 };
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };

@@ -6,10 +6,12 @@ const LONG_AFTER_MS = 1000;
 const POINTERS = {
   touch: ({ fingers }) => ({
     down: (point) => fingers.down([point]),
+    move: (point) => fingers.move([point]),
     up: () => fingers.up(),
   }),
   mouse: ({ page: { mouse } }) => ({
     down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
+    move: ({ x, y }) => mouse.move(x, y),
     up: () => mouse.up(),
   }),
 };
@@ -23,7 +25,7 @@ async function middleOf(control) {
 /** A hand whose pace is set on the page's clock, so that a slow machine does not stretch it. */
 async function quickHand(phone, pointer) {
   const { clock } = phone.page;
-  const { down, up } = POINTERS[pointer](phone);
+  const { down, move, up } = POINTERS[pointer](phone);
   await clock.install();
   const tap = (point) => down(point).then(up);
 
@@ -45,7 +47,13 @@ async function quickHand(phone, pointer) {
       await up();
     });
   }
-  return { down, up, tap, doubleTap, withClockStopped };
+  async function drag(from, by) {
+    await down(from);
+    for (const part of [0.25, 0.5, 0.75, 1])
+      await move({ x: from.x + by.x * part, y: from.y + by.y * part });
+    await up();
+  }
+  return { tap, drag, doubleTap, withClockStopped };
 }
 
 for (const pointer of Object.keys(POINTERS)) {
@@ -116,6 +124,52 @@ for (const pointer of Object.keys(POINTERS)) {
     await expect(byId("capture-item")).toHaveCount(3);
   });
 
+  test(`by ${pointer}, a touch on the spot of the last tap counts if it is a drag, and only then`, async ({
+    launchCamera,
+  }) => {
+    const phone = await launchCamera();
+    const { byId, pointOn } = phone;
+    await phone.shoot();
+    const { drag, withClockStopped } = await quickHand(phone, pointer);
+    const place = (id) => async () =>
+      Math.round((await byId(id).boundingBox()).x);
+    const opacity = () => byId("opacity-value").innerText();
+    /** `button` is pressed at the spot, where it lies on some screen or other. */
+    async function expectOnlyDragsCount(button, surface, read) {
+      const spot = await pointOn(surface, 0.3);
+      const before = await read();
+      async function afterTapOnSpot(by) {
+        await byId("back").press("Enter");
+        await byId(button).click({ trial: true });
+        await withClockStopped(async (clock) => {
+          await byId(button).dispatchEvent("click", {
+            clientX: spot.x,
+            clientY: spot.y,
+          });
+          await expect
+            .poll(() => clock.runFor(5).then(() => byId(surface).count()))
+            .toBe(1);
+          await clock.runFor(50);
+          await drag(spot, by);
+        });
+      }
+      await afterTapOnSpot({ x: 3, y: 2 });
+      expect(await read()).toBe(before);
+      await afterTapOnSpot({ x: -60, y: 0 });
+      await expect.poll(read).not.toBe(before);
+    }
+    await expectOnlyDragsCount("open-camera", "opacity-slider", opacity);
+    await expectOnlyDragsCount("open-camera", "viewfinder", place("overlay"));
+    await byId("back").tap();
+    await byId("capture-compare").tap();
+    await byId("match-status").waitFor();
+    await expectOnlyDragsCount(
+      "capture-compare",
+      "compare-stage",
+      place("compare-divider"),
+    );
+  });
+
   test(`by ${pointer}, the end of a long press does not answer the menu that it opened`, async ({
     launch,
   }) => {
@@ -151,3 +205,63 @@ test("straight after a tap, a tap elsewhere and the keyboard both work", async (
     await expect(byId("project-name")).toBeVisible();
   });
 });
+
+test("a list scrolls under a finger that lands on the spot of the last tap", async ({
+  launch,
+}) => {
+  const phone = await launch({ viewport: { width: 568, height: 320 } });
+  await phone.byLabel("Settings").tap();
+  const { tap, drag, withClockStopped } = await quickHand(phone, "touch");
+  const spot = await middleOf(phone.byId("restore"));
+  await withClockStopped(async () => {
+    await tap(spot);
+    await drag(spot, { x: 0, y: -80 });
+  });
+  const { y } = await phone.pointOn("restore");
+  expect(y).toBeLessThan(spot.y - 20);
+});
+
+for (const [width, height] of [
+  [390, 844],
+  [844, 390],
+  [320, 568],
+  [568, 320],
+  [1024, 768],
+])
+  test(`at ${width} × ${height}, no destructive answer opens under the press that asked`, async ({
+    launchCamera,
+  }) => {
+    const phone = await launchCamera({ viewport: { width, height } });
+    const { page, byId, byLabel } = phone;
+    await phone.shoot();
+    await byId("back").tap();
+
+    async function askAt(control, { x, y }) {
+      await control.click({ trial: true });
+      await control.dispatchEvent("click", { clientX: x, clientY: y });
+      await expect(byId("confirm")).toBeEnabled();
+      const box = await byId("confirm").boundingBox();
+      expect(
+        Math.max(
+          box.x - x,
+          x - box.x - box.width,
+          box.y - y,
+          y - box.y - box.height,
+        ),
+      ).toBeGreaterThan(39);
+    }
+    for (let part = 0.3; part < 0.8; part += 0.07) {
+      await askAt(byLabel("Delete"), {
+        x: width / 2,
+        y: Math.round(height * part),
+      });
+      await byLabel("Cancel").press("Enter");
+      await page.waitForTimeout(400);
+    }
+
+    await byId("back").tap();
+    await byLabel("Rename or delete Chapel").tap();
+    await askAt(byLabel("Delete"), await middleOf(byLabel("Delete")));
+    await byId("confirm").tap();
+    await expect(phone.byText("No projects yet")).toBeVisible();
+  });

@@ -4,6 +4,7 @@ import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
+import useSecondTapWatch from "../../hooks/ui/useSecondTapWatch";
 import { keepToSlider } from "../../services/pointer";
 import {
   changeOpacity,
@@ -54,6 +55,9 @@ export default function OpacityRuler({ session, disabled }) {
     (state) => grabbedAt ?? state.alignment.opacity,
   );
   const release = () => setGrabbedAt(null);
+  const secondTap = useSecondTapWatch();
+  // The thumb has jumped to an ignored tap, and goes back by being mounted anew.
+  const [ignoredTaps, setIgnoredTaps] = useState(0);
 
   // The browser's slider keeps its first position when insets move it, so it is mounted anew.
   const { left, right } = useSafeAreaInsets();
@@ -74,9 +78,9 @@ export default function OpacityRuler({ session, disabled }) {
       style={styles.ruler}
     >
       <Ticks />
-      <View ref={keepToSlider} aria-hidden>
+      <View ref={keepToSlider} aria-hidden {...secondTap.props}>
         <Slider
-          key={place}
+          key={`${place} ${ignoredTaps}`}
           maximumValue={100}
           step={1}
           value={value}
@@ -91,9 +95,12 @@ export default function OpacityRuler({ session, disabled }) {
             setGrabbedAt(value);
             session.changeDisplay("steady");
           }}
-          onValueChange={(opacity) => dragOpacity(session, opacity)}
+          onValueChange={(opacity) =>
+            secondTap.isIgnored() || dragOpacity(session, opacity)
+          }
           onSlidingComplete={(opacity) => {
-            changeOpacity(session, opacity);
+            if (secondTap.isIgnored()) setIgnoredTaps(ignoredTaps + 1);
+            else changeOpacity(session, opacity);
             release();
           }}
           // In the browser a cancelled touch never completes.

@@ -4,9 +4,12 @@ import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { ZOOM_CURVE } from "../../services/camera/capabilities";
 import { isOverlaySeen } from "../../stores/camera/overlayDisplay";
+import { DRAG_SLOP, isOnTap } from "../../stores/lastTap";
 import { moveOverlay } from "../../utils/geometry/alignment";
 import { motionSince, takeGrip } from "../../utils/geometry/grip";
 import { zoomCamera } from "../../utils/geometry/cameraZoom";
+import { distance } from "../../utils/geometry/matrix";
+import useGuardedTap from "../ui/useGuardedTap";
 
 /** What touches act on: "overlay", "camera", or nothing while the overlay cannot be seen. */
 export const targetOf = (state) =>
@@ -24,7 +27,7 @@ export function applyMotion(target, alignment, motion, frame, photo) {
 // One manual gesture, since the stock pinch and rotation have dead zones and slip.
 // It listens and then fails: one that activates cancels every other touch.
 function touchGesture(
-  { liveAlignment, grip, target, hasMoved },
+  { liveAlignment, grip, target, hasMoved, guardedTap, secondTap },
   frame,
   photo,
   { followTouch, setTouched },
@@ -33,6 +36,11 @@ function touchGesture(
     .withTestId("viewfinder")
     .onTouchesDown((event) => {
       "worklet";
+      const [{ x, y, absoluteX, absoluteY }] = event.allTouches;
+      const isSecondTap =
+        event.allTouches.length === 1 &&
+        isOnTap(guardedTap.get(), absoluteX, absoluteY);
+      secondTap.set(isSecondTap ? { x, y } : null);
       if (event.allTouches.length === event.changedTouches.length) {
         hasMoved.set(false);
         scheduleOnRN(setTouched, true);
@@ -41,6 +49,9 @@ function touchGesture(
     })
     .onTouchesMove((event) => {
       "worklet";
+      const from = secondTap.get();
+      if (from && distance(from, event.allTouches[0]) <= DRAG_SLOP) return;
+      if (from) secondTap.set(null);
       const held = grip.get();
       const motion = held && motionSince(held, event.allTouches);
       if (!motion) {
@@ -79,6 +90,9 @@ export default function useOverlayGesture(session, frame, photo) {
   const target = useSharedValue(targetOf(session.getState()));
   const grip = useSharedValue(null);
   const hasMoved = useSharedValue(false);
+  const guardedTap = useGuardedTap();
+  // A double tap's second touch, which moves nothing until it turns into a drag.
+  const secondTap = useSharedValue(null);
 
   useEffect(() => {
     // A grip is void once anything else changes under the fingers.
@@ -96,12 +110,22 @@ export default function useOverlayGesture(session, frame, photo) {
   const gesture = useMemo(
     () =>
       touchGesture(
-        { liveAlignment, grip, target, hasMoved },
+        { liveAlignment, grip, target, hasMoved, guardedTap, secondTap },
         frame,
         photo,
         session,
       ),
-    [session, frame, photo, liveAlignment, grip, target, hasMoved],
+    [
+      session,
+      frame,
+      photo,
+      liveAlignment,
+      grip,
+      target,
+      hasMoved,
+      guardedTap,
+      secondTap,
+    ],
   );
   return { gesture, liveAlignment };
 }

@@ -1,10 +1,12 @@
 import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue, withTiming } from "react-native-reanimated";
+import { isOnTap } from "../../stores/lastTap";
 import { fractionsOf, paneAtPoint } from "../../utils/compare/panes";
 import { isZoomed, zoomBy } from "../../utils/compare/zoom";
 import { motionSince, takeGrip } from "../../utils/geometry/grip";
 import { distance, IDENTITY } from "../../utils/geometry/matrix";
+import useGuardedTap from "../ui/useGuardedTap";
 
 const TAP = { ms: 250, reach: 6 };
 const DOUBLE_TAP = { ms: 450, reach: 40, zoom: 4 };
@@ -28,7 +30,12 @@ export function zoomInPanes(zoom, { from, to, factor }, panes) {
   });
 }
 
-function stageGesture({ grip, isDragging, tap, lastTap }, panes, zoom, drag) {
+function stageGesture(
+  { grip, isDragging, tap, lastTap, guardedTap },
+  panes,
+  zoom,
+  drag,
+) {
   function follow(touches) {
     "worklet";
     if (!isWithin(TAP, tap.get(), touches[0])) tap.set(null);
@@ -63,8 +70,9 @@ function stageGesture({ grip, isDragging, tap, lastTap }, panes, zoom, drag) {
     .onTouchesDown(({ allTouches }, manager) => {
       "worklet";
       if (allTouches.length === 1) {
-        const { x, y } = allTouches[0];
-        tap.set({ x, y, time: Date.now() });
+        const { x, y, absoluteX, absoluteY } = allTouches[0];
+        const isGuarded = isOnTap(guardedTap.get(), absoluteX, absoluteY);
+        tap.set({ x, y, time: Date.now(), isGuarded });
         isDragging.set(drag.begin({ x, y }));
       } else release(tap.get() ? "cancelled" : "dragged");
       grip.set(takeGrip(grip.get(), allTouches, zoom.get()));
@@ -83,8 +91,11 @@ function stageGesture({ grip, isDragging, tap, lastTap }, panes, zoom, drag) {
       grip.set(takeGrip(grip.get(), staying, zoom.get()));
       if (staying.length > 0) return;
       const tapped = tap.get();
-      release(tapped ? "tapped" : "dragged");
-      if (tapped) countTap(tapped);
+      if (tapped?.isGuarded) release("cancelled");
+      else {
+        release(tapped ? "tapped" : "dragged");
+        if (tapped) countTap(tapped);
+      }
       manager.end();
     })
     .onTouchesCancelled((_, manager) => {
@@ -105,8 +116,15 @@ export default function useStageGesture(panes, zoom, drag) {
   const isDragging = useSharedValue(false);
   const tap = useSharedValue(null);
   const lastTap = useSharedValue(null);
+  const guardedTap = useGuardedTap();
   return useMemo(
-    () => stageGesture({ grip, isDragging, tap, lastTap }, panes, zoom, drag),
-    [grip, isDragging, tap, lastTap, panes, zoom, drag],
+    () =>
+      stageGesture(
+        { grip, isDragging, tap, lastTap, guardedTap },
+        panes,
+        zoom,
+        drag,
+      ),
+    [grip, isDragging, tap, lastTap, guardedTap, panes, zoom, drag],
   );
 }

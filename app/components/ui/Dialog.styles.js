@@ -11,6 +11,9 @@ export default StyleSheet.create({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.raised,
   },
+  answers: { gap: space.m },
+  swapped: { flexDirection: "column-reverse" },
+  unplaced: { opacity: 0, pointerEvents: "none" },
   title: { ...type.title, textAlign: "center" },
   message: { ...type.secondary, textAlign: "center" },
 });

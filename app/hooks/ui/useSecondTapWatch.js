@@ -1,0 +1,28 @@
+import { useRef } from "react";
+import { DRAG_SLOP, isSecondTap } from "../../stores/lastTap";
+
+/**
+ * For a control that takes both taps and drags. Put `props` on a view around it;
+ * `isIgnored()` then holds for a double tap's second touch, until that turns into a drag.
+ */
+export default function useSecondTapWatch() {
+  const start = useRef(null);
+  return {
+    isIgnored: () => start.current !== null,
+    props: {
+      onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
+        start.current = isSecondTap({ pageX, pageY }) ? { pageX, pageY } : null;
+        return false;
+      },
+      onMoveShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
+        const from = start.current;
+        if (
+          from &&
+          Math.hypot(pageX - from.pageX, pageY - from.pageY) > DRAG_SLOP
+        )
+          start.current = null;
+        return false;
+      },
+    },
+  };
+}
