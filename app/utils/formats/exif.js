@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import piexif from "piexifjs";
-import { textAt } from "./bytes";
+import { textAt, viewOf } from "./bytes";
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 
@@ -51,27 +51,48 @@ export function exifFor({ takenAt, width, height }, fix) {
   return Uint8Array.from(text, (character) => character.charCodeAt(0));
 }
 
-function degreesOf(tags, tag, reference) {
-  if (!tags[tag]) return null;
-  const degrees = piexif.GPSHelper.dmsRationalToDeg(tags[tag], tags[reference]);
-  return Number(degrees.toFixed(7));
+/** Each tag's four bytes: its value, or where that lies. */
+function tagsAt(view, start) {
+  const tags = {};
+  const count = start ? view.getUint16(start) : 0;
+  for (let entry = start + 2; entry < start + 12 * count; entry += 12)
+    tags[view.getUint16(entry)] = view.getUint32(entry + 8);
+  return tags;
 }
 
-/** What `exifFor` was given, from a JPEG's first bytes. Empty if they do not tell. */
+function degreesAt(view, start, reference) {
+  if (!start) return null;
+  const [degrees, minutes, seconds] = [0, 8, 16].map(
+    (at) => view.getUint32(start + at) / view.getUint32(start + at + 4),
+  );
+  const sign = "SW".includes(String.fromCharCode(reference >>> 24)) ? -1 : 1;
+  return sign * Number((degrees + minutes / 60 + seconds / 3600).toFixed(7));
+}
+
+/**
+ * What `exifFor` was given, from a JPEG's first bytes. Empty if they do not tell.
+ * piexifjs's own reader believes a damaged count, and loops up to 2³² times.
+ */
 export function readExif(bytes) {
   try {
-    const text = textAt(bytes, 0, bytes.length);
-    const { Exif, GPS } = piexif.load(text.slice(text.indexOf("Exif\0\0")));
-    const local = Exif[ExifIFD.DateTimeOriginal].replace(
-      /:(..):(..) /,
-      "-$1-$2T",
-    );
+    const label = textAt(bytes, 0, bytes.length).indexOf("Exif\0\0MM");
+    const block = bytes.subarray(label + 6);
+    const view = viewOf(block);
+    const image = tagsAt(view, view.getUint32(4));
+    const exif = tagsAt(view, image[ImageIFD.ExifTag]);
+    const gps = tagsAt(view, image[ImageIFD.GPSTag]);
+    const local = textAt(block, exif[ExifIFD.DateTimeOriginal], 19);
+    const zone = textAt(block, exif[OFFSET_TIME_ORIGINAL], 6);
+    const degrees = (tag) =>
+      degreesAt(view, gps[GPSIFD[tag]], gps[GPSIFD[`${tag}Ref`]]);
     return {
-      takenAt: new Date(local + Exif[OFFSET_TIME_ORIGINAL]).toISOString(),
-      width: Exif[ExifIFD.PixelXDimension],
-      height: Exif[ExifIFD.PixelYDimension],
-      lat: degreesOf(GPS, GPSIFD.GPSLatitude, GPSIFD.GPSLatitudeRef),
-      lon: degreesOf(GPS, GPSIFD.GPSLongitude, GPSIFD.GPSLongitudeRef),
+      takenAt: new Date(
+        local.replace(/:(..):(..) /, "-$1-$2T") + zone,
+      ).toISOString(),
+      width: exif[ExifIFD.PixelXDimension],
+      height: exif[ExifIFD.PixelYDimension],
+      lat: degrees("GPSLatitude"),
+      lon: degrees("GPSLongitude"),
     };
   } catch {
     return {};

@@ -2,7 +2,7 @@ import * as exifr from "exifr";
 import * as fc from "fast-check";
 import sharp from "sharp";
 import { edit, oldPhoto, quarters, storedPixels } from "../../../test/pictures";
-import { exifFor } from "./exif";
+import { exifFor, readExif } from "./exif";
 import { withExif } from "./jpeg";
 
 const CAPTURE = { takenAt: "2026-07-01T01:02:03.000Z", width: 90, height: 60 };
@@ -51,4 +51,34 @@ test("the encoder's own metadata goes, and the pixels and colour profile stay", 
     (await sharp(jpeg).metadata()).icc,
   );
   expect(await storedPixels(stamped)).toEqual(await storedPixels(jpeg));
+});
+
+describe("reading it back", () => {
+  const PLACE = { lat: -33.85, lon: 151.2 };
+
+  test.each([PLACE, { lat: 47.4575, lon: -0.5 }, null])(
+    "gives the time, the size and the position %j",
+    async (fix) => {
+      expect(readExif(stamp(await oldPhoto(), fix))).toEqual({
+        ...CAPTURE,
+        ...(fix ?? { lat: null, lon: null }),
+      });
+    },
+  );
+
+  test("is not misled by a tag that claims four billion values", () => {
+    const block = Buffer.from(exifFor(CAPTURE, PLACE));
+    const widthTag = block.indexOf(Buffer.from([0xa0, 0x02, 0, 4]));
+    block.writeUInt32BE(0xffffffff, widthTag + 4);
+    expect(readExif(block)).toEqual({ ...CAPTURE, ...PLACE });
+  });
+
+  test("gives all of its fields or none, wherever the block is damaged", () => {
+    const whole = exifFor(CAPTURE, PLACE);
+    const counts = [...whole.keys()].map(
+      (at) =>
+        Object.keys(readExif(whole.slice().fill(0x7f, at, at + 1))).length,
+    );
+    expect(new Set(counts)).toEqual(new Set([0, 5]));
+  });
 });
