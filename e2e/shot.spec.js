@@ -2,7 +2,7 @@ const exifr = require("exifr");
 const sharp = require("sharp");
 const { LANDSCAPE, PORTRAIT } = require("./rig/phone");
 const { findDot, pixelsOf } = require("./rig/pixels");
-const { storedFiles, storedRecords } = require("./rig/storage");
+const { storedCaptures, storedFiles, storedRecords } = require("./rig/storage");
 const { dotsIn, dottedScene } = require("./rig/targets");
 const { test, expect, expectAt } = require("./rig/test");
 
@@ -136,12 +136,10 @@ test("ten quick presses and a quick exit leave ten shots, in order, after a rela
   await expect(phone.byId("project-card")).toContainText("10 captures");
   await phone.page.reload();
   await expect(phone.byId("project-card")).toContainText("10 captures");
-  const stored = Object.values(await storedRecords(phone.page)).find(
-    (record) => record.captures,
-  );
-  expect(
-    stored.captures.map((capture) => capture.alignmentSnapshot.opacity),
-  ).toEqual([60, 59, 58, 57, 56, 55, 54, 53, 52, 51]);
+  const captures = await storedCaptures(phone.page);
+  expect(captures.map((capture) => capture.alignmentSnapshot.opacity)).toEqual([
+    60, 59, 58, 57, 56, 55, 54, 53, 52, 51,
+  ]);
 });
 
 test("a denied camera explains itself, and works once granted with no restart; leaving releases it", async ({

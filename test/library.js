@@ -103,7 +103,9 @@ export const lateFix = (fix = { lat: 1, lon: 2 }) => ({
 export const allRecords = () => Object.values(useRecords.getState().records);
 export const dialogTitles = () =>
   useMessages.getState().dialogs.map(({ title }) => title);
+/** Where formats 1 and 2 kept a project. */
 export const recordKey = (projectId) => `rephotography:project:${projectId}`;
+export const storedJson = (path) => JSON.parse(Buffer.from(phone.stored(path)));
 export const storedPaths = () =>
   phone.pathsUnder("Documents").map((path) => path.split("/Documents/")[1]);
 

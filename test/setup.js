@@ -15,6 +15,10 @@ jest.mock(
   () => require("./fakes/system").documentPicker,
 );
 jest.mock("expo-file-system", () => require("./fakes/fileSystem"));
+jest.mock(
+  "expo-file-system/legacy",
+  () => require("./fakes/fileSystem").legacy,
+);
 jest.mock("expo-font", () => ({
   loadAsync: async () => {},
   isLoaded: () => true,

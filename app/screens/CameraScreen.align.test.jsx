@@ -24,7 +24,7 @@ const slider = (event, value) =>
 const spokenOpacity = () =>
   screen.getByTestId("opacity-slider").props["aria-valuetext"];
 const storedAlignment = (id) =>
-  JSON.parse(phone.records.get(`rephotography:project:${id}`)).alignment;
+  JSON.parse(phone.records.get(`rephotography:index:${id}:alignment`)).value;
 const nativeCamera = () =>
   screen.queryByTestId("native-camera", { includeHiddenElements: true });
 const near = (values) =>

@@ -42,12 +42,8 @@ export default function ProjectScreen({ navigation, route }) {
             data={captures}
             initialNumToRender={6}
             windowSize={5}
-            renderItem={({ item, index }) => (
-              <CaptureRow
-                project={project}
-                capture={item}
-                take={captures.length - index}
-              />
+            renderItem={({ item }) => (
+              <CaptureRow project={project} capture={item} />
             )}
             contentContainerStyle={styles.list}
             ListHeaderComponent={isWide ? null : summary}

@@ -1,13 +1,14 @@
 import pLimit from "p-limit";
 import { create } from "zustand";
 import { shallow } from "zustand/shallow";
+import { readText, writeText } from "../services/storage/files";
 import {
   readRecord,
   backUpRecord,
   writeRecord,
 } from "../services/storage/recordStorage";
-import { readSidecar, writeSidecar } from "../services/storage/sidecars";
 import { UserError } from "../utils/errors";
+import { recordFrom, stringifyRecord } from "../utils/library/versions";
 
 /**
  * A small zustand store kept under one key. It changes only once the change is stored.
@@ -27,11 +28,13 @@ export function createStoredState(key, defaults, isValid, ifUnreadable) {
 
   // One that fails is written at the next launch.
   const updateSidecar = () =>
-    writeSidecar(key, useStored.getState()).catch(() => {});
+    writeText(`${key}.json`, stringifyRecord(key, useStored.getState())).catch(
+      () => {},
+    );
 
   const load = () =>
     serially(async () => {
-      const reading = readSidecar(key).catch(() => ({}));
+      const reading = recordFrom(key, readText(`${key}.json`));
       stored = await readRecord(key);
       const sidecar = await reading;
       useStored.setState({
@@ -56,7 +59,13 @@ export function createStoredState(key, defaults, isValid, ifUnreadable) {
       if (stored.isDamaged) await backUpRecord(key, stored.text);
       stored = {};
       const previous = useStored.getState();
-      await writeRecord(key, { ...previous, ...changes }, previous);
+      await writeRecord(key, { ...previous, ...changes }).catch(
+        async (error) => {
+          // iOS holds a failed write in memory and would flush it with the next one.
+          await writeRecord(key, previous).catch(() => {});
+          throw error;
+        },
+      );
       useStored.setState(changes);
       await updateSidecar();
     });

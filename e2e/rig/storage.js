@@ -44,7 +44,7 @@ const put = (page, store, values) =>
     Object.entries(values).map(([key, value]) => [value, key]),
   );
 
-/** By path: a sidecar's text, or an empty object for a picture. */
+/** By path: a JSON file's text, or an empty object for a picture. */
 const storedFiles = async (page) =>
   Object.fromEntries(await entriesOf(page, FILES));
 
@@ -54,6 +54,13 @@ async function storedRecords(page) {
     entries.map(([key, text]) => [key, JSON.parse(text)]),
   );
 }
+
+/** The captures that the folders hold, the last take first. */
+const storedCaptures = async (page) =>
+  Object.entries(await storedFiles(page))
+    .filter(([path]) => /\/.{36}\/.{36}\.json$/.test(path))
+    .map(([, text]) => JSON.parse(text))
+    .sort((a, b) => b.take - a.take);
 
 /** `files` maps a path to its text, or to `{ base64 }`. */
 const putFiles = (page, files) => put(page, FILES, files);
@@ -69,6 +76,7 @@ async function clearStorage(page) {
 }
 
 module.exports = {
+  storedCaptures,
   storedFiles,
   storedRecords,
   putFiles,

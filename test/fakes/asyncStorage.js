@@ -13,11 +13,12 @@ function flush() {
 function change(key, value) {
   // iOS changes its memory first, and a later write takes that to the disk.
   if (isIOS) phone.recordCache.set(key, value);
-  const grows = (value?.length ?? 0) > (phone.records.get(key)?.length ?? 0);
-  if (phone.step("record") && grows)
+  // A removal too needs room, for iOS's manifest and Android's journal.
+  if (phone.step("record"))
     throw isIOS
       ? diskFullError()
       : new Error("database or disk is full (code 13 SQLITE_FULL)");
+  if (phone.isRefused(key)) throw new Error("Failed to write value.");
   phone.recordCache.set(key, value);
   flush();
 }

@@ -1,4 +1,5 @@
-// After FileSystemPath.swift, FileSystemFile.kt and JavaFile.kt. Paths are the library's own code.
+// After FileSystemPath.swift, FileSystemFile.kt, JavaFile.kt and both
+// FileSystemLegacyModules. Paths are the library's own code.
 import { PathUtilities } from "../../node_modules/expo-file-system/src/pathUtilities";
 import phone, { diskFullError, isIOS } from "./phone";
 
@@ -54,21 +55,6 @@ export class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error("Directory already exists");
     phone.folders.add(this.path);
   }
-  list() {
-    phone.step("list");
-    if (isIOS && !this.exists) throw new Error("No such directory");
-    const names = inside(this.path, [...phone.files.keys(), ...phone.folders])
-      .map((path) => path.slice(this.path.length + 1).split("/")[0])
-      // Neither phone lists in the order of writing.
-      .sort();
-    return [...new Set(names)].map(
-      (name) =>
-        new (isFolder(`${this.path}/${name}`) ? Directory : File)(
-          this.uri,
-          name,
-        ),
-    );
-  }
 }
 
 export class File extends Entry {
@@ -86,6 +72,7 @@ export class File extends Entry {
     return phone.files.get(this.path);
   }
   claim(overwrite) {
+    if (phone.isRefused(this.path)) throw new Error("Permission denied");
     if (!this.parentDirectory.exists) throw new Error("No such directory");
     if (this.exists && !overwrite)
       throw new Error("Destination already exists");
@@ -158,5 +145,64 @@ export const Paths = {
       exists: isDirectory || phone.files.has(phone.pathOf(uri)),
       isDirectory,
     };
+  },
+};
+
+export const legacy = {
+  get documentDirectory() {
+    return Paths.document.uri;
+  },
+  get cacheDirectory() {
+    return Paths.cache.uri;
+  },
+  makeDirectoryAsync: async (uri) =>
+    new Directory(uri).create({ idempotent: true }),
+  // Atomic on iOS only.
+  async writeAsStringAsync(uri, text) {
+    const [file, bytes] = [new File(uri), new TextEncoder().encode(text)];
+    file.claim(true);
+    if (isIOS ? phone.step("write") : file.fill("write", bytes))
+      throw diskFullError();
+    phone.files.set(file.path, bytes);
+  },
+  // iOS removes the target first. Android renames over it.
+  async moveAsync({ from, to }) {
+    if (isIOS && Paths.info(to).exists) await legacy.deleteAsync(to);
+    phone.step("move");
+    if (!Paths.info(from).exists) throw new Error("No such file");
+    const [source, target] = [new File(from), new File(to)];
+    target.claim(true);
+    const moved = (paths) =>
+      [source.path, ...inside(source.path, paths)].filter((path) =>
+        paths.includes(path),
+      );
+    const renamed = (path) => path.replace(source.path, target.path);
+    for (const path of moved([...phone.files.keys()])) {
+      phone.files.set(renamed(path), phone.files.get(path));
+      phone.files.delete(path);
+    }
+    for (const path of moved([...phone.folders])) {
+      phone.folders.add(renamed(path)).delete(path);
+    }
+  },
+  async readDirectoryAsync(uri) {
+    phone.step("list");
+    const { path, exists } = new Directory(uri);
+    if (!exists) throw new Error("No such directory");
+    const names = inside(path, [...phone.files.keys(), ...phone.folders]).map(
+      (each) => each.slice(path.length + 1).split("/")[0],
+    );
+    // Neither phone lists in the order of writing.
+    return [...new Set(names)].sort();
+  },
+  // iOS refuses bytes that are not UTF-8.
+  readAsStringAsync: async (uri) =>
+    new TextDecoder("utf-8", { fatal: isIOS }).decode(
+      await new File(uri).bytes(),
+    ),
+  async deleteAsync(uri, { idempotent } = {}) {
+    const { exists, isDirectory } = Paths.info(uri);
+    if (exists || !idempotent)
+      new (isDirectory ? Directory : File)(uri).delete();
   },
 };

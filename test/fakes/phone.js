@@ -12,6 +12,8 @@ const phone = {
       modified: new Map(),
       freeBytes: 8e9,
       records: new Map(),
+      // Whether a write to this path or key fails.
+      isRefused: () => false,
       // What each permission is, and what the user answers when asked.
       grants: {},
       answers: {},

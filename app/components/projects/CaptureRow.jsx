@@ -30,9 +30,8 @@ const factsOf = ({ width, height, durationMs, lat }) =>
     .filter(Boolean)
     .join(" · ");
 
-/** `take` is the capture's place in its project, counted from the oldest. */
-export default function CaptureRow({ project, capture, take }) {
-  const { id, kind, fileUri } = capture;
+export default function CaptureRow({ project, capture }) {
+  const { id, take, kind, fileUri } = capture;
   const open = useOpenCapture(capture);
   const isMissing = useIsFileMissing(fileUri);
   const [sharing, startSharing] = useExclusiveTask();
@@ -46,10 +45,10 @@ export default function CaptureRow({ project, capture, take }) {
     );
   const askToDelete = () =>
     showDialog({
-      title: `Delete this ${kind}?`,
+      title: `Delete take ${take}?`,
       message: isMissing
         ? "Its file is no longer on this device."
-        : "It will be removed from this device. This cannot be undone.",
+        : `The ${kind} of ${moment} will be removed from this device. This cannot be undone.`,
       actions: [
         {
           label: `Delete ${kind}`,

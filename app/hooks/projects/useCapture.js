@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import { refreshCapture } from "../../stores/library/captures";
 import { useRecords } from "../../stores/library/records";
 import { captureIn } from "../../utils/library/projectRecord";
 
@@ -9,5 +11,8 @@ export default function useCapture({ projectId, captureId }) {
   const projectName = useRecords(
     ({ records }) => records[projectId]?.project.name,
   );
+  useEffect(() => {
+    refreshCapture({ projectId, id: captureId });
+  }, [projectId, captureId]);
   return { capture, projectName };
 }

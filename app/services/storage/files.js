@@ -1,14 +1,35 @@
 // App storage. A stored file is named by its relative path. A temp file is one
 // on its way in or out: `{ uri }` here, `{ blob }` in the browser.
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+// These calls run off the JavaScript thread. The classes parse a URL on it for each file.
+import {
+  cacheDirectory,
+  deleteAsync,
+  documentDirectory,
+  makeDirectoryAsync,
+  moveAsync,
+  readAsStringAsync,
+  readDirectoryAsync,
+  writeAsStringAsync,
+} from "expo-file-system/legacy";
+import { Platform } from "react-native";
 import { v4 as uuid } from "uuid";
 import { noSpaceError } from "../../utils/errors";
+import { folderOf } from "../../utils/library/paths";
 
 const scratch = () => new Directory(Paths.cache, "scratch");
-const fileOf = (source) =>
-  typeof source === "string"
-    ? new File(Paths.document, source)
-    : new File(source.uri);
+const scratchUri = () => `${cacheDirectory}scratch/${uuid()}`;
+const uriOf = (source) =>
+  typeof source === "string" ? documentDirectory + source : source.uri;
+const fileOf = (source) => new File(uriOf(source));
+const exists = (path) => Paths.info(uriOf(path)).exists;
+
+/** What `read` gives for the path, or null if nothing is there. */
+const readIfThere = (read, path) =>
+  read(uriOf(path)).catch((error) => {
+    if (exists(path)) throw error;
+    return null;
+  });
 
 function scratchFile(name) {
   scratch().create({ intermediates: true, idempotent: true });
@@ -86,35 +107,65 @@ export async function moveToStorage(tempFile, path) {
   }
 }
 
-export const writeText = async (path, text) =>
-  moveToStorage(
-    await writeTempFile(new TextEncoder().encode(text), "txt"),
-    path,
-  );
+const makeFolderFor = (uri) =>
+  makeDirectoryAsync(folderOf(uri), { intermediates: true });
+
+/** A kill leaves the old text or the new. iOS writes so by itself, and Android's move replaces in one step. */
+export async function writeText(path, text) {
+  const to = uriOf(path);
+  await makeFolderFor(to);
+  if (Platform.OS === "ios") return writeAsStringAsync(to, text);
+  const from = scratchUri();
+  try {
+    await makeFolderFor(from);
+    await writeAsStringAsync(from, text);
+    await moveAsync({ from, to });
+  } catch (error) {
+    deleteTempFile({ uri: from });
+    throw error;
+  }
+}
+
+// iOS refuses a text with one damaged character.
+const readLeniently = async (uri) =>
+  new TextDecoder().decode(await readBytes({ uri }));
 
 /** Null if there is no such file. */
-export async function readText(path) {
-  const file = fileOf(path);
-  return file.exists ? new TextDecoder().decode(await file.bytes()) : null;
-}
+export const readText = (path) =>
+  readIfThere(readAsStringAsync, path).catch(() => readLeniently(uriOf(path)));
 
 /** The names of the files and folders in a folder, if it is there. */
-export async function listFolder(path) {
-  const folder = new Directory(Paths.document, path);
-  return folder.exists ? folder.list().map(({ name }) => name) : [];
-}
+export const listFolder = async (path) =>
+  (await readIfThere(readDirectoryAsync, path)) ?? [];
 
 /** Removes a file or a whole folder, if it is there. */
-export async function remove(path) {
-  const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
-  if (exists)
-    new (isDirectory ? Directory : File)(Paths.document, path).delete();
+export const remove = (path) => deleteAsync(uriOf(path), { idempotent: true });
+
+export async function moveFolder(path, newPath) {
+  await makeFolderFor(uriOf(newPath));
+  await moveAsync({ from: uriOf(path), to: uriOf(newPath) });
 }
 
-export const fileExists = async (path) => fileOf(path).exists;
+/** The folder leaves storage in one step, so that a kill leaves all of it or none. */
+export async function removeFolder(path) {
+  const to = scratchUri();
+  try {
+    await makeFolderFor(to);
+    await moveAsync({ from: uriOf(path), to });
+  } catch {
+    // Even a new name can need more space than there is.
+    return remove(path);
+  }
+  return remove({ uri: to }).catch(() => {});
+}
+
+export const fileExists = async (path) => exists(path);
 export const sizeOf = (tempFile) => fileOf(tempFile).size;
-/** Milliseconds since 1970, or null where that is not kept. */
-export const modifiedAt = (path) => fileOf(path).lastModified;
+/** An ISO string, or null where that is not kept. */
+export function modifiedAt(path) {
+  const time = fileOf(path).lastModified;
+  return time === null ? null : new Date(time).toISOString();
+}
 export const readBytes = (source) => fileOf(source).bytes();
 
 export const freeBytes = () => Paths.availableDiskSpace;

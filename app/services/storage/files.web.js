@@ -48,7 +48,11 @@ export async function moveToStorage({ blob }, path) {
 }
 
 export const writeText = (path, text) => set(path, text, fileStore);
-export const readText = async (path) => (await get(path, fileStore)) ?? null;
+
+export async function readText(path) {
+  const value = (await get(path, fileStore)) ?? null;
+  return value instanceof Blob ? value.text() : value;
+}
 
 // In pages, since one long read would hold up the pictures on screen.
 export async function listFolder(folder) {
@@ -72,7 +76,25 @@ export const remove = (path) =>
     return promisifyRequest(files.transaction);
   });
 
-export const fileExists = async (path) => Boolean(await get(path, fileStore));
+export const removeFolder = remove;
+
+export const moveFolder = (path, newPath) =>
+  fileStore("readwrite", (files) => {
+    files.openCursor(keysInside(path)).onsuccess = ({ target }) => {
+      const cursor = target.result;
+      if (!cursor) return;
+      files.put(cursor.value, cursor.key.replace(path, newPath));
+      cursor.delete();
+      cursor.continue();
+    };
+    return promisifyRequest(files.transaction);
+  });
+
+// Only the key is read: a blob that has been read keeps its space until it is collected.
+export const fileExists = (path) =>
+  fileStore("readonly", (files) => promisifyRequest(files.getKey(path))).then(
+    Boolean,
+  );
 export const sizeOf = (tempFile) => tempFile.blob.size;
 export const modifiedAt = () => null;
 export const readBytes = async (source) =>

@@ -1,39 +1,30 @@
 // IndexedDB, because localStorage is small and reaches the disk late. Format 1
 // used localStorage, so a key is read from there until it is next written.
-import { createStore, keys, promisifyRequest, set } from "idb-keyval";
+import { createStore, del, get, keys, set } from "idb-keyval";
 
 const store = createStore("rephotography-records", "records");
 const otherTabs = new BroadcastChannel("rephotography-records");
-
-export const MAX_VALUE_LENGTH = Infinity;
 
 export const allKeys = async () => [
   ...new Set([...(await keys(store)), ...Object.keys(localStorage)]),
 ];
 
-// One transaction, but each value is handed on as it comes, to be parsed while the rest are read.
-export function getValues(wanted) {
-  const requests = store("readonly", (values) =>
-    wanted.map((key) => promisifyRequest(values.get(key))),
-  );
-  return wanted.map(async (key, at) => {
-    const value = await (await requests)[at];
-    return value === undefined ? localStorage.getItem(key) : value;
-  });
+export async function getValue(key) {
+  const value = await get(key, store);
+  // Format 2 stored null for a removed key.
+  return value === undefined ? localStorage.getItem(key) : value;
 }
 
-export const getValue = (key) => getValues([key])[0];
-
-export async function setValue(key, text) {
-  await set(key, text, store);
+function changed(key) {
   localStorage.removeItem(key);
   otherTabs.postMessage(key);
 }
 
-// The null hides a value that a kill brings back to localStorage.
-export const removeValue = (key) => setValue(key, null);
+export const setValue = (key, text) =>
+  set(key, text, store).then(() => changed(key));
+export const removeValue = (key) => del(key, store).then(() => changed(key));
 
-/** A tab that missed another's shots would write its old list over them. */
+/** `listener` gets each key that another tab changes. */
 export function onChangeInOtherTab(listener) {
-  otherTabs.onmessage = listener;
+  otherTabs.onmessage = ({ data }) => listener(data);
 }

@@ -1,29 +1,37 @@
-// How a photo or a video becomes a file and a row of its project.
+// How a photo or a video becomes files of its project's folder.
 import { v4 as uuid } from "uuid";
 import {
   deleteTempFile,
   copyToTempFile,
   editHeader,
   moveToStorage,
+  remove,
 } from "../../services/storage/files";
+import {
+  dropHeldJson,
+  readJson,
+  writeJson,
+  writeOrHoldJson,
+} from "../../services/storage/jsonFiles";
 import { whilePending } from "../../services/storage/pendingFiles";
-import { writeCaptureSidecar } from "../../services/storage/sidecars";
 import { inOrientation } from "../../utils/geometry/alignment";
 import { exifFor } from "../../utils/formats/exif";
 import { withExif } from "../../utils/formats/jpeg";
 import {
+  captureJson,
   capturePath,
-  captureSidecar,
   captureThumbnail,
   locatedPhoto,
 } from "../../utils/library/paths";
 import {
   captureIn,
-  markUpdated,
+  lastTakeOf,
   overlayOf,
-  withTrash,
+  withCapture,
+  withNewCapture,
 } from "../../utils/library/projectRecord";
-import { withRollback, changeRecord, putRecord, recordOf } from "./records";
+import { isCapture } from "../../utils/library/schema";
+import { changeRecord, putRecord, recordOf } from "./records";
 
 export const captureOf = (projectId, captureId) =>
   captureIn(recordOf(projectId), captureId);
@@ -47,62 +55,68 @@ const stamped = (tempFile, capture, fix) =>
     withExif(bytes, exifFor(capture, fix)),
   );
 
-/** The record with `fields` changed in one capture. Its sidecar is written first, so that it is never behind. */
-async function withCaptureFields(record, capture, fields) {
-  const changed = { ...capture, ...fields };
-  await writeCaptureSidecar(changed);
-  const captures = record.captures.map((each) =>
-    each === capture ? changed : each,
-  );
-  return { ...record, captures };
+/** As its JSON has it: the index that it was shown from may be behind. */
+async function storedCapture(shown) {
+  const { record } = await readJson(captureJson(shown));
+  const stored = {
+    ...record,
+    fileUri: shown.fileUri,
+    thumbUri: shown.thumbUri,
+  };
+  const differs = JSON.stringify(stored) !== JSON.stringify(shown);
+  return differs && isCapture(stored) ? stored : shown;
 }
 
-/** `change` gets the capture in the write's turn, and gives the fields that differ, or null. */
-const changeCapture = (projectId, captureId, change) =>
-  putRecord(projectId, (record) => {
-    const capture = captureIn(record, captureId);
-    const fields = capture && change(capture);
-    return fields ? withCaptureFields(record, capture, fields) : record;
+/** `change` gets the capture in the write's turn, unless it is deleted, and gives it as it is stored then. */
+export const changeCapture = ({ projectId, id }, change) =>
+  putRecord(projectId, async (record) => {
+    const shown = captureIn(record, id);
+    const changed = shown && (await change(await storedCapture(shown)));
+    return changed === shown ? record : withCapture(record, changed);
   });
 
-/** Never rejects: a capture is not given up for want of a thumbnail. */
-async function addThumbnail({ projectId, id, thumbUri }, thumbnail) {
-  const thumb = await thumbnail;
-  const isStored =
-    thumb &&
-    (await moveToStorage(thumb, thumbUri).then(
-      () => true,
-      () => false,
-    ));
-  if (!isStored)
-    await changeCapture(projectId, id, () => ({ thumbUri: null })).catch(
-      () => {},
-    );
-}
+export const refreshCapture = (capture) =>
+  changeCapture(capture, (stored) => stored);
+
+/** Never rejects: a capture is not given up for want of a `thumb`, which is a temp file or null. */
+export const storeThumbnail = (identity, thumb) =>
+  changeCapture(identity, async (capture) => {
+    const path = captureThumbnail(capture);
+    const moving = thumb && moveToStorage(thumb, path).then(() => path);
+    const thumbUri = (await moving?.catch(() => null)) ?? null;
+    return thumbUri === capture.thumbUri ? capture : { ...capture, thumbUri };
+  }).finally(() => deleteTempFile(thumb));
 
 /** `onStored` is called once the capture is safe, which does not wait for its thumbnail. */
 async function addCapture(fields, file, thumbnail, onStored) {
   const thumbUri = captureThumbnail(fields);
-  const capture = { ...fields, thumbUri, registration: null };
-  async function write() {
-    // First, so that the file never lies there without what is known of it.
-    await writeCaptureSidecar(capture).catch(async (error) => {
-      deleteTempFile(await file);
+  const json = captureJson(fields);
+  async function write(record) {
+    const take = lastTakeOf(record) + 1;
+    const capture = { ...fields, take, thumbUri, registration: null };
+    // First, so that no kill leaves the file without what is known of it.
+    await writeOrHoldJson(json, capture);
+    try {
+      await moveToStorage(await file, capture.fileUri);
+    } catch (error) {
+      dropHeldJson(json);
+      await remove(json).catch(() => {});
       throw error;
-    });
-    await moveToStorage(await file, capture.fileUri);
-    await changeRecord(capture.projectId, (record) =>
-      markUpdated({ ...record, captures: [capture, ...record.captures] }),
-    );
-    onStored();
-    await addThumbnail(capture, thumbnail);
+    }
+    return withNewCapture(record, capture);
   }
-  await whilePending(thumbUri, () =>
-    withRollback([capture.fileUri, captureSidecar(capture)], write),
-  );
+  await whilePending(thumbUri, async () => {
+    await changeRecord(fields.projectId, write, onStored).catch(
+      async (error) => {
+        deleteTempFile(await thumbnail);
+        throw error;
+      },
+    );
+    await storeThumbnail(fields, await thumbnail);
+  });
 }
 
-export async function addPhoto(pending, photo, fix, onStored) {
+export function addPhoto(pending, photo, fix, onStored) {
   const { file, thumb, width, height } = photo;
   const fields = {
     ...pending,
@@ -113,17 +127,13 @@ export async function addPhoto(pending, photo, fix, onStored) {
     durationMs: null,
     ...placeOf(fix),
   };
-  // Stamped while the sidecar is written; a fault is thrown from there.
+  // Stamped while the JSON is written; a fault is thrown from there.
   const stamping = stamped(file, fields, fix);
   stamping.catch(() => {});
-  try {
-    await addCapture(fields, stamping, thumb, onStored);
-  } finally {
-    deleteTempFile(await thumb);
-  }
+  return addCapture(fields, stamping, thumb, onStored);
 }
 
-export async function addVideo(pending, video, onStored) {
+export function addVideo(pending, video, onStored) {
   const { file, thumb, extension, width, height, durationMs } = video;
   const fields = {
     ...pending,
@@ -134,38 +144,30 @@ export async function addVideo(pending, video, onStored) {
     durationMs,
     ...placeOf(null),
   };
-  try {
-    await addCapture(fields, file, thumb, onStored);
-  } finally {
-    deleteTempFile(await thumb);
-  }
+  return addCapture(fields, file, thumb, onStored);
 }
 
-/** Writes a second file and then points the row at it, so the photo is never at risk. */
-export async function addPosition({ projectId, id }, fix) {
-  const capture = captureOf(projectId, id);
-  if (!capture) return;
-  const fileUri = locatedPhoto(capture);
-  await withRollback([fileUri], async () => {
-    await moveToStorage(
-      await stamped(await copyToTempFile(capture.fileUri), capture, fix),
-      fileUri,
-    );
-    await changeRecord(projectId, async (record) => {
-      const current = captureIn(record, id);
-      if (!current) throw new Error("The photo was deleted.");
-      const fields = { fileUri, ...placeOf(fix) };
-      return withTrash(
-        record,
-        await withCaptureFields(record, current, fields),
-      );
-    });
+/** Writes a second file before the first goes, so the photo is never at risk. */
+export async function addPosition(pending, fix) {
+  let replaced;
+  await changeCapture(pending, async (capture) => {
+    const fileUri = locatedPhoto(capture);
+    const copy = await copyToTempFile(capture.fileUri);
+    await moveToStorage(await stamped(copy, capture, fix), fileUri);
+    const located = { ...capture, fileUri, ...placeOf(fix) };
+    await writeOrHoldJson(captureJson(located), located);
+    replaced = capture.fileUri;
+    return located;
   });
+  // The next launch removes one that resists.
+  if (replaced) await remove(replaced).catch(() => {});
 }
 
 /** `change` gets the current registration in the write's turn, and gives the next. */
-export const saveRegistration = (projectId, captureId, change) =>
-  changeCapture(projectId, captureId, (capture) => {
+export const saveRegistration = (projectId, id, change) =>
+  changeCapture({ projectId, id }, async (capture) => {
     const registration = change(capture.registration);
-    return registration === capture.registration ? null : { registration };
+    if (registration === capture.registration) return capture;
+    await writeJson(captureJson(capture), { ...capture, registration });
+    return { ...capture, registration };
   });

@@ -8,6 +8,8 @@ const REGISTRATION = {
   origin: "pins",
   inUse: true,
   pins: [{ from: { x: 0.2, y: 0.3 }, to: { x: 0.3, y: 0.2 } }],
+  matcherVersion: 1,
+  verdict: null,
 };
 
 test("a registration is kept, and leaves the project's date alone", async () => {

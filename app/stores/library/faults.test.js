@@ -1,11 +1,14 @@
 // Each step of each job is failed in turn, in three ways, and the app is started again.
 import phone from "../../../test/fakes/phone";
+import format1 from "../../../test/fixtures/format-1.json";
+import format2 from "../../../test/fixtures/format-2.json";
 import {
   addProject,
   addRecording,
   addShot,
   allRecords,
   dialogTitles,
+  install,
   lateFix,
   relaunch,
   replaceOverlay,
@@ -14,10 +17,11 @@ import {
 import { edit, quarters } from "../../../test/pictures";
 import { isWholeJpeg } from "../../utils/formats/jpeg";
 import {
-  captureSidecar,
+  alignmentJson,
+  captureJson,
   folderOf,
   overlayThumbnail,
-  projectSidecar,
+  projectJson,
 } from "../../utils/library/paths";
 import { useCaptureQueue } from "./captureQueue";
 import { withErrorDialog } from "../messages";
@@ -27,7 +31,7 @@ import { saveSettings } from "../settings";
 
 // A notice's timer would outlive the tests.
 jest.useFakeTimers({
-  doNotFake: ["Date", "nextTick", "queueMicrotask", "setImmediate"],
+  doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
 });
 
 const png = () => edit(quarters(60, 40)).png().toBuffer();
@@ -44,11 +48,12 @@ const JOBS = {
 
 const namedFiles = () =>
   allRecords().flatMap(({ project, captures }) => [
-    projectSidecar(project.id),
+    projectJson(project.id),
+    alignmentJson(project.id),
     project.overlayUri,
     overlayThumbnail(project.overlayUri),
     ...captures.flatMap((capture) => [
-      captureSidecar(capture),
+      captureJson(capture),
       capture.fileUri,
       capture.thumbUri ?? capture.fileUri,
       capture.alignmentSnapshot.overlay.uri,
@@ -67,7 +72,7 @@ function faultsOnDisk() {
     ),
     outOfReach: storedPaths().filter(
       (path) =>
-        path !== "settings.json" &&
+        path.includes("/") &&
         !named.includes(path) &&
         !overlayFolders.includes(folderOf(path)),
     ),
@@ -161,49 +166,56 @@ test.each(Object.keys(JOBS))(
   },
 );
 
+test("a capture whose file reached the disk is kept, whichever other writes fail", async () => {
+  const { id } = await libraryOfOneShot();
+  phone.isRefused = (name) => /\.json$|^rephotography:/.test(name);
+  const shot = await addShot(id, { fix: { lat: 1, lon: 2 } });
+  expect([dialogTitles(), recordOf(id).captures.length]).toEqual([[], 2]);
+  await relaunch();
+  expect(recordOf(id).captures[0]).toMatchObject({ id: shot, take: 2, lat: 1 });
+});
+
 test.each(["delete capture", "delete project"])(
-  "%s holds when its files resist and the records are then lost",
+  "%s needs no free space, and holds though the index is behind",
   async (job) => {
-    const { id, restore } = await libraryOfOneShot();
-    const steps = await runWith(null, () => JOBS[job](id));
-    const opened = reachable();
-    const faults = faultsIn(steps, ["error"]).filter(
-      ({ step }) => step === "delete",
-    );
-    for (const fault of faults) {
-      restore();
-      await relaunch();
-      await runWith(fault, () => JOBS[job](id));
-      phone.records.clear();
-      await relaunch();
-      expect({ fault, opened: reachable(), ...faultsOnDisk() }).toEqual({
-        fault,
-        opened,
-        ...NO_FAULTS,
-      });
-    }
+    const { id, before } = await libraryOfOneShot();
+    phone.freeBytes = 0;
+    await JOBS[job](id);
+    const shown = reachable();
+    expect(shown.length).toBeLessThan(before.length);
+    await relaunch();
+    expect([reachable(), faultsOnDisk(), dialogTitles()]).toEqual([
+      shown,
+      NO_FAULTS,
+      [],
+    ]);
   },
 );
 
-test("recovery itself survives a fault at every step", async () => {
-  const { id } = await libraryOfOneShot();
-  const { project, captures } = recordOf(id);
-  phone.records.clear();
+test.each([
+  ["lost records", () => libraryOfOneShot().then(() => phone.records.clear())],
+  ["format 1", () => install(format1)],
+  ["format 2", () => install(format2)],
+])("a launch on %s survives a fault at every step", async (_, prepare) => {
+  await prepare();
   const restore = phone.snapshot();
   await relaunch();
+  const records = allRecords();
 
   for (const fault of faultsIn(phone.steps, ["error", "full", "kill"])) {
     restore();
     await relaunch(fault);
-    if (fault.kind === "full") expect(recordOf(id).captures).toEqual(captures);
+    if (fault.kind === "full") expect(allRecords()).toEqual(records);
     phone.freeBytes = 8e9;
     await relaunch();
-    expect({ fault, ...recordOf(id), ...faultsOnDisk() }).toMatchObject({
+    expect([fault, allRecords(), faultsOnDisk()]).toEqual([
       fault,
-      project: { name: project.name },
-      captures,
-      ...NO_FAULTS,
-    });
+      records,
+      NO_FAULTS,
+    ]);
+    phone.records.clear();
+    await relaunch();
+    expect([fault, allRecords()]).toEqual([fault, records]);
   }
 });
 

@@ -1,16 +1,33 @@
 import { v4 as uuid } from "uuid";
 import { placeDraft } from "../../services/import/overlayImport";
-import { writeProjectSidecar } from "../../services/storage/sidecars";
+import { remove, removeFolder } from "../../services/storage/files";
+import {
+  dropHeldJson,
+  writeJson,
+  writeOrHoldJson,
+} from "../../services/storage/jsonFiles";
+import { removeOlderFormat } from "../../services/storage/olderFormats";
 import {
   DEFAULT_PLACEMENT,
   newAlignment,
 } from "../../utils/geometry/alignment";
 import { UserError } from "../../utils/errors";
 import {
-  deletedRecord,
+  alignmentJson,
+  captureJson,
+  capturePath,
+  captureThumbnail,
+  overlayOutline,
+  overlayThumbnail,
+  projectFolder,
+  projectJson,
+} from "../../utils/library/paths";
+import {
+  captureIn,
+  lastTakeOf,
   markUpdated,
+  overlayFoldersOf,
   withProjectFields,
-  withTrash,
 } from "../../utils/library/projectRecord";
 import {
   validateDetails,
@@ -20,14 +37,7 @@ import {
 } from "../../utils/library/projectRules";
 import { capturesStored } from "./captureQueue";
 import { useEntitlement } from "../entitlement";
-import {
-  withRollback,
-  changeRecord,
-  putRecord,
-  commitDeletion,
-  commitOrHold,
-  useRecords,
-} from "./records";
+import { changeRecord, putRecord, useRecords } from "./records";
 import { useSettings } from "../settings";
 
 export const hasFreeSlot = () =>
@@ -51,24 +61,47 @@ export async function createProject(details, draft) {
     ...checked(details),
     ...overlay.fields,
     coverCaptureId: null,
+    lastTake: 0,
+    trims: {},
     createdAt: now,
     updatedAt: now,
   };
   const alignment = newAlignment(id, useSettings.getState().defaultGrid);
-  const record = { project, alignment, captures: [], trash: [] };
-  await withRollback(deletedRecord(id).trash, async () => {
-    await writeProjectSidecar(id, record);
-    await overlay.write();
-    await putRecord(id, () => {
-      if (!hasFreeSlot())
-        throw new UserError(
-          `The free version holds ${FREE_PROJECT_LIMIT} projects`,
-          "Delete one, or upgrade to Pro.",
-        );
-      return record;
-    });
+  await putRecord(id, async () => {
+    if (!hasFreeSlot())
+      throw new UserError(
+        `The free version holds ${FREE_PROJECT_LIMIT} projects`,
+        "Delete one, or upgrade to Pro.",
+      );
+    await addOverlay(overlay, project);
+    await writeOrHoldJson(alignmentJson(id), alignment);
+    return { project, alignment, captures: [] };
   });
   return id;
+}
+
+/** Writes a placed draft and the project that names it, or neither. */
+async function addOverlay(overlay, project) {
+  try {
+    await overlay.write();
+    await writeJson(projectJson(project.id), project);
+  } catch (error) {
+    await removeFolder(overlay.folder).catch(() => {});
+    throw error;
+  }
+}
+
+export const changeProject = (id, fields) =>
+  changeRecord(id, async (record) => {
+    const next = withProjectFields(record, fields);
+    if (next !== record) await writeJson(projectJson(id), next.project);
+    return next;
+  });
+
+/** The overlay folders that only `previous` names. */
+function droppedFolders(previous, next) {
+  const kept = overlayFoldersOf(next);
+  return [...overlayFoldersOf(previous)].filter((each) => !kept.has(each));
 }
 
 const shapeOf = ({ overlayWidth, overlayHeight }) =>
@@ -77,57 +110,74 @@ const shapeOf = ({ overlayWidth, overlayHeight }) =>
 /** With a `draft`, this replaces the overlay too. */
 export async function editProject(id, details, draft) {
   const fields = checked(details);
-  if (!draft)
-    return changeRecord(id, (record) => withProjectFields(record, fields));
+  if (!draft) return changeProject(id, fields);
   const overlay = placeDraft(draft, id);
   // A shot that is still on its way names the old overlay.
   await capturesStored();
-  await withRollback([overlay.folder], async () => {
-    await overlay.write();
-    await changeRecord(id, (record) => {
-      // A better scan of the same photo keeps the work of lining it up.
-      const isSameShape =
-        Math.abs(shapeOf(overlay.fields) / shapeOf(record.project) - 1) < 0.01;
-      const alignment = isSameShape
-        ? record.alignment
-        : { ...record.alignment, ...DEFAULT_PLACEMENT };
-      return withTrash(
-        record,
-        markUpdated({ ...record, alignment }, { ...fields, ...overlay.fields }),
-      );
-    });
+  await changeRecord(id, async (record) => {
+    const next = markUpdated(record, { ...fields, ...overlay.fields });
+    await addOverlay(overlay, next.project);
+    // A better scan of the same photo keeps the work of lining it up.
+    if (Math.abs(shapeOf(next.project) / shapeOf(record.project) - 1) >= 0.01) {
+      next.alignment = { ...record.alignment, ...DEFAULT_PLACEMENT };
+      await writeOrHoldJson(alignmentJson(id), next.alignment);
+    }
+    await Promise.allSettled([
+      remove(overlayOutline(record.project.overlayUri)),
+      ...droppedFolders(record, next).map(removeFolder),
+    ]);
+    return next;
   });
 }
 
 export async function deleteProject(id) {
   await capturesStored();
-  await changeRecord(id, () => deletedRecord(id), commitDeletion);
+  await changeRecord(id, async () => {
+    await removeFolder(projectFolder(id));
+    dropHeldJson(projectFolder(id));
+    await removeOlderFormat(id).catch(() => {});
+  });
 }
 
 /** A null `captureId` makes the overlay the cover. */
 export const setCover = (id, captureId) =>
-  changeRecord(id, (record) =>
-    withProjectFields(record, { coverCaptureId: captureId }),
-  );
+  changeProject(id, { coverCaptureId: captureId });
 
-export const saveAlignment = (id, alignment) =>
-  changeRecord(id, (record) => ({ ...record, alignment }), commitOrHold);
-
-function withoutCapture(record, captureId) {
-  const captures = record.captures.filter(({ id }) => id !== captureId);
-  const cover = record.project.coverCaptureId;
-  return withTrash(
-    record,
-    markUpdated(
-      { ...record, captures },
-      { coverCaptureId: cover === captureId ? null : cover },
-    ),
-  );
+/** An alignment that cannot be stored stays in force, until it can. */
+export async function saveAlignment(id, alignment) {
+  let error;
+  await changeRecord(id, async (record) => {
+    error = await writeOrHoldJson(alignmentJson(id), alignment);
+    return { ...record, alignment };
+  });
+  if (error) throw error;
 }
 
+/** It needs no free space: removing the picture is what deletes a capture. */
 export const deleteCapture = (id, captureId) =>
-  changeRecord(
-    id,
-    (record) => withoutCapture(record, captureId),
-    commitDeletion,
-  );
+  changeRecord(id, async (record) => {
+    const capture = captureIn(record, captureId);
+    if (!capture) return record;
+    const captures = record.captures.filter((each) => each !== capture);
+    const next = markUpdated(
+      { ...record, captures },
+      { lastTake: lastTakeOf(record) },
+    );
+    await writeOrHoldJson(projectJson(id), next.project);
+    // A launch takes an old photo with no thumbnail, or a lone JSON, for what a kill left.
+    const folders = droppedFolders(record, next);
+    if (folders.length > 0)
+      await remove(overlayThumbnail(capture.alignmentSnapshot.overlay.uri));
+    for (const path of [
+      captureThumbnail(capture),
+      capturePath(capture, "jpg"),
+      capture.fileUri,
+    ])
+      await remove(path);
+    const json = captureJson(capture);
+    dropHeldJson(json);
+    await Promise.allSettled([`${json}.damaged`, json, ...folders].map(remove));
+    if (next.project.coverCaptureId === captureId)
+      next.project = { ...next.project, coverCaptureId: null };
+    return next;
+  });

@@ -1,43 +1,37 @@
-// After each launch, every project's record is made to agree with its files.
+// Opens the library. A project is shown once its folder has been read, and what a
+// kill, a full disk or an older version left there is put right behind the screens.
 import { create } from "zustand";
-import { shallow } from "zustand/shallow";
-import { writeText } from "../../services/storage/files";
+import { listFolder, moveFolder, remove } from "../../services/storage/files";
+import {
+  dropHeldJson,
+  isAnyJsonHeld,
+  writeHeldJson,
+} from "../../services/storage/jsonFiles";
+import {
+  indexedProjectIds,
+  indexParts,
+  readIndex,
+  updateIndex,
+} from "../../services/storage/libraryIndex";
 import { withFilesLock } from "../../services/storage/lock";
 import {
-  listPaths,
-  listProjectIds,
-  moveToOwnProject,
-  recordFromFiles,
-} from "../../services/storage/projectFiles";
-import { readRecord } from "../../services/storage/recordStorage";
+  olderProjectIds,
+  readOlderFormat,
+  removeOlderFormat,
+} from "../../services/storage/olderFormats";
+import { readProjectFolder } from "../../services/storage/projectFolder";
+import { recordKeys } from "../../services/storage/recordStorage";
 import {
-  haveSameSidecar,
-  readProjectSidecar,
-  writeCaptureSidecar,
-  writeProjectSidecar,
-} from "../../services/storage/sidecars";
-import {
-  captureSidecar,
-  damagedRecordCopy,
+  folderOf,
+  idInName,
   projectFolder,
+  PROJECTS_FOLDER,
 } from "../../utils/library/paths";
-import { idsNewestFirst } from "../../utils/library/projectRecord";
-import {
-  ALIGNMENT,
-  fits,
-  isCapture,
-  PROJECT,
-} from "../../utils/library/schema";
 import { showError } from "../messages";
-import {
-  betweenChanges,
-  commit,
-  commitDeletion,
-  holdUnsaved,
-  keyOf,
-  recordOf,
-  useRecords,
-} from "./records";
+import { recordOf, showRecord } from "./records";
+
+// The first screen waits for no more projects than this.
+const FIRST_COUNT = 12;
 
 /** How many `projects` and `captures` this launch brought back, and how many projects need a `newer` app. */
 export const useRecovery = create(() => ({
@@ -54,69 +48,76 @@ function tally(what, count) {
     useRecovery.setState((state) => ({ [what]: state[what] + count }));
 }
 
-const isSameRecord = (record, other) =>
-  Object.keys(record).every((part) => shallow(record[part], other?.[part]));
-
-function tallyRecovered(record, { record: before, isDamaged }) {
-  const wasWhole =
-    !isDamaged && fits({ project: PROJECT, alignment: ALIGNMENT }, before);
-  const wholeRows = [before?.captures].flat().filter(isCapture);
-  tally("projects", wasWhole ? 0 : 1);
-  tally("captures", record.captures.length - wholeRows.length);
+/** Nothing tells which captures a spare old photo belongs to, so it becomes a project. */
+async function openAsProject({ uri }) {
+  const id = idInName(folderOf(uri));
+  await moveFolder(folderOf(uri), `${projectFolder(id)}/${id}`);
+  await openProject(id, []);
 }
 
-async function completeSidecars(projectId, sidecar, paths) {
-  const record = recordOf(projectId);
-  const onDisk = new Set(paths);
-  for (const capture of record.captures)
-    if (!onDisk.has(captureSidecar(capture)))
-      await writeCaptureSidecar(capture);
-  if (!haveSameSidecar(record, sidecar))
-    await writeProjectSidecar(projectId, record);
-}
-
-async function recoverProject(projectId) {
-  const [stored, sidecar, paths] = await Promise.all([
-    readRecord(keyOf(projectId)),
-    readProjectSidecar(projectId),
-    listPaths(projectFolder(projectId)),
+/** Resolves to what is left to do once the held files are written, if anything. */
+async function openProject(id, keys) {
+  const [indexed, older] = await Promise.all([
+    readIndex(id, keys),
+    readOlderFormat(id),
   ]);
-  if (stored.isNewer || sidecar.isNewer) return tally("newer", 1);
-  if (stored.hasFailed && recordOf(projectId)) return;
-  const { record, spares } = await recordFromFiles(
-    projectId,
-    stored.record,
-    sidecar.record,
-    paths,
-  );
-  if (!record.project) return commitDeletion(projectId, record, stored.record);
-
-  const isCurrent =
-    !stored.isOlder &&
-    !stored.isDamaged &&
-    record.trash.length === 0 &&
-    isSameRecord(record, stored.record);
-  if (!isCurrent || !recordOf(projectId)) {
-    holdUnsaved(projectId, record);
-    tallyRecovered(record, stored);
-    // It may be readable next time, and nothing else knows the project's name.
-    if (stored.hasFailed && !sidecar.record) return;
-    if (stored.isDamaged)
-      await writeText(damagedRecordCopy(projectId), stored.text);
-    await commit(projectId, record, stored.record);
-  }
-  await completeSidecars(projectId, sidecar.record, paths);
-  for (const overlay of spares)
-    await recoverProject(await moveToOwnProject(overlay));
+  const found = await readProjectFolder(id, indexed, older);
+  const { record, leftovers = [projectFolder(id)], spares = [] } = found;
+  if (found.isNewer) return tally("newer", 1);
+  const isNew = !recordOf(id) && !indexed.project && !older.stored.record;
+  tally("projects", record && isNew ? 1 : 0);
+  tally("captures", isNew ? record?.captures.length : found.guessedCount);
+  showRecord(id, record);
+  if (found.isUnsure) return undefined;
+  if (!record) dropHeldJson(projectFolder(id));
+  await updateIndex(id, indexParts(record), indexed.parts);
+  for (const path of leftovers) await remove(path);
+  for (const overlay of spares) await openAsProject(overlay);
+  return async () => {
+    if (older.isThere && !isAnyJsonHeld(projectFolder(id)))
+      await removeOlderFormat(id, recordOf(id) && older.stored);
+  };
 }
 
-/** One project at a time, so that the app stays usable. What fails is tried again at the next launch. */
-export async function recoverLibrary(unloadedIds) {
-  const unrecorded = (await listProjectIds()).filter((id) => !recordOf(id));
-  const loaded = idsNewestFirst(useRecords.getState().records);
-  for (const id of new Set([...unloadedIds, ...unrecorded, ...loaded]))
-    await withFilesLock(() => betweenChanges(() => recoverProject(id))).catch(
-      (error) =>
-        recordOf(id) || showError(error, "A project could not be read"),
-    );
+/** What fails is tried again at the next launch. */
+const tryToOpen = (id, keys) =>
+  openProject(id, keys).catch((error) => {
+    if (!recordOf(id)) showError(error, "A project could not be read");
+  });
+
+/** For a project that another tab has changed. */
+export const reopenProject = (id) =>
+  withFilesLock(async () => tryToOpen(id, await recordKeys()));
+
+async function listProjectIds(keys, indexedIds) {
+  const names = await listFolder(PROJECTS_FOLDER).catch((error) => {
+    showError(error, "Your projects could not be read");
+    return [];
+  });
+  const onDisk = names.map(idInName).filter(Boolean);
+  return [...new Set([...indexedIds, ...olderProjectIds(keys), ...onDisk])];
+}
+
+/** Resolves once the top of the list can be shown. `opening` goes on with the rest. */
+export async function openLibrary() {
+  dropHeldJson(PROJECTS_FOLDER);
+  const keys = await recordKeys();
+  const indexedIds = await indexedProjectIds(keys);
+  const listed =
+    indexedIds.length <= FIRST_COUNT &&
+    (await listProjectIds(keys, indexedIds));
+  const first = (listed || indexedIds).slice(0, FIRST_COUNT);
+  const lastSteps = await withFilesLock(() =>
+    Promise.all(first.map((id) => tryToOpen(id, keys))),
+  );
+  // Turn by turn, so that the app stays usable.
+  async function openTheRest() {
+    const all = listed || (await listProjectIds(keys, indexedIds));
+    for (const id of all.slice(first.length))
+      lastSteps.push(await withFilesLock(() => tryToOpen(id, keys)));
+    while (await withFilesLock(writeHeldJson));
+    for (const step of lastSteps)
+      if (step) await withFilesLock(step).catch(() => {});
+  }
+  return { opening: openTheRest() };
 }

@@ -3,6 +3,9 @@
 import { orientationOf, overlayMatrix } from "../geometry/alignment";
 import { fitPins } from "./pins";
 
+/** Raise it when the matcher's answers change. */
+export const MATCHER_VERSION = 1;
+
 /** As it lay in the viewfinder at the press. */
 export const snapshotMatrix = (capture) =>
   overlayMatrix(
@@ -20,6 +23,8 @@ export const autoRegistration = (match) => ({
   origin: "auto",
   inUse: Boolean(match),
   pins: [],
+  matcherVersion: MATCHER_VERSION,
+  verdict: null,
 });
 
 const withoutPins = (registration) =>
@@ -39,7 +44,15 @@ export function registrationWithPins(capture, pins) {
   // If the pins that are left settle no fit, the old one still holds them.
   const matrix =
     fitPins(matrixBeforePins(capture), overlay, pins) ?? matrixInUse(capture);
-  return { matrix, origin: "pins", inUse: true, pins, beforePins };
+  return {
+    matrix,
+    origin: "pins",
+    inUse: true,
+    pins,
+    matcherVersion: beforePins?.matcherVersion ?? MATCHER_VERSION,
+    verdict: null,
+    beforePins,
+  };
 }
 
 /** Where Adjust starts: the user's pins even while they are not in use, or else what is shown. */

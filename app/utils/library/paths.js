@@ -4,8 +4,10 @@
 export const PROJECTS_FOLDER = "projects";
 
 export const projectFolder = (projectId) => `${PROJECTS_FOLDER}/${projectId}`;
-/** Beside the folder, so that it can say "deleted" until the last file is gone. */
-export const projectSidecar = (projectId) => `${projectFolder(projectId)}.json`;
+export const projectJson = (projectId) =>
+  `${projectFolder(projectId)}/project.json`;
+export const alignmentJson = (projectId) =>
+  `${projectFolder(projectId)}/alignment.json`;
 export const damagedRecordCopy = (projectId) =>
   `${projectFolder(projectId)}/damaged-record.txt`;
 
@@ -13,7 +15,7 @@ export const capturePath = ({ projectId, id }, ending) =>
   `${projectFolder(projectId)}/${id}.${ending}`;
 export const locatedPhoto = (capture) => capturePath(capture, "located.jpg");
 export const captureThumbnail = (capture) => capturePath(capture, "thumb.jpg");
-export const captureSidecar = (capture) => capturePath(capture, "json");
+export const captureJson = (capture) => capturePath(capture, "json");
 
 /** The id that a file or folder is named after, if any. */
 export const idInName = (path) => /([\da-f-]{36})[^/]*$/.exec(path)?.[1];

@@ -1,12 +1,5 @@
 // What can be read off a project's record, and how it changes.
-import {
-  captureSidecar,
-  folderOf,
-  overlayOutline,
-  overlayThumbnail,
-  projectFolder,
-  projectSidecar,
-} from "./paths";
+import { folderOf, overlayThumbnail } from "./paths";
 
 export function overlayOf(project) {
   return {
@@ -37,29 +30,33 @@ export function coverOf(record) {
   return (cover && thumbnailOf(cover)) ?? overlayThumbnail(project.overlayUri);
 }
 
-/** The files and folders that a record needs. */
-export function pathsOf({ project: { overlayUri }, captures }) {
-  const paths = new Set([folderOf(overlayUri), overlayOutline(overlayUri)]);
-  for (const capture of captures) {
-    const { fileUri, thumbUri, alignmentSnapshot } = capture;
-    paths.add(fileUri).add(captureSidecar(capture));
-    paths.add(folderOf(alignmentSnapshot.overlay.uri));
-    if (thumbUri) paths.add(thumbUri);
-  }
-  return paths;
+/** An overlay's folder stays for as long as the project or any capture names it. */
+export function overlayFoldersOf({ project, captures }) {
+  const uris = new Set([project.overlayUri]);
+  for (const capture of captures)
+    uris.add(capture.alignmentSnapshot.overlay.uri);
+  return new Set([...uris].map(folderOf));
 }
 
-/** `next`, with the files that only `previous` named marked for deletion. */
-export function withTrash(previous, next) {
-  const kept = pathsOf(next);
-  const dropped = [...pathsOf(previous)].filter((path) => !kept.has(path));
-  return { ...next, trash: [...next.trash, ...dropped] };
-}
+/** `project.lastTake` is written only when a delete would make the captures forget it. */
+export const lastTakeOf = ({ project, captures }) =>
+  Math.max(project.lastTake, captures[0]?.take ?? 0);
 
-/** What stands for a deleted project until its files are gone. */
-export const deletedRecord = (projectId) => ({
-  project: null,
-  trash: [projectFolder(projectId), projectSidecar(projectId)],
+/** A project is as new as its newest capture, so a shot need not write the project's file. */
+export const datedBy = (project, { takenAt }) =>
+  takenAt > project.updatedAt ? { ...project, updatedAt: takenAt } : project;
+
+export const withNewCapture = (record, capture) => ({
+  ...record,
+  project: datedBy(record.project, capture),
+  captures: [capture].concat(record.captures),
+});
+
+export const withCapture = (record, capture) => ({
+  ...record,
+  captures: record.captures.map((each) =>
+    each.id === capture.id ? capture : each,
+  ),
 });
 
 /** The record with its project changed, and marked as updated now. */

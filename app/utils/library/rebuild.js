@@ -6,20 +6,39 @@ import {
   orientationOf,
 } from "../geometry/alignment";
 import { capturePath, projectFolder } from "./paths";
-import { overlayOf } from "./projectRecord";
+import { datedBy, overlayOf } from "./projectRecord";
 import {
   ALIGNMENT,
   captureSchema,
   fits,
+  MATCHER,
   mergeValid,
   OVERLAY,
   POSITION,
   PROJECT,
+  REGISTRATION,
+  TRIM,
 } from "./schema";
 
 const RECOVERED_NAME = "Recovered project";
 // For a picture that can be neither read nor drawn, so that layouts still have a shape.
 const UNKNOWN_SIZE = frameOf("landscape", 3);
+
+function upgradeRegistration(stored) {
+  const first = { matcherVersion: 1, verdict: null };
+  const registration = { ...stored, ...mergeValid(MATCHER, [stored, first]) };
+  if (stored?.beforePins)
+    registration.beforePins = upgradeRegistration(stored.beforePins) ?? null;
+  if (fits(REGISTRATION, registration)) return registration;
+  return stored === null ? null : undefined;
+}
+
+/** With the fields that earlier formats lack. */
+export const upgradeCapture = ({ registration = null, ...capture }) => ({
+  ...capture,
+  alignmentSnapshot: { outline: false, ...capture.alignmentSnapshot },
+  registration: upgradeRegistration(registration),
+});
 
 /** The overlay on the disk that was the newest at `time`, as far as the disk tells. */
 function overlayAt(onDisk, time) {
@@ -77,7 +96,7 @@ export function rebuildCapture(files, sources, copies, overlays) {
       height: null,
       durationMs: null,
       registration: null,
-      takenAt: copies[0]?.project?.updatedAt,
+      takenAt: copies.find((copy) => copy.project)?.project.updatedAt,
     },
     {
       kind: "photo",
@@ -103,16 +122,35 @@ export function rebuildCapture(files, sources, copies, overlays) {
   };
 }
 
-/** `copies` are what its record and its sidecar hold, and `captures` are whole. */
-export function rebuildRecord(id, copies, captures, overlays) {
+/** The last take first. Those that have no number get the next ones, in the order of their times. */
+function numbered(captures, lastTake) {
+  let take = captures.reduce(
+    (most, each) => Math.max(most, each.take ?? 0),
+    lastTake,
+  );
+  const added = captures
+    .filter((capture) => !capture.take)
+    .sort((a, b) => (a.takenAt < b.takenAt ? -1 : 1))
+    .map((capture) => ({ ...capture, take: ++take }));
+  return captures
+    .filter((capture) => capture.take)
+    .concat(added)
+    .sort((a, b) => b.take - a.take);
+}
+
+const validTrims = (trims) =>
+  Object.fromEntries(
+    Object.entries(trims ?? {}).filter(([, trim]) => fits(TRIM, trim)),
+  );
+
+/** `copies` are partial records, the most trusted first. `found` are its captures. */
+export function rebuildRecord(id, copies, found, overlays) {
   const now = new Date().toISOString();
   const projects = copies.map((copy) => copy?.project ?? {});
   const overlay =
     chooseOverlay(projects.map(overlayOf), overlays, now) ?? missingOverlay(id);
-  const newestFirst = [...captures].sort(
-    (a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt),
-  );
-  const times = newestFirst.map(({ takenAt }) => takenAt);
+  const createdAt =
+    found.map(({ takenAt }) => takenAt).sort()[0] ?? overlay.writtenAt ?? now;
   const project = mergeValid(PROJECT, [
     {
       id,
@@ -125,11 +163,17 @@ export function rebuildRecord(id, copies, captures, overlays) {
       name: RECOVERED_NAME,
       note: null,
       coverCaptureId: null,
-      createdAt: times.at(-1) ?? overlay.writtenAt ?? now,
-      updatedAt: times[0] ?? overlay.writtenAt ?? now,
+      lastTake: 0,
+      trims: validTrims(projects[0].trims),
+      createdAt,
+      updatedAt: createdAt,
     },
   ]);
-  if (times[0] > project.updatedAt) project.updatedAt = times[0];
-  const alignment = rebuildAlignment(id, copies);
-  return { project, alignment, captures: newestFirst };
+  if (!found.some((capture) => capture.id === project.coverCaptureId))
+    project.coverCaptureId = null;
+  return {
+    project: found.reduce(datedBy, project),
+    alignment: rebuildAlignment(id, copies),
+    captures: numbered(found, project.lastTake),
+  };
 }

@@ -13,14 +13,33 @@ const oneOf = (values) => (value) => values.includes(value);
 const orNull = (schema) => (value) => value === null || fits(schema, value);
 const listOf = (schema) => (value) =>
   Array.isArray(value) && value.every((each) => fits(schema, each));
+const mapOf = (schema) => (value) =>
+  value instanceof Object && listOf(schema)(Object.values(value));
+const rowOf = (count, schema) => (value) =>
+  listOf(schema)(value) && value.length === count;
+const countFrom = (low) => (value) => Number.isInteger(value) && value >= low;
 
 const POINT = { x: isNumber, y: isNumber };
 
-const REGISTRATION = {
-  matrix: orNull((value) => listOf(isNumber)(value) && value.length === 9),
+export const TAKE = countFrom(1);
+export const TRIM = { corners: rowOf(4, POINT), aspect: isPositive };
+
+export const MATCHER = {
+  matcherVersion: countFrom(1),
+  verdict: orNull({
+    fit: oneOf(["whole", "parallax", "sparse", "none"]),
+    misfit: orNull(isNumber),
+    sharpness: orNull(isNumber),
+  }),
+};
+
+export const REGISTRATION = {
+  matrix: orNull(rowOf(9, isNumber)),
   origin: oneOf(["auto", "pins"]),
   inUse: isBoolean,
   pins: listOf({ from: POINT, to: POINT }),
+  ...MATCHER,
+  beforePins: (value = null) => orNull(REGISTRATION)(value),
 };
 
 const VIEW = {
@@ -49,6 +68,8 @@ export const PROJECT = {
   overlayWidth: OVERLAY.width,
   overlayHeight: OVERLAY.height,
   coverCaptureId: orNull(isText),
+  lastTake: countFrom(0),
+  trims: mapOf(TRIM),
   createdAt: isDate,
   updatedAt: isDate,
 };
@@ -56,6 +77,7 @@ export const PROJECT = {
 const PHOTO = {
   id: isText,
   projectId: isText,
+  take: TAKE,
   kind: oneOf(["photo"]),
   fileUri: isPath,
   thumbUri: orNull(isPath),
@@ -80,13 +102,6 @@ const VIDEO = {
 export const captureSchema = (kind) => (kind === "video" ? VIDEO : PHOTO);
 export const isCapture = (capture) =>
   fits(captureSchema(capture?.kind), capture);
-
-export const PROJECT_RECORD = {
-  project: PROJECT,
-  alignment: ALIGNMENT,
-  captures: listOf(isCapture),
-  trash: listOf(isPath),
-};
 
 export function fits(schema, value) {
   if (typeof schema === "function") return schema(value);

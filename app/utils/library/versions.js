@@ -1,34 +1,8 @@
-// Each kind of record has its own format number: one more than its migration steps.
-
-const withOutline = (alignment) => ({ outline: false, ...alignment });
-
-/** A step may be given a damaged record, and leaves the damage to recovery. */
-const MIGRATIONS = {
-  project: [
-    function addOutlineAndRegistration(record) {
-      const captures = Array.isArray(record.captures) ? record.captures : [];
-      return {
-        ...record,
-        alignment: withOutline(record.alignment),
-        captures: captures.map((capture) => ({
-          registration: null,
-          ...capture,
-          alignmentSnapshot: withOutline(capture?.alignmentSnapshot),
-        })),
-      };
-    },
-  ],
-  projectSidecar: [],
-  captureSidecar: [],
-  settings: [],
-  entitlement: [],
-  recent: [],
-};
-
-const formatOf = (kind) => MIGRATIONS[kind].length + 1;
+// Each kind of JSON has its own format number.
+const FORMATS = { library: 3, settings: 1, entitlement: 1 };
 
 export const stringifyRecord = (kind, record) =>
-  JSON.stringify({ format: formatOf(kind), ...record });
+  JSON.stringify({ format: FORMATS[kind], ...record });
 
 function parseObject(text) {
   try {
@@ -38,7 +12,7 @@ function parseObject(text) {
   }
 }
 
-// What closes a project's record, from each depth at which an object ends.
+// What closes a record, from each depth at which an object ends.
 const CLOSINGS = ["", "}", "]}", "}]}", "}}]}"];
 
 /** The whole parts of a text that was cut short. */
@@ -47,21 +21,22 @@ function salvage(text) {
   return CLOSINGS.map((closing) => parseObject(start + closing)).find(Boolean);
 }
 
-/**
- * `{ record, isOlder, isDamaged }`, with as much of the record as can be read,
- * in today's format. `{ isNewer }` for a later format, and `{}` for a null `text`.
- */
-export function parseRecord(kind, text) {
-  if (text === null) return {};
+function parseRecord(kind, text) {
+  if (text === null) return { text };
   const whole = parseObject(text);
   const readable = whole ?? salvage(text);
-  if (!readable) return { isDamaged: true };
-  const { format, ...stored } = readable;
-  if (format > formatOf(kind)) return { isNewer: true };
-  const steps = MIGRATIONS[kind].slice(format > 1 ? format - 1 : 0);
-  return {
-    record: steps.reduce((record, step) => step(record), stored),
-    isOlder: steps.length > 0,
-    isDamaged: !whole,
-  };
+  if (!readable) return { text, isDamaged: true };
+  const { format, ...record } = readable;
+  if (format > FORMATS[kind]) return { text, isNewer: true };
+  return { text, record, isDamaged: !whole };
 }
+
+/**
+ * `{ text, record, isDamaged }`, with as much of the record as can be read. `text` is null if
+ * there is none. A later format gives `{ text, isNewer }`, and a failed `reading` `{ hasFailed }`.
+ */
+export const recordFrom = (kind, reading) =>
+  reading.then(
+    (value) => parseRecord(kind, value === null ? null : String(value)),
+    () => ({ hasFailed: true }),
+  );
