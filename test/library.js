@@ -24,9 +24,17 @@ export async function relaunch(fault = null) {
   [useRecords, useRecovery, useMessages, useCaptureQueue].forEach((store) =>
     store.setState(store.getInitialState()),
   );
-  await (
-    await startUp()
-  ).finishing;
+  await inItsTime((await startUp()).finishing);
+}
+
+/** Awaits background jobs, which wait for a quiet moment, under a fake clock too. */
+async function inItsTime(promise) {
+  let isDone = false;
+  promise.finally(() => (isDone = true));
+  while (!isDone) {
+    await new Promise(setImmediate);
+    if (!isDone && "clock" in setTimeout) jest.advanceTimersByTime(100);
+  }
 }
 
 export const draftOf = (bytes) =>

@@ -49,12 +49,12 @@ test("a video is timed, stored with its size, holds the orientation meanwhile, a
   const [video] = await storedCaptures(id, 1);
   expect(video).toMatchObject({
     kind: "video",
-    width: 108,
-    height: 192,
+    width: 432,
+    height: 768,
     durationMs: 3000,
   });
   expect(video.fileUri).toMatch(isIOS ? /\.mov$/ : /\.mp4$/);
-  expect([...phone.stored(video.fileUri)]).toEqual([1, 2, 3]);
+  expect([...phone.stored(video.fileUri)]).toEqual([1, 2, 3, 4]);
   expect([phone.locks.at(-1), phone.nativeObjects.size]).toEqual([
     "DEFAULT",
     0,

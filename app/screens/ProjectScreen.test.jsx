@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import phone, { isIOS } from "../../test/fakes/phone";
 import { addShot, allRecords } from "../../test/library";
@@ -12,9 +12,15 @@ import {
   tapLabel,
   until,
 } from "../../test/screens";
-import { editProject } from "../stores/library/projects";
+import {
+  deleteCapture,
+  deleteProject,
+  editProject,
+  setCover,
+} from "../stores/library/projects";
 import { recordOf } from "../stores/library/records";
 import { useSettings } from "../stores/settings";
+import { overlayThumbnail } from "../utils/library/paths";
 
 describe("the form", () => {
   async function openForm() {
@@ -116,6 +122,49 @@ test("missing files are shown as missing, and such a capture can only be deleted
   expect(recordOf(id).captures).toEqual([]);
   await tapId("back");
   await seeText("Old photo missing");
+});
+
+test("the delete question names the take", async () => {
+  await openProject(async (id) =>
+    deleteCapture(id, (await Promise.all([addShot(id), addShot(id)]))[0]),
+  );
+  await tapLabel("Delete");
+  await seeText("Delete take 2?");
+});
+
+test("a card whose cover fails to load falls back, as far as the old photo", async () => {
+  const id = await openProject(async (each) =>
+    setCover(each, await addShot(each)),
+  );
+  await tapId("back");
+  const cover = () =>
+    within(screen.getByTestId("project-card")).getByTestId("image");
+  const shown = [];
+  for (let count = 0; count < 4; count++) {
+    shown.push(cover().props.source.uri.split("/Documents/")[1]);
+    await act(async () => cover().props.onError());
+  }
+  const {
+    project,
+    captures: [{ thumbUri, fileUri }],
+  } = recordOf(id);
+  expect(shown).toEqual([
+    thumbUri,
+    fileUri,
+    overlayThumbnail(project.overlayUri),
+    project.overlayUri,
+  ]);
+});
+
+test.each([
+  ["photo", (id) => deleteCapture(id, recordOf(id).captures[0].id)],
+  ["project", deleteProject],
+])("a shared copy goes with its %s", async (_, deleteIt) => {
+  const id = await openProject(addShot);
+  await tapId("capture-share");
+  expect(phone.pathsUnder("Caches")).toHaveLength(1);
+  await act(() => deleteIt(id));
+  expect(phone.pathsUnder("Caches")).toEqual([]);
 });
 
 test("a capture is shared under the project's own name", async () => {

@@ -5,6 +5,7 @@ import { loadEntitlement } from "./entitlement";
 import { listOwedCopies, makeOwedCopies } from "./library/galleryCopies";
 import { recoverInterruptedVideos } from "./library/interruptedVideos";
 import { openLibrary, reopenProject } from "./library/recovery";
+import { remakeLostThumbnails } from "./library/thumbnails";
 import { followStore } from "./purchases";
 import { loadSettings } from "./settings";
 
@@ -13,7 +14,7 @@ async function finishInterruptedWork(opening) {
   const [owed] = await Promise.all([listOwedCopies(), opening]);
   // Not awaited: it waits for as long as another tab records.
   recoverInterruptedVideos();
-  await makeOwedCopies(owed);
+  await Promise.all([makeOwedCopies(owed), remakeLostThumbnails()]);
 }
 
 const loadPreferences = () => Promise.all([loadSettings(), loadEntitlement()]);

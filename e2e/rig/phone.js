@@ -149,7 +149,7 @@ async function openPhone({ scene, onDisk, site = DIST, ...options }) {
   };
   const browser = () => phone.page.context().browser();
 
-  async function start() {
+  async function start(prepare) {
     const context = await launchChromium(feed, {
       profile: onDisk && path.join(folder, "profile"),
       viewport: PORTRAIT,
@@ -172,14 +172,16 @@ async function openPhone({ scene, onDisk, site = DIST, ...options }) {
     page.on("download", (file) =>
       phone.downloads.push(file.suggestedFilename()),
     );
+    await prepare?.(page);
     await page.goto(url);
     const fingers = await fingersOn(page);
     return Object.assign(phone, { page, fingers }, controlsOf(page, fingers));
   }
 
-  async function killAndRestart() {
+  /** `prepare` gets the new page before the app starts in it. */
+  async function killAndRestart(prepare) {
     await killChromium(browser());
-    await start();
+    await start(prepare);
   }
 
   async function close() {

@@ -68,6 +68,15 @@ const putRecords = (page, texts) => put(page, RECORDS, texts);
 const removeFile = (page, path) => callStore(page, FILES, "delete", [[path]]);
 const clearRecords = (page) => callStore(page, RECORDS, "clear");
 
+/** Leaves no room. Chromium remembers the room that it has found, so call it before the app starts. */
+async function fillQuota(page, url) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Storage.overrideQuotaForOrigin", {
+    origin: new URL(url).origin,
+    quotaSize: 1,
+  });
+}
+
 /** The app must have started, since it makes the stores. */
 async function clearStorage(page) {
   await page.getByRole("button").first().waitFor();
@@ -84,4 +93,5 @@ module.exports = {
   removeFile,
   clearRecords,
   clearStorage,
+  fillQuota,
 };

@@ -157,7 +157,9 @@ export class CameraView extends Component {
     return this.whileMounted(
       new Promise((resolve, reject) => {
         const end = () =>
-          resolve({ uri: phone.putInCache(isIOS ? "mov" : "mp4", [1, 2, 3]) });
+          resolve({
+            uri: phone.putInCache(isIOS ? "mov" : "mp4", [1, 2, 3, 4]),
+          });
         function runToLimit() {
           phone.freeBytes -= maxFileSize;
           if (isIOS || phone.freeBytes >= ANDROID_SPACE_FLOOR) end();

@@ -111,14 +111,15 @@ export const expoImage = {
 function createVideoPlayer() {
   let isLoaded = false;
   return phone.nativeObject({
-    async replaceAsync() {
+    async replaceAsync({ uri }) {
+      if (phone.read(uri).length <= 3) throw new Error("Cannot open the video");
       // iOS resolves before the main thread has set the item.
       if (isIOS) setTimeout(() => (isLoaded = true), 0);
       else isLoaded = true;
     },
     async generateThumbnailsAsync() {
       phone.step("videoFrame");
-      return isLoaded ? [imageRef(quarters(108, 192))] : [];
+      return isLoaded ? [imageRef(quarters(432, 768))] : [];
     },
   });
 }

@@ -40,7 +40,7 @@ export default function CaptureRow({ project, capture }) {
   const share = () =>
     startSharing("share", () =>
       withErrorDialog(`The ${kind} could not be shared`, () =>
-        shareFile(fileUri, captureFileName(project.name, capture)),
+        shareFile(fileUri, captureFileName(project.name, capture), capture),
       ),
     );
   const askToDelete = () =>

@@ -1,13 +1,13 @@
 import { View } from "react-native";
-import { thumbnailOf } from "../../utils/library/projectRecord";
+import { previewsOf } from "../../utils/library/projectRecord";
 import Icon from "../ui/Icon";
-import StoredImage from "../ui/StoredImage";
+import FallbackImage from "./FallbackImage";
 import styles from "./CaptureThumbnail.styles";
 
 export default function CaptureThumbnail({ capture, style }) {
   return (
     <View style={[styles.box, style]}>
-      <StoredImage file={thumbnailOf(capture)} style={styles.picture} />
+      <FallbackImage files={previewsOf(capture)} style={styles.picture} />
       {capture.kind === "video" && (
         <View style={styles.play}>
           <Icon name="play" size={16} />

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text, View } from "react-native";
 import useIsFileMissing from "../../hooks/useIsFileMissing";
-import { overlayThumbnail } from "../../utils/library/paths";
+import { overlayPreviewsOf } from "../../utils/library/projectRecord";
 import Button from "../ui/Button";
 import CoverButton from "./CoverButton";
 import styles from "./OverlaySummary.styles";
-import StoredImage from "../ui/StoredImage";
+import FallbackImage from "./FallbackImage";
 
 /** The head of Project detail: the old photo, its actions and the note. */
 export default function OverlaySummary({ project }) {
@@ -13,8 +13,8 @@ export default function OverlaySummary({ project }) {
   const isMissing = useIsFileMissing(project.overlayUri);
   return (
     <View style={styles.box}>
-      <StoredImage
-        file={overlayThumbnail(project.overlayUri)}
+      <FallbackImage
+        files={overlayPreviewsOf(project)}
         label="The old photo"
         contentFit="contain"
         style={styles.picture}

@@ -4,11 +4,11 @@ import useDeferredRecord from "../../hooks/projects/useDeferredRecord";
 import useIsFileMissing from "../../hooks/useIsFileMissing";
 import { withErrorDialog, showDialog } from "../../stores/messages";
 import { deleteProject } from "../../stores/library/projects";
-import { coverOf } from "../../utils/library/projectRecord";
+import { coversOf } from "../../utils/library/projectRecord";
 import { formatCount, formatDate } from "../../utils/text";
 import IconButton from "../ui/IconButton";
 import styles from "./ProjectCard.styles";
-import StoredImage from "../ui/StoredImage";
+import FallbackImage from "./FallbackImage";
 import Touchable from "../ui/Touchable";
 
 function askToDelete({ project, captures }) {
@@ -60,8 +60,8 @@ export default function ProjectCard({ projectId, width, coverAspect }) {
         onPress={() => navigation.navigate("Project", { projectId })}
         onLongPress={showOptions}
       >
-        <StoredImage
-          file={coverOf(record)}
+        <FallbackImage
+          files={coversOf(record)}
           style={[styles.cover, { aspectRatio: coverAspect }]}
         />
         <Text style={styles.name}>{name}</Text>

@@ -37,10 +37,12 @@ export default function useExport(projectName, capture) {
     start(kind, () => {
       control.current = new AbortController();
       const { signal } = control.current;
-      return make(signal, (file) => shareFile(file, name)).catch((error) => {
-        if (!signal.aborted)
-          showError(error, "The picture could not be shared");
-      });
+      return make(signal, (file) => shareFile(file, name, capture)).catch(
+        (error) => {
+          if (!signal.aborted)
+            showError(error, "The picture could not be shared");
+        },
+      );
     });
   }
 

@@ -10,7 +10,7 @@ import { hasRoomForVideo, videoRoomBytes } from "./recordingSpace";
 const MAX_VIDEO_BYTES = 2 ** 31 - 1;
 
 /** The camera tells nothing of a video, so its first frame does. Null if that cannot be had. */
-async function firstFrame(uri) {
+export async function firstFrame(uri) {
   let player;
   let frame;
   try {

@@ -1,9 +1,18 @@
 import { shareAsync } from "expo-sharing";
 import { mimeTypeOf } from "../../utils/library/paths";
-import { copyToTempFile } from "../storage/files";
+import { copyToTempFile, removeTempFolder } from "../storage/files";
 
-/** The copy stays until the next launch, since Android apps read it after the sheet closes. */
-export async function shareFile(source, name) {
-  const { uri } = await copyToTempFile(source, name);
+const folderFor = ({ projectId, id = "" }) => `shared/${projectId}/${id}`;
+
+/**
+ * Android apps read the copy after the sheet closes, so it stays until the
+ * next launch, or until the `capture` that it shows is deleted.
+ */
+export async function shareFile(source, name, capture) {
+  const { uri } = await copyToTempFile(source, `${folderFor(capture)}/${name}`);
   await shareAsync(uri, { mimeType: mimeTypeOf(name) });
 }
+
+/** Of one capture, or with no `id` of a whole project. */
+export const removeSharedCopies = ({ projectId, id }) =>
+  removeTempFolder(folderFor({ projectId, id }));

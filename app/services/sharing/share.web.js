@@ -1,6 +1,8 @@
 import { download } from "./download.web";
 import { blobOf } from "../storage/files.web";
 
+export const removeSharedCopies = async () => {};
+
 export async function shareFile(source, name) {
   const blob = await blobOf(source);
   const files = [new File([blob], name, { type: blob.type })];

@@ -32,9 +32,12 @@ const readIfThere = (read, path) =>
   });
 
 function scratchFile(name) {
-  scratch().create({ intermediates: true, idempotent: true });
   // The library leaves [ and ] bare, which Android refuses in a URI.
-  return new File(scratch().uri + encodeURIComponent(name));
+  const file = new File(
+    scratch().uri + name.split("/").map(encodeURIComponent).join("/"),
+  );
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
 }
 
 function withHandle(source, mode, work) {
@@ -158,6 +161,9 @@ export async function removeFolder(path) {
   }
   return remove({ uri: to }).catch(() => {});
 }
+
+/** Removes a folder of temp files whose names began with `name`. */
+export const removeTempFolder = (name) => remove({ uri: scratch().uri + name });
 
 export const fileExists = async (path) => exists(path);
 export const sizeOf = (tempFile) => fileOf(tempFile).size;

@@ -2,18 +2,29 @@
 import { createStore, get, promisifyRequest, set } from "idb-keyval";
 import { explainedError } from "../../utils/errors";
 import { mimeTypeOf } from "../../utils/library/paths";
+import { readDetached } from "./detachedRead.web";
 
 const HEADER_BYTES = 64 * 1024;
 const PAGE_SIZE = 500;
 
-const fileStore = createStore("rephotography", "files");
+// A video may not fit in memory, and a thumbnail holds little space.
+const FULL_PICTURE = /^(?!.*thumb\.).*\.(jpg|png)$/;
+
+const STORE = ["rephotography", "files"];
+const fileStore = createStore(...STORE);
 
 const keysInside = (folder, after = `${folder}/`) =>
   IDBKeyRange.bound(after, `${folder}/\uffff`, true);
 
+async function storedBlob(path) {
+  if (!FULL_PICTURE.test(path)) return get(path, fileStore);
+  const buffer = await readDetached(...STORE, path);
+  return buffer && new Blob([buffer], { type: mimeTypeOf(path) });
+}
+
 export async function blobOf(source) {
   const blob =
-    typeof source === "string" ? await get(source, fileStore) : source.blob;
+    typeof source === "string" ? await storedBlob(source) : source.blob;
   if (!blob)
     throw explainedError("Its file is missing from this browser's storage.");
   return blob;
@@ -90,7 +101,7 @@ export const moveFolder = (path, newPath) =>
     return promisifyRequest(files.transaction);
   });
 
-// Only the key is read: a blob that has been read keeps its space until it is collected.
+// Only the key is read; see detachedRead.web.js.
 export const fileExists = (path) =>
   fileStore("readonly", (files) => promisifyRequest(files.getKey(path))).then(
     Boolean,

@@ -1,7 +1,7 @@
 // Formats 1 and 2 kept a whole project under one key. Format 2 repeated the project
 // and its alignment in a file beside the folder. Both stay until the folder has it all.
-import { damagedRecordCopy, projectFolder } from "../../utils/library/paths";
-import { remove, writeText } from "./files";
+import { projectFolder } from "../../utils/library/paths";
+import { remove } from "./files";
 import { readJson } from "./jsonFiles";
 import { readRecord, removeRecord } from "./recordStorage";
 
@@ -15,8 +15,10 @@ export const olderProjectIds = (keys) =>
 /** What a kill left undeleted. A damaged list must not take anything else with it. */
 function trashOf({ trash, ...rest }) {
   const isNamed = (path) =>
-    JSON.stringify(rest).includes(String(path).split("/")[2]?.slice(0, 36));
-  return listIn(trash).filter((path) => !isNamed(path));
+    JSON.stringify(rest).includes(path.split("/")[2]?.slice(0, 36));
+  return listIn(trash).filter(
+    (path) => typeof path === "string" && !isNamed(path),
+  );
 }
 
 export async function readOlderFormat(projectId) {
@@ -46,9 +48,7 @@ export async function readOlderFormat(projectId) {
   };
 }
 
-export async function removeOlderFormat(projectId, stored) {
-  if (stored?.isDamaged)
-    await writeText(damagedRecordCopy(projectId), stored.text);
+export async function removeOlderFormat(projectId) {
   await remove(sidecarOf(projectId));
   await removeRecord(KEY + projectId);
 }

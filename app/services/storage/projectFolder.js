@@ -1,7 +1,6 @@
 // Reads a project from its folder. The index and the older formats only spare
 // reads and fill gaps: they bring back nothing that the folder lacks.
 import { imageMeta } from "image-meta";
-import { shallow } from "zustand/shallow";
 import { readExif } from "../../utils/formats/exif";
 import {
   alignmentJson,
@@ -26,7 +25,6 @@ import {
   isCapture,
   OVERLAY,
   PROJECT,
-  TAKE,
 } from "../../utils/library/schema";
 import { createPause } from "../../utils/timeSlices";
 import { firstBytes, listFolder, modifiedAt, readBytes } from "./files";
@@ -34,6 +32,7 @@ import { holdJson, readJson } from "./jsonFiles";
 
 // The app writes its EXIF first, and it is shorter than this.
 const EXIF_BYTES = 2048;
+const ID_LENGTH = 36;
 const DRAWABLE_OVERLAYS = ["working.jpg", "working.png", "original.jpg"];
 // A located photo stands before the one that it replaces.
 const MEDIA_ENDINGS = ["located.jpg", "jpg", "mov", "mp4", "webm"];
@@ -68,27 +67,72 @@ function filesOf(identity, endings) {
   };
 }
 
-async function toldByFile({ kind, fileUri }) {
-  if (!fileUri) return [];
-  const start = kind === "photo" && (await firstBytes(fileUri, EXIF_BYTES));
-  return [start ? readExif(start) : {}, { takenAt: modifiedAt(fileUri) }];
+/** A capture, perhaps with no take yet, from the `rows` that tell of it and else from its file. */
+async function captureFrom(files, rows, copies, overlays) {
+  const { kind, fileUri } = files;
+  const sources = rows.filter(Boolean).map(upgradeCapture);
+  const isTold = (row) =>
+    row.fileUri === fileUri && isCapture({ ...row, take: 1 });
+  if (fileUri && !sources.some(isTold)) {
+    if (kind === "photo")
+      sources.push(readExif(await firstBytes(fileUri, EXIF_BYTES)));
+    sources.push({ takenAt: modifiedAt(fileUri) });
+  }
+  return rebuildCapture(files, sources, copies, overlays);
 }
 
-/** A capture, perhaps with no take yet, from its JSON as `found` and the other `rows`. */
-async function captureFrom(files, found, rows, { copies, overlays }) {
-  const sources = [found.record, ...rows].filter(Boolean).map(upgradeCapture);
-  const take = sources.find((each) => fits(TAKE, each.take))?.take;
-  const first = { ...sources[0], ...files, take };
-  if (first.fileUri === sources[0]?.fileUri && isCapture({ ...first, take: 1 }))
-    return first;
-  const told = await toldByFile(files);
-  return rebuildCapture(files, [...sources, ...told], copies, overlays);
-}
+const isCurrent = (row, files, overlays) =>
+  isCapture(row) &&
+  row.fileUri === files.fileUri &&
+  row.thumbUri === files.thumbUri &&
+  overlays.some(({ uri }) => uri === row.alignmentSnapshot.overlay.uri);
 
 const byId = (rows) =>
   new Map(
     rows.map((row) => [idInName(row?.id) ?? idInName(row?.fileUri), row]),
   );
+
+/** Gives the captures, and adds to `found` their `leftovers` and the `jsons` that had to be read. */
+async function readCaptures(
+  projectId,
+  names,
+  { indexed, older, copies, overlays },
+  found,
+) {
+  const pause = createPause();
+  const endingsById = {};
+  for (const name of names)
+    if (name[ID_LENGTH] === ".")
+      (endingsById[name.slice(0, ID_LENGTH)] ??= []).push(
+        name.slice(ID_LENGTH + 1),
+      );
+  const [indexRows, olderRows] = [byId(indexed.captures), byId(older.captures)];
+  const captures = [];
+  for (const [id, endings] of Object.entries(endingsById)) {
+    await pause();
+    const files = filesOf({ id, projectId }, endings);
+    const row = indexRows.get(id);
+    if (endings.includes("located.jpg") && endings.includes("jpg"))
+      found.leftovers.push(capturePath(files, "jpg"));
+    // The JSON is written first and deleted last.
+    if (!files.fileUri && !files.thumbUri)
+      found.leftovers.push(captureJson(files));
+    else if (
+      !older.isThere &&
+      endings.includes("json") &&
+      isCurrent(row, files, overlays)
+    )
+      captures.push(row);
+    else {
+      const json = await readJson(captureJson(files));
+      const rows = [json.record, row, olderRows.get(id)];
+      captures.push(await captureFrom(files, rows, copies, overlays));
+      found.jsons.set(captureJson(files), json);
+      if (!rows.some(Boolean)) found.guessedCount++;
+    }
+  }
+  return captures;
+}
 
 /**
  * `{ record, leftovers, spares, guessedCount }`; `{ isNewer }`; or `{}` if no project is there.
@@ -96,100 +140,73 @@ const byId = (rows) =>
  */
 export async function readProjectFolder(projectId, indexed, older) {
   const folder = projectFolder(projectId);
-  const [names, own, view] = await Promise.all([
+  const [listed, own, view] = await Promise.all([
     listFolder(folder),
     readJson(projectJson(projectId)),
     readJson(alignmentJson(projectId)),
   ]);
-  if (own.isNewer || view.isNewer || older.stored.isNewer)
-    return { isNewer: true };
-  if (names.length === 0 || older.isDeleted) return {};
-  const pause = createPause();
-  const trash = new Set(older.trash);
-  const leftovers = [];
-  const overlayFolders = [];
-  const endingsById = {};
-  for (let at = 0; at < names.length; at++) {
-    if (at % 100 === 0) await pause();
-    const [name, path] = [names[at], `${folder}/${names[at]}`];
-    const id = idInName(name);
-    if (trash.has(path)) leftovers.push(path);
-    else if (id === name) overlayFolders.push(path);
-    else if (id) (endingsById[id] ??= []).push(name.slice(id.length + 1));
-  }
-
+  if (own.isNewer || older.stored.isNewer) return { isNewer: true };
+  if (listed.length === 0 || older.isDeleted) return {};
+  const leftovers = older.trash.filter((path) => folderOf(path) === folder);
+  const names = listed.filter(
+    (name) => !leftovers.includes(`${folder}/${name}`),
+  );
+  const folders = names
+    .filter((name) => name.length === ID_LENGTH && idInName(name))
+    .map((name) => `${folder}/${name}`);
+  const known = indexed.captures
+    .map((row) => row?.alignmentSnapshot?.overlay)
+    .concat(overlayOf(own.record ?? {}));
+  const described = folders.map((each) => describeOverlay(each, known));
+  const overlays = (await Promise.all(described)).filter(Boolean);
+  const finished = overlays.filter(({ isFinished }) => isFinished);
   const copies = [
     { project: own.record, alignment: view.record },
     indexed,
     ...older.copies,
   ];
-  const known = [overlayOf(own.record ?? {})].concat(
-    indexed.captures.map((row) => row?.alignmentSnapshot?.overlay),
+  const found = { leftovers, jsons: new Map(), guessedCount: 0 };
+  const captures = await readCaptures(
+    projectId,
+    names,
+    { indexed, older, copies, overlays },
+    found,
   );
-  const described = overlayFolders.map((each) => describeOverlay(each, known));
-  const overlays = (await Promise.all(described)).filter(Boolean);
-  const [indexRows, olderRows] = [byId(indexed.captures), byId(older.captures)];
-  const captures = [];
-  const rewrites = new Map();
-  let guessedCount = 0;
-  for (const [id, endings] of Object.entries(endingsById)) {
-    await pause();
-    const files = filesOf({ id, projectId }, endings);
-    const row = indexRows.get(id);
-    // The JSON is written first and deleted last.
-    if (!files.fileUri && !files.thumbUri) leftovers.push(captureJson(files));
-    if (!files.fileUri && !files.thumbUri) continue;
-    if (endings.includes("located.jpg") && endings.includes("jpg"))
-      leftovers.push(capturePath(files, "jpg"));
-    const isIndexed =
-      !older.isThere &&
-      endings.includes("json") &&
-      isCapture(row) &&
-      shallow(row, { ...row, ...files }) &&
-      overlayFolders.includes(folderOf(row.alignmentSnapshot.overlay.uri));
-    if (isIndexed) captures.push(row);
-    if (isIndexed) continue;
-    const found = await readJson(captureJson(files));
-    if (found.isNewer) return { isNewer: true };
-    const rows = [row, olderRows.get(id)];
-    captures.push(await captureFrom(files, found, rows, { copies, overlays }));
-    if (!found.record && !rows.some(Boolean)) guessedCount++;
-    if (
-      !isCapture(found.record) ||
-      found.record.fileUri !== captures.at(-1).fileUri ||
-      found.isDamaged
-    )
-      rewrites.set(id, found);
-  }
-
-  const finished = overlays.filter(({ isFinished }) => isFinished);
   const isNamed = own.text !== null || older.stored.record || older.hasFailed;
   if (!isNamed && captures.length + finished.length === 0) return {};
   const record = rebuildRecord(projectId, copies, captures, overlays);
 
+  const reads = [own, view, ...found.jsons.values()];
+  if (reads.some(({ isNewer }) => isNewer)) return { isNewer: true };
   // What failed to read may be whole next time, so no guess is written over it.
-  const isUnsure = older.hasFailed && !own.record;
-  const rewrite = (path, value, found) =>
-    isUnsure || found.hasFailed || holdJson(path, value, found);
-  for (const capture of record.captures)
-    if (rewrites.has(capture.id))
-      rewrite(captureJson(capture), capture, rewrites.get(capture.id));
-  if (view.isDamaged || !fits(ALIGNMENT, view.record))
-    rewrite(alignmentJson(projectId), record.alignment, view);
-  if (own.isDamaged || !fits(PROJECT, own.record))
-    rewrite(projectJson(projectId), record.project, own);
+  if (
+    reads.some(({ hasFailed }) => hasFailed) ||
+    (older.hasFailed && !own.record)
+  )
+    return { record, isUnsure: true };
+  for (const capture of record.captures) {
+    const json = found.jsons.get(captureJson(capture));
+    if (
+      json &&
+      !(isCapture(json.record) && json.record.fileUri === capture.fileUri)
+    )
+      holdJson(captureJson(capture), capture, json);
+  }
+  if (!fits(ALIGNMENT, view.record))
+    holdJson(alignmentJson(projectId), record.alignment, view);
+  if (!fits(PROJECT, own.record))
+    holdJson(
+      projectJson(projectId),
+      record.project,
+      own.text ? own : older.stored,
+    );
 
-  const hasFailed = [own, view, ...rewrites.values()].some(
-    (each) => each.hasFailed,
-  );
-  if (isUnsure || hasFailed) return { record, isUnsure: true };
   const needed = overlayFoldersOf(record);
-  const unnamed = overlayFolders.filter((each) => !needed.has(each));
-  const spares = finished.filter(({ uri }) => unnamed.includes(folderOf(uri)));
+  const spares = finished
+    .map(({ uri }) => folderOf(uri))
+    .filter((each) => !needed.has(each));
   leftovers.push(
-    ...unnamed.filter(
-      (each) => !spares.some(({ uri }) => uri.startsWith(each)),
-    ),
+    ...folders.filter((each) => !needed.has(each) && !spares.includes(each)),
   );
-  return { record, leftovers, spares, guessedCount };
+  return { ...found, record, spares };
 }

@@ -245,3 +245,28 @@ test("a gallery copy that a kill interrupted is made at the next launch, and not
     });
   }
 });
+
+test.each([
+  ["the next launch", () => relaunch(), 1],
+  [
+    "the next copy that works",
+    (id) => addShot(id).then(() => jest.advanceTimersByTimeAsync(1000)),
+    2,
+  ],
+])(
+  "a gallery copy that failed is made at %s, and once",
+  async (_, retry, count) => {
+    await relaunch();
+    phone.grants.addPhotos = true;
+    await saveSettings({ saveToGallery: true });
+    const id = await addProject();
+    await runWith({ at: "gallery", kind: "error" }, () => addShot(id));
+    await relaunch({ at: "gallery", kind: "error" });
+    phone.fault = null;
+    expect(phone.gallery).toEqual([]);
+    await retry(id);
+    expect(phone.gallery).toHaveLength(count);
+    await relaunch();
+    expect(phone.gallery).toHaveLength(count);
+  },
+);

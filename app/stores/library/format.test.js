@@ -16,7 +16,7 @@ import {
 } from "../../../test/library";
 import { readBytes } from "../../services/storage/files";
 import { overlayThumbnail } from "../../utils/library/paths";
-import { coverOf } from "../../utils/library/projectRecord";
+import { coversOf } from "../../utils/library/projectRecord";
 import { useEntitlement } from "../entitlement";
 import { useSettings } from "../settings";
 import { deleteCapture, deleteProject } from "./projects";
@@ -50,7 +50,7 @@ describe.each([
       useRecovery.getState(),
     ]).toEqual([true, "thirds", useRecovery.getInitialState()]);
     const shown = [
-      coverOf(record),
+      coversOf(record)[0],
       overlayThumbnail(project.overlayUri),
       ...captures.flatMap(({ fileUri, alignmentSnapshot }) => [
         fileUri,

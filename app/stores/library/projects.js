@@ -1,6 +1,7 @@
 import { v4 as uuid } from "uuid";
 import { placeDraft } from "../../services/import/overlayImport";
-import { remove, removeFolder } from "../../services/storage/files";
+import { removeSharedCopies } from "../../services/sharing/share";
+import { fileExists, remove, removeFolder } from "../../services/storage/files";
 import {
   dropHeldJson,
   writeJson,
@@ -27,6 +28,7 @@ import {
   lastTakeOf,
   markUpdated,
   overlayFoldersOf,
+  overlayOf,
   withProjectFields,
 } from "../../utils/library/projectRecord";
 import {
@@ -36,6 +38,7 @@ import {
   normalizeDetails,
 } from "../../utils/library/projectRules";
 import { capturesStored } from "./captureQueue";
+import { changeCapture } from "./captures";
 import { useEntitlement } from "../entitlement";
 import { changeRecord, putRecord, useRecords } from "./records";
 import { useSettings } from "../settings";
@@ -104,8 +107,37 @@ function droppedFolders(previous, next) {
   return [...overlayFoldersOf(previous)].filter((each) => !kept.has(each));
 }
 
-const shapeOf = ({ overlayWidth, overlayHeight }) =>
-  overlayWidth / overlayHeight;
+const isSameShape = (one, other) =>
+  Math.abs(one.width / one.height / (other.width / other.height) - 1) < 0.01;
+
+/** The captures whose old photo is missing, if `overlay` may be that photo chosen again. */
+async function capturesToMend({ project, captures }, overlay) {
+  const named = ({ alignmentSnapshot }) => alignmentSnapshot.overlay;
+  const missing = new Set();
+  for (const uri of new Set(captures.map((each) => named(each).uri)))
+    if (!(await fileExists(uri))) missing.add(uri);
+  return captures.filter(
+    (each) =>
+      missing.has(named(each).uri) &&
+      (named(each).uri === project.overlayUri ||
+        isSameShape(named(each), overlay)),
+  );
+}
+
+/** It may be another scan, so it is matched anew, unless the user's pins still fit. */
+const mend = (identity, overlay) =>
+  changeCapture(identity, async (capture) => {
+    const { alignmentSnapshot: snapshot, registration } = capture;
+    const pinsFit =
+      registration?.origin === "pins" && isSameShape(snapshot.overlay, overlay);
+    const mended = {
+      ...capture,
+      alignmentSnapshot: { ...snapshot, overlay },
+      registration: pinsFit ? registration : null,
+    };
+    await writeOrHoldJson(captureJson(mended), mended);
+    return mended;
+  });
 
 /** With a `draft`, this replaces the overlay too. */
 export async function editProject(id, details, draft) {
@@ -114,11 +146,14 @@ export async function editProject(id, details, draft) {
   const overlay = placeDraft(draft, id);
   // A shot that is still on its way names the old overlay.
   await capturesStored();
+  const picture = overlayOf(overlay.fields);
+  let broken;
   await changeRecord(id, async (record) => {
     const next = markUpdated(record, { ...fields, ...overlay.fields });
+    broken = await capturesToMend(record, picture);
     await addOverlay(overlay, next.project);
     // A better scan of the same photo keeps the work of lining it up.
-    if (Math.abs(shapeOf(next.project) / shapeOf(record.project) - 1) >= 0.01) {
+    if (!isSameShape(picture, overlayOf(record.project))) {
       next.alignment = { ...record.alignment, ...DEFAULT_PLACEMENT };
       await writeOrHoldJson(alignmentJson(id), next.alignment);
     }
@@ -128,6 +163,7 @@ export async function editProject(id, details, draft) {
     ]);
     return next;
   });
+  for (const capture of broken) await mend(capture, picture);
 }
 
 export async function deleteProject(id) {
@@ -135,7 +171,10 @@ export async function deleteProject(id) {
   await changeRecord(id, async () => {
     await removeFolder(projectFolder(id));
     dropHeldJson(projectFolder(id));
-    await removeOlderFormat(id).catch(() => {});
+    await Promise.allSettled([
+      removeOlderFormat(id),
+      removeSharedCopies({ projectId: id }),
+    ]);
   });
 }
 
@@ -177,6 +216,7 @@ export const deleteCapture = (id, captureId) =>
     const json = captureJson(capture);
     dropHeldJson(json);
     await Promise.allSettled([`${json}.damaged`, json, ...folders].map(remove));
+    await removeSharedCopies(capture).catch(() => {});
     if (next.project.coverCaptureId === captureId)
       next.project = { ...next.project, coverCaptureId: null };
     return next;

@@ -22,7 +22,6 @@ import {
 import { readProjectFolder } from "../../services/storage/projectFolder";
 import { recordKeys } from "../../services/storage/recordStorage";
 import {
-  folderOf,
   idInName,
   projectFolder,
   PROJECTS_FOLDER,
@@ -48,14 +47,7 @@ function tally(what, count) {
     useRecovery.setState((state) => ({ [what]: state[what] + count }));
 }
 
-/** Nothing tells which captures a spare old photo belongs to, so it becomes a project. */
-async function openAsProject({ uri }) {
-  const id = idInName(folderOf(uri));
-  await moveFolder(folderOf(uri), `${projectFolder(id)}/${id}`);
-  await openProject(id, []);
-}
-
-/** Resolves to what is left to do once the held files are written, if anything. */
+/** Resolves to whether an older format is left to remove. */
 async function openProject(id, keys) {
   const [indexed, older] = await Promise.all([
     readIndex(id, keys),
@@ -68,15 +60,17 @@ async function openProject(id, keys) {
   tally("projects", record && isNew ? 1 : 0);
   tally("captures", isNew ? record?.captures.length : found.guessedCount);
   showRecord(id, record);
-  if (found.isUnsure) return undefined;
+  if (found.isUnsure) return false;
   if (!record) dropHeldJson(projectFolder(id));
   await updateIndex(id, indexParts(record), indexed.parts);
   for (const path of leftovers) await remove(path);
-  for (const overlay of spares) await openAsProject(overlay);
-  return async () => {
-    if (older.isThere && !isAnyJsonHeld(projectFolder(id)))
-      await removeOlderFormat(id, recordOf(id) && older.stored);
-  };
+  // Nothing tells which captures a spare old photo belongs to, so it becomes a project.
+  for (const folder of spares) {
+    const newId = idInName(folder);
+    await moveFolder(folder, `${projectFolder(newId)}/${newId}`);
+    await openProject(newId, []);
+  }
+  return older.isThere;
 }
 
 /** What fails is tried again at the next launch. */
@@ -107,17 +101,18 @@ export async function openLibrary() {
     indexedIds.length <= FIRST_COUNT &&
     (await listProjectIds(keys, indexedIds));
   const first = (listed || indexedIds).slice(0, FIRST_COUNT);
-  const lastSteps = await withFilesLock(() =>
+  const areOlder = await withFilesLock(() =>
     Promise.all(first.map((id) => tryToOpen(id, keys))),
   );
   // Turn by turn, so that the app stays usable.
   async function openTheRest() {
     const all = listed || (await listProjectIds(keys, indexedIds));
     for (const id of all.slice(first.length))
-      lastSteps.push(await withFilesLock(() => tryToOpen(id, keys)));
+      areOlder.push(await withFilesLock(() => tryToOpen(id, keys)));
     while (await withFilesLock(writeHeldJson));
-    for (const step of lastSteps)
-      if (step) await withFilesLock(step).catch(() => {});
+    for (const id of all.filter((_, at) => areOlder[at]))
+      if (!isAnyJsonHeld(projectFolder(id)))
+        await removeOlderFormat(id).catch(() => {});
   }
   return { opening: openTheRest() };
 }

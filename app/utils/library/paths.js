@@ -8,8 +8,6 @@ export const projectJson = (projectId) =>
   `${projectFolder(projectId)}/project.json`;
 export const alignmentJson = (projectId) =>
   `${projectFolder(projectId)}/alignment.json`;
-export const damagedRecordCopy = (projectId) =>
-  `${projectFolder(projectId)}/damaged-record.txt`;
 
 export const capturePath = ({ projectId, id }, ending) =>
   `${projectFolder(projectId)}/${id}.${ending}`;

@@ -9,12 +9,14 @@ export function overlayOf(project) {
   };
 }
 
-/** The picture that stands for a capture in lists; a video may have none. */
-export function thumbnailOf(capture) {
-  return (
-    capture.thumbUri ?? (capture.kind === "photo" ? capture.fileUri : null)
-  );
-}
+/** The pictures that can stand for a capture in lists, the best first. A video may have none. */
+export const previewsOf = ({ thumbUri, kind, fileUri }) =>
+  [thumbUri, kind === "photo" && fileUri].filter(Boolean);
+
+export const overlayPreviewsOf = ({ overlayUri }) => [
+  overlayThumbnail(overlayUri),
+  overlayUri,
+];
 
 export const captureIn = (record, captureId) =>
   record?.captures.find(({ id }) => id === captureId);
@@ -24,10 +26,9 @@ export const idsNewestFirst = (records) =>
     records[a].project.updatedAt < records[b].project.updatedAt ? 1 : -1,
   );
 
-export function coverOf(record) {
-  const { project } = record;
-  const cover = captureIn(record, project.coverCaptureId);
-  return (cover && thumbnailOf(cover)) ?? overlayThumbnail(project.overlayUri);
+export function coversOf(record) {
+  const cover = captureIn(record, record.project.coverCaptureId);
+  return [...previewsOf(cover ?? {}), ...overlayPreviewsOf(record.project)];
 }
 
 /** An overlay's folder stays for as long as the project or any capture names it. */

@@ -33,11 +33,10 @@ function upgradeRegistration(stored) {
   return stored === null ? null : undefined;
 }
 
-/** With the fields that earlier formats lack. */
-export const upgradeCapture = ({ registration = null, ...capture }) => ({
+/** With the fields that earlier formats lack. Its snapshot's come from the project's alignment. */
+export const upgradeCapture = (capture) => ({
   ...capture,
-  alignmentSnapshot: { outline: false, ...capture.alignmentSnapshot },
-  registration: upgradeRegistration(registration),
+  registration: upgradeRegistration(capture.registration),
 });
 
 /** The overlay on the disk that was the newest at `time`, as far as the disk tells. */
@@ -53,16 +52,15 @@ function overlayAt(onDisk, time) {
 
 /** An overlay that is named but gone stays missing: another would be the wrong picture. */
 function chooseOverlay(named, onDisk, time) {
-  const alikeIn = (...fields) =>
-    named.map((each) =>
-      onDisk.find((found) =>
-        fields.every((field) => found[field] === each?.[field]),
-      ),
-    );
+  const find = (isIt) =>
+    named.map((each) => onDisk.find((found) => isIt(found, each ?? {})));
   return [
-    ...alikeIn("uri"),
+    ...find((found, { uri }) => found.uri === uri),
     ...named,
-    ...alikeIn("width", "height"),
+    ...find(
+      (found, { width, height }) =>
+        found.width === width && found.height === height,
+    ),
     overlayAt(onDisk, time),
   ].find((each) => fits(OVERLAY, each));
 }

@@ -21,7 +21,6 @@ const countFrom = (low) => (value) => Number.isInteger(value) && value >= low;
 
 const POINT = { x: isNumber, y: isNumber };
 
-export const TAKE = countFrom(1);
 export const TRIM = { corners: rowOf(4, POINT), aspect: isPositive };
 
 export const MATCHER = {
@@ -77,7 +76,7 @@ export const PROJECT = {
 const PHOTO = {
   id: isText,
   projectId: isText,
-  take: TAKE,
+  take: countFrom(1),
   kind: oneOf(["photo"]),
   fileUri: isPath,
   thumbUri: orNull(isPath),
