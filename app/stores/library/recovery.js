@@ -48,7 +48,7 @@ function tally(what, count) {
 }
 
 /** Resolves to whether an older format is left to remove. */
-async function openProject(id, keys) {
+async function openProject(id, keys, { readOnly } = {}) {
   const [indexed, older] = await Promise.all([
     readIndex(id, keys),
     readOlderFormat(id),
@@ -60,8 +60,8 @@ async function openProject(id, keys) {
   tally("projects", record && isNew ? 1 : 0);
   tally("captures", isNew ? record?.captures.length : found.guessedCount);
   showRecord(id, record);
-  if (found.isUnsure) return false;
   if (!record) dropHeldJson(projectFolder(id));
+  if (found.isUnsure || readOnly) return false;
   await updateIndex(id, indexParts(record), indexed.parts);
   for (const path of leftovers) await remove(path);
   // Nothing tells which captures a spare old photo belongs to, so it becomes a project.
@@ -74,14 +74,16 @@ async function openProject(id, keys) {
 }
 
 /** What fails is tried again at the next launch. */
-const tryToOpen = (id, keys) =>
-  openProject(id, keys).catch((error) => {
+const tryToOpen = (id, ...rest) =>
+  openProject(id, ...rest).catch((error) => {
     if (!recordOf(id)) showError(error, "A project could not be read");
   });
 
-/** For a project that another tab has changed. */
+/** For a project that another tab has changed. A write would call that tab back, without end. */
 export const reopenProject = (id) =>
-  withFilesLock(async () => tryToOpen(id, await recordKeys()));
+  withFilesLock(async () =>
+    tryToOpen(id, await recordKeys(), { readOnly: true }),
+  );
 
 async function listProjectIds(keys, indexedIds) {
   const names = await listFolder(PROJECTS_FOLDER).catch((error) => {
