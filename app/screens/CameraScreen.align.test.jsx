@@ -427,7 +427,7 @@ describe("the camera's life", () => {
   test.each([
     [
       { mountError: "It is in use by another app" },
-      "It is in use by another app",
+      "It could not be started. Close any other app that is using it.",
     ],
     [{ neverReady: true }, "It did not answer."],
   ])("a camera with %j says so and can be retried", async (fault, message) => {

@@ -97,6 +97,26 @@ describe("the shot is what the viewfinder showed", () => {
     ).toEqual(UPRIGHT);
   });
 
+  test("a pattern too fine for the thumbnail becomes an even grey there", async () => {
+    const [width, height] = [3024, 4032];
+    const row = Buffer.from(
+      Array.from({ length: 4 * width }, (_, at) =>
+        at % 4 === 3 || at % 16 < 8 ? 255 : 0,
+      ),
+    );
+    phone.sensor.scene = {
+      data: Buffer.concat(Array(height).fill(row)),
+      width,
+      height,
+    };
+    const { thumbUri } = await shoot(await openCamera());
+    const thumb = await storedPixels(phone.stored(thumbUri));
+    const levels = thumb.data
+      .subarray(40, 4 * thumb.width - 40)
+      .filter((_, at) => at % 4 === 1);
+    expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(64);
+  });
+
   test("a wide sensor is cropped to the frame, zoom is not applied twice, and the photo is encoded once", async () => {
     phone.sensor = { width: 1600, height: 900 };
     const id = await openCamera();

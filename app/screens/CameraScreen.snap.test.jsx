@@ -20,6 +20,7 @@ import {
 } from "../../test/screens";
 import StoredImage from "../components/ui/StoredImage";
 import * as matching from "../services/background/matchPictures";
+import * as pixels from "../services/drawing/pixels";
 import { saveEntitlement } from "../stores/entitlement";
 import { recordOf } from "../stores/library/records";
 import { compose, translation } from "../utils/geometry/matrix";
@@ -39,8 +40,8 @@ async function startSnap() {
   let search;
   jest
     .spyOn(matching, "matchPictures")
-    .mockImplementationOnce(({ start, scene }) =>
-      scene.then(
+    .mockImplementationOnce(({ start, readScene }, options) =>
+      readScene(64, options).then(
         () =>
           new Promise((resolve, reject) => {
             search = {
@@ -98,7 +99,6 @@ describe("Snap", () => {
       (await overlayStyle()).translateX - home.translateX;
     const cached = phone.pathsUnder("Caches");
     const search = await startSnap();
-    expect(phone.pathsUnder("Caches")).not.toEqual(cached);
     await seeText(/Hold still/);
     await tapId("snap");
     await tapId("opacity-up");
@@ -168,6 +168,25 @@ describe("Snap", () => {
     await search.find();
     await pass(500);
     expect((await overlayStyle()).translateX).toBeCloseTo(home.translateX + 5);
+  });
+
+  test("the old photo is read once, however often it is tapped", async () => {
+    await openCamera();
+    const reads = jest.spyOn(pixels, "readGrey");
+    for (let tap = 0; tap < 2; tap++) {
+      await tapId("snap");
+      await seeText(/Lined up|No sure match/);
+      await pass(500);
+    }
+    const stored = reads.mock.calls.filter(([file]) => !file.uri);
+    expect([stored.length, phone.camera.exposures.length]).toEqual([1, 2]);
+  });
+
+  test("on a full disk it says so", async () => {
+    await openCamera();
+    phone.freeBytes = 0;
+    await tapId("snap");
+    await seeText("Not enough space");
   });
 
   test("it is off in Video mode", async () => {

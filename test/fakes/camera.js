@@ -56,6 +56,21 @@ function croppedTo(picture, view) {
   );
 }
 
+/** A file as the sensor lies, with a tag. Only iOS tells the upright size. */
+async function stillOf(upright) {
+  const raw = await turned(upright, -90);
+  const { width, height } = isIOS ? upright : raw;
+  if (phone.freeBytes === 0) {
+    if (isIOS) return { width, height };
+    throw new Error("An unknown I/O exception has occurred.");
+  }
+  const bytes = await edit(raw)
+    .withMetadata({ orientation: 6 })
+    .jpeg({ quality: 95 })
+    .toBuffer();
+  return { uri: phone.putInCache("jpg", bytes), width, height };
+}
+
 export class CameraView extends Component {
   heldDeg = isIOS ? 0 : phone.screenDeg;
   pending = new Set();
@@ -128,22 +143,30 @@ export class CameraView extends Component {
     });
   }
 
-  async expose() {
+  async expose(pictureRef) {
     await phone.camera.gate;
     const seen = isIOS
       ? await croppedTo(onScreen(), this.props.style)
       : onScreen();
-    return imageRef(await turned(seen, this.heldDeg - phone.screenDeg));
+    const upright = await turned(seen, this.heldDeg - phone.screenDeg);
+    return pictureRef ? imageRef(upright) : stillOf(upright);
   }
 
-  async takePictureAsync({ pictureRef, exif, shutterSound = true }) {
-    if (!pictureRef || exif)
-      throw new Error("Only an upright picture by reference is modelled");
+  async takePictureAsync({
+    pictureRef,
+    exif,
+    skipProcessing,
+    shutterSound = true,
+  }) {
+    if (exif || !pictureRef === !skipProcessing)
+      throw new Error(
+        "Only a picture by reference or an unprocessed file is modelled",
+      );
     if (isIOS && this.pending.size > 0)
       throw new Error("Camera is not ready yet");
     (phone.camera.exposures ??= []).push(shutterSound ? "click" : "silent");
     return this.whileMounted(
-      phone.camera.silent || !this.isBound ? NEVER : this.expose(),
+      phone.camera.silent || !this.isBound ? NEVER : this.expose(pictureRef),
     );
   }
 

@@ -34,7 +34,9 @@ async function decode(uri, limit) {
   // Phones differ in whether they heed the EXIF of a PNG or WebP, so one here does not.
   if (isIOS || format === "jpeg") file.autoOrient();
   const pixels = await rawOf(
-    limit ? file.resize(limit, limit, { fit: "inside" }) : file,
+    limit
+      ? file.resize(limit, limit, { fit: "inside", withoutEnlargement: true })
+      : file,
   );
   phone.decodes.push(Math.max(pixels.width, pixels.height));
   return { ...pixels, format };
@@ -56,6 +58,33 @@ async function save(pixels, { format, compress, base64 }) {
   };
 }
 
+/** As Bitmap.createScaledBitmap: each pixel comes from the four nearest, however far it shrinks. */
+function bilinear(source, { width, height }) {
+  const taps = (count, from) =>
+    Array.from({ length: count }, (_, at) => {
+      const centre = Math.max(0, ((at + 0.5) * from) / count - 0.5);
+      const first = Math.floor(centre);
+      return {
+        first,
+        second: Math.min(first + 1, from - 1),
+        part: centre - first,
+      };
+    });
+  const columns = taps(width, source.width);
+  const across = (row, { first, second, part }, channel) =>
+    (1 - part) * source.data[4 * (row * source.width + first) + channel] +
+    part * source.data[4 * (row * source.width + second) + channel];
+  const data = new Uint8ClampedArray(4 * width * height);
+  let at = 0;
+  for (const { first, second, part } of taps(height, source.height))
+    for (const column of columns)
+      for (let channel = 0; channel < 4; channel++)
+        data[at++] =
+          (1 - part) * across(first, column, channel) +
+          part * across(second, column, channel);
+  return { data, width, height };
+}
+
 function manipulate(source) {
   const isRef = typeof source !== "string";
   if (isRef && !phone.nativeObjects.has(source))
@@ -75,7 +104,9 @@ function manipulate(source) {
       ),
     ),
     resize: adding((pixels, size) =>
-      rawOf(edit(pixels).resize({ ...size, fit: "fill" })),
+      isIOS
+        ? rawOf(edit(pixels).resize({ ...size, fit: "fill" }))
+        : bilinear(pixels, size),
     ),
     crop: adding((pixels, { originX, originY, width, height }) =>
       rawOf(

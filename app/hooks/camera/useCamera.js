@@ -46,7 +46,7 @@ export default function useCamera(session, orientation) {
 
   // Only once the camera runs, so that the two prompts come one after the other.
   const locationTracker = useLocationTracker(isReady && !video);
-  const { shoot, flash, grabPreview } = usePhotoShutter({
+  const { shoot, flash, grabGrey } = usePhotoShutter({
     feedRef,
     session,
     orientation,
@@ -84,8 +84,8 @@ export default function useCamera(session, orientation) {
     muted,
     // Only a browser tells its sensor's size, and only there is zoom a crop.
     zoomInfo: (zoom) => sensor && digitalZoomInfo(sensor, orientation, zoom),
-    canGrabPreview: isReady && !video,
-    grabPreview,
+    canGrabGrey: isReady && !video,
+    grabGrey,
     isBusy,
     recordingSince: isReady ? recording.startedAt : null,
     canPress: isReady && (isRecording || (hasRoom && !isBusy)),

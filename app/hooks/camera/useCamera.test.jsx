@@ -3,8 +3,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render } from "@testing-library/react-native";
 import { createRef, useImperativeHandle } from "react";
 import phone, { isIOS } from "../../../test/fakes/phone";
+import { CASES, expectContract, sceneOf } from "../../../test/feedContract";
 import { addProject, relaunch } from "../../../test/library";
-import { cornersOf, storedPixels, UPRIGHT } from "../../../test/pictures";
+import { storedPixels } from "../../../test/pictures";
 import { pass, storedCaptures, until } from "../../../test/screens";
 import CameraFeed from "../../services/camera/CameraFeed";
 import { createAlignSession } from "../../stores/camera/alignSession";
@@ -31,8 +32,7 @@ function Feed({ session, orientation }) {
   );
 }
 
-const ready = () =>
-  until(() => expect(camera.current.canGrabPreview).toBe(true));
+const ready = () => until(() => expect(camera.current.canGrabGrey).toBe(true));
 
 async function mountCamera() {
   phone.grants.camera = true;
@@ -54,31 +54,51 @@ async function mountCamera() {
   return projectId;
 }
 
-describe("a preview", () => {
-  test.each([
-    [0, 0, { width: 48, height: 64 }],
-    [0, 90, { width: 48, height: 64 }],
-    [90, 270, { width: 64, height: 48 }],
-  ])(
-    "with the screen at %i° and the phone at %i° is small, silent, framed as a shot and never stored",
-    async (screenDeg, gravityDeg, size) => {
+describe("a grey picture", () => {
+  test.each(
+    CASES.flatMap((each) =>
+      [0, 90, 270].map((gravityDeg) => ({ ...each, gravityDeg })),
+    ),
+  )(
+    "of $name, held at $gravityDeg°, keeps the contract, is silent and leaves nothing",
+    async ({ gravityDeg, ...each }) => {
       Object.assign(phone, {
-        screenDeg,
+        screenDeg: each.isLandscape ? 90 : 0,
         gravityDeg,
-        sensor: { width: 240, height: 120 },
       });
+      phone.sensor.scene = await storedPixels(await sceneOf(each));
       const projectId = await mountCamera();
-      const { uri } = await camera.current.grabPreview(64);
-      const pixels = await storedPixels(phone.read(uri));
-      expect(pixels).toMatchObject(size);
-      expect(cornersOf(pixels)).toEqual(UPRIGHT);
+      phone.decodes = [];
+      await expectContract(expect, each, (maxSide, { isCancelled }) => {
+        const control = new AbortController();
+        if (isCancelled) control.abort();
+        return camera.current.grabGrey(maxSide, control);
+      });
       expect(phone.camera.exposures).toEqual(["silent"]);
-      expect([recordOf(projectId).captures, phone.nativeObjects.size]).toEqual([
-        [],
-        0,
-      ]);
+      expect(phone.decodes).toEqual([320]);
+      expect([
+        recordOf(projectId).captures,
+        phone.pathsUnder("Caches"),
+        phone.nativeObjects.size,
+      ]).toEqual([[], [], 0]);
     },
   );
+
+  test("puts off the shutter's blink for as long as it puts off its exposure", async () => {
+    const projectId = await mountCamera();
+    let expose;
+    phone.camera.gate = new Promise((resolve) => (expose = resolve));
+    const grey = camera.current.grabGrey(64);
+    await act(async () => camera.current.press());
+    await pass(200);
+    expect([phone.camera.exposures, phone.haptics]).toEqual(
+      isIOS ? [["silent"], []] : [["silent", "click"], ["light"]],
+    );
+    await act(async () => expose());
+    await storedCaptures(projectId, 1);
+    await grey;
+    expect(phone.haptics).toEqual(["light"]);
+  });
 
   test("does not cost a press of the shutter, and leaves nothing when it is cancelled", async () => {
     const projectId = await mountCamera();
@@ -86,7 +106,7 @@ describe("a preview", () => {
     phone.camera.gate = new Promise((resolve) => (expose = resolve));
     const cancelling = new AbortController();
     const preview = () =>
-      camera.current.grabPreview(64, cancelling).catch(({ name }) => name);
+      camera.current.grabGrey(64, cancelling).catch(({ name }) => name);
     const previews = Promise.all([preview(), preview()]);
     await act(async () => camera.current.press());
     cancelling.abort();
@@ -96,16 +116,18 @@ describe("a preview", () => {
     expect(phone.camera.exposures).toEqual(
       isIOS ? ["silent", "click"] : ["silent", "silent", "click"],
     );
-    expect([phone.pathsUnder("Caches"), phone.nativeObjects.size]).toEqual([
-      [],
-      0,
-    ]);
+    await until(() =>
+      expect([phone.pathsUnder("Caches"), phone.nativeObjects.size]).toEqual([
+        [],
+        0,
+      ]),
+    );
   });
 
   test("that is never answered restarts the camera, so that the next press works", async () => {
     const projectId = await mountCamera();
     phone.camera.silent = true;
-    const preview = camera.current.grabPreview(64).catch(({ title }) => title);
+    const preview = camera.current.grabGrey(64).catch(({ title }) => title);
     await pass(10000);
     expect(await preview).toBe("The camera did not answer");
     phone.camera.silent = false;

@@ -3,13 +3,13 @@ import {
   withSequence,
   withTiming,
 } from "react-native-reanimated";
-import { takePreview } from "../../services/camera/preview";
 import { lightTap } from "../../services/haptics";
 import { withJobsHeld } from "../../stores/backgroundQueue";
 import { queuePhoto } from "../../stores/library/captureQueue";
 import { createPendingCapture } from "../../stores/library/captures";
 import { matchCapture } from "../../stores/library/matching";
 import { withErrorDialog } from "../../stores/messages";
+import { abortable } from "../../utils/abort";
 import { UserError } from "../../utils/errors";
 import { withTimeout } from "../../utils/timeout";
 
@@ -29,7 +29,7 @@ function answerOf(grabbing, restart) {
 
 /**
  * `shoot` grabs a picture and hands it to the queue, while `flash` darkens the viewfinder.
- * `grabPreview` is no task, so the shutter stays free; its caller deletes the file.
+ * `grabGrey` is the feed's. It is no task, so the shutter stays free.
  */
 export default function usePhotoShutter({
   feedRef,
@@ -41,13 +41,7 @@ export default function usePhotoShutter({
 }) {
   const flash = useSharedValue(0);
 
-  async function takePhoto() {
-    const pending = createPendingCapture(
-      session.getState().alignment,
-      orientation,
-    );
-    const grabbing = answerOf(feedRef.current.grab(), restart);
-    const location = locationTracker?.locate() ?? null;
+  function blink() {
     lightTap();
     flash.set(
       withSequence(
@@ -55,6 +49,18 @@ export default function usePhotoShutter({
         withTiming(0, { duration: 130 }),
       ),
     );
+  }
+
+  async function takePhoto() {
+    const pending = createPendingCapture(
+      session.getState().alignment,
+      orientation,
+    );
+    const grabbing = answerOf(
+      feedRef.current.grab({ onExposing: blink }),
+      restart,
+    );
+    const location = locationTracker?.locate() ?? null;
     queuePhoto(pending, await grabbing, location);
     // Its turn comes once the shot is stored. If it fails, Compare tries again and tells.
     matchCapture(pending).catch(() => {});
@@ -69,7 +75,11 @@ export default function usePhotoShutter({
       startTask("photo", () =>
         withErrorDialog("No photo was taken", () => withJobsHeld(takePhoto)),
       ),
-    grabPreview: (maxSide, { signal } = {}) =>
-      answerOf(takePreview(feedRef.current, maxSide, signal), restartIfIdle),
+    // A camera cannot be stopped, but whoever cancels need not wait for it.
+    grabGrey: (maxSide, { signal } = {}) =>
+      abortable(
+        answerOf(feedRef.current.grabGrey(maxSide, { signal }), restartIfIdle),
+        signal,
+      ),
   };
 }

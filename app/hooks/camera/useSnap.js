@@ -12,7 +12,7 @@ const OUTCOME_MS = { snapped: 3000, unsure: 8000 };
 export default function useSnap({ session, frame, overlay }, camera) {
   const search = useRef(null);
   const [status, setStatus] = useState(null);
-  const { canGrabPreview, grabPreview } = camera;
+  const { canGrabGrey, grabGrey } = camera;
 
   const end = useCallback((outcome = null) => {
     search.current?.abort();
@@ -33,7 +33,7 @@ export default function useSnap({ session, frame, overlay }, camera) {
       unsubscribe();
       end();
     };
-  }, [session, frame, canGrabPreview, end]);
+  }, [session, frame, canGrabGrey, end]);
 
   useEffect(() => {
     if (!OUTCOME_MS[status]) return undefined;
@@ -47,7 +47,7 @@ export default function useSnap({ session, frame, overlay }, camera) {
     const { signal } = search.current;
     const { alignment } = session.getState();
     setStatus("searching");
-    findSnap({ alignment, overlay, frame, grabPreview }, signal).then(
+    findSnap({ alignment, overlay, frame, grabGrey }, signal).then(
       (snapped) => {
         if (signal.aborted) return;
         if (snapped) {
@@ -64,5 +64,5 @@ export default function useSnap({ session, frame, overlay }, camera) {
     );
   }
 
-  return { status, isAvailable: canGrabPreview, start, cancel: () => end() };
+  return { status, isAvailable: canGrabGrey, start, cancel: () => end() };
 }

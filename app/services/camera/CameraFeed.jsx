@@ -6,15 +6,31 @@ import { explainedError } from "../../utils/errors";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { turnToScreen, videoWindow } from "../../utils/geometry/framing";
 import { clamp } from "../../utils/numbers";
+import { CAMERA_BUSY } from "./faults";
 import { MAX_PICTURES_AT_ONCE, REBINDS_VIDEO_ON_TURN } from "./capabilities";
+import { greyOfStill } from "./greyStill";
 import { recordVideo } from "./recorder";
 import { screenDegrees } from "./screenOrientation";
 import { createTiltTracker } from "./tilt";
 
+const SHOT = { pictureRef: true, exif: false, quality: 1 };
+// As a file, which Android then does not decode at full size.
+const SILENT_STILL = {
+  skipProcessing: true,
+  quality: 0.8,
+  shutterSound: false,
+};
+
 /**
- * The live picture. Its ref has `grab({ silent, signal })`, `record(onChunk)` and `stop`;
- * only a browser gives chunks, or calls `onSensorSize` and `onMuted`.
- * Mount it anew to change `video`.
+ * The live picture. Mount it anew to change `video`. Its ref has:
+ *
+ * - `grab({ onExposing })`: a shot for `encodeShot`. `onExposing` is called as the camera
+ *   starts on it, which on iOS is after any picture that is under way.
+ * - `grabGrey(maxSide, { signal })`: `{ data, width, height }`, one byte a pixel, of exactly
+ *   the viewfinder's frame and at most `maxSide` long. It is silent and never kept.
+ * - `record(onChunk)` and `stop()`.
+ *
+ * Only a browser gives chunks, or calls `onSensorSize` and `onMuted`.
  */
 export default function CameraFeed({
   ref,
@@ -34,26 +50,15 @@ export default function CameraFeed({
 
   useEffect(() => tilt.watch(), [tilt]);
 
-  async function expose({ silent, signal }) {
+  /** `hold` is how the phone and its screen were turned. */
+  async function expose(options, { signal, onExposing } = {}) {
     throwIfAborted(signal);
     const held = tilt.read();
-    const [picture, screenDeg] = await Promise.all([
-      camera.current?.takePictureAsync({
-        pictureRef: true,
-        exif: false,
-        quality: 1,
-        shutterSound: !silent,
-      }),
-      screenDegrees(),
-    ]);
+    const taking = camera.current?.takePictureAsync({ ...options });
+    onExposing?.();
+    const [picture, screenDeg] = await Promise.all([taking, screenDegrees()]);
     if (!picture) throw explainedError("The camera gave no picture.");
-    if (signal?.aborted) picture.release();
-    throwIfAborted(signal);
-    return {
-      picture,
-      orientation,
-      turnDeg: turnToScreen(picture, { ...held, screenDeg, orientation }),
-    };
+    return { picture, hold: { ...held, screenDeg, orientation } };
   }
 
   function onBound() {
@@ -73,7 +78,14 @@ export default function CameraFeed({
   }
 
   useImperativeHandle(ref, () => ({
-    grab: (options = {}) => inTurn(expose, options),
+    async grab(options) {
+      const { picture, hold } = await inTurn(expose, SHOT, options);
+      return { picture, orientation, turnDeg: turnToScreen(picture, hold) };
+    },
+    async grabGrey(maxSide, options) {
+      const { picture, hold } = await inTurn(expose, SILENT_STILL, options);
+      return greyOfStill(picture, hold, maxSide, options);
+    },
     async record() {
       if (REBINDS_VIDEO_ON_TURN) await rebindIfTurned();
       return recordVideo(camera.current, orientation);
@@ -96,7 +108,7 @@ export default function CameraFeed({
       responsiveOrientationWhenOrientationLocked
       onResponsiveOrientationChanged={tilt.onCameraTurned}
       onCameraReady={onBound}
-      onMountError={({ message }) => onFail({ message })}
+      onMountError={() => onFail({ message: CAMERA_BUSY })}
     />
   );
 }

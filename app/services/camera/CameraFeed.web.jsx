@@ -6,10 +6,12 @@ import {
   useRef,
   useState,
 } from "react";
-import { explainedError } from "../../utils/errors";
+import { explainedError, UserError } from "../../utils/errors";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
 import { startEncoding } from "../encoding/encoder.web";
+import { CAMERA_BUSY } from "./faults";
+import { greyOfVideo } from "./greyFrame.web";
 import { recordVideo } from "./recorder.web";
 
 // Ideals above any sensor's size give its largest picture.
@@ -28,6 +30,13 @@ async function openStream() {
       "A browser gives the camera only to https pages and localhost.",
     );
   return navigator.mediaDevices.getUserMedia({ video: WISHES });
+}
+
+function whyNotOpened(error) {
+  if (error instanceof UserError) return error.message;
+  return error.name === "NotFoundError"
+    ? "This device has no camera, or it is not connected."
+    : CAMERA_BUSY;
 }
 
 /** Null if it is denied, or there is none. */
@@ -107,7 +116,7 @@ export default function CameraFeed({
         if (wanted)
           fail({
             denied: error.name === "NotAllowedError",
-            message: error.message,
+            message: whyNotOpened(error),
           });
         return [];
       },
@@ -123,19 +132,25 @@ export default function CameraFeed({
     const video = element.current;
     const cropNow = () =>
       cropOf(pictureSize(video), orientationOf(frame), latestZoom.current);
+    function liveCrop() {
+      // A stream that has ended still gives a picture: a black one.
+      if (!video.srcObject?.active) throw explainedError(DISCONNECTED);
+      return cropNow();
+    }
     return {
-      async grab({ silent } = {}) {
-        // A stream that has ended still gives a picture: a black one.
-        if (!video.srcObject?.active) throw explainedError(DISCONNECTED);
-        const { originX, originY, width, height } = cropNow();
+      async grab({ onExposing } = {}) {
+        const { originX, originY, width, height } = liveCrop();
         // Drawn, since a bitmap taken from the video may keep its turn as a tag only.
         const canvas = new OffscreenCanvas(width, height);
         canvas
           .getContext("2d", { alpha: false })
           .drawImage(video, -originX, -originY);
-        const picture = canvas.transferToImageBitmap();
-        return silent ? { picture } : { encoding: startEncoding(picture) };
+        const encoding = startEncoding(canvas.transferToImageBitmap());
+        onExposing?.();
+        return { encoding };
       },
+      grabGrey: async (maxSide, options) =>
+        greyOfVideo(video, liveCrop(), maxSide, options),
       async record(onChunk) {
         recording.current = new AbortController();
         const stopped = recording.current.signal;

@@ -8,19 +8,27 @@ import {
   Skia,
 } from "@shopify/react-native-skia";
 import { shrunkTo } from "../../utils/geometry/framing";
-import { scaling } from "../../utils/geometry/matrix";
+import { compose, scaling, translation } from "../../utils/geometry/matrix";
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
 import { decode, encode, resample, warpWithSkia } from "./skiaDrawing";
 
 const skia = { Skia, FilterMode, ImageFormat, MipmapMode };
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
-export function decodeRgba({ bytes, maxSide }) {
+export function decodeRgba({ bytes, maxSide, crop }) {
   "worklet";
   const image = decode(skia, bytes);
-  const [width, height] = [image.width(), image.height()];
+  const {
+    originX = 0,
+    originY = 0,
+    width = image.width(),
+    height = image.height(),
+  } = crop ?? {};
   const size = shrunkTo({ width, height }, maxSide);
-  const matrix = scaling(size.width / width, size.height / height);
+  const matrix = compose(
+    translation(-originX, -originY),
+    scaling(size.width / width, size.height / height),
+  );
   // Read from the canvas: an image's readPixels would start the GPU on this thread.
   const data = resample(
     skia,

@@ -1,6 +1,8 @@
-// The browser's own canvas does these two. `warp` is in background/skia.worker.js.
+// The browser's own canvas does these. `warp` is in background/skia.worker.js.
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
 import { decodeWithin } from "../encoding/canvas.web";
+
+export { shrinkLuma } from "./shrinkLuma.web";
 
 export async function decodeRgba({ bytes, maxSide }) {
   const context = await decodeWithin(new Blob([bytes]), maxSide, MID_GREY);

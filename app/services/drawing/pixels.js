@@ -10,12 +10,12 @@ import { deleteTempFile, readBytes, writeTempFile } from "../storage/files";
 // CanvasKit draws in sRGB. A phone's surface has no colour space, so the values stay the source's.
 const WARP_CONVERTS_COLOUR = Platform.OS === "web";
 
-/** `{ data, width, height }`, one byte a pixel, at most `maxSide` on the long side. */
-export const readGrey = async (file, maxSide, options) =>
+/** `{ data, width, height }`, one byte a pixel, at most `maxSide` on the long side. Only a phone takes a `crop`. */
+export const readGrey = async (file, maxSide, { crop, signal } = {}) =>
   runInBackground(
     "decodeGrey",
-    { bytes: await readBytes(file), maxSide },
-    options,
+    { bytes: await readBytes(file), maxSide, crop },
+    { signal },
   );
 
 /** A temp file from `{ data, width, height }`, whose data is RGBA and not premultiplied. */

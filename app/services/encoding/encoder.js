@@ -32,10 +32,3 @@ export const encodeShot = (shot) =>
       await thumb;
     }).catch(reject);
   });
-
-/** A small temp JPEG of what `encodeShot` would keep. */
-export const encodePreview = (shot, maxSide) =>
-  withFramed(
-    shot,
-    async (image) => (await encodeWithin(image, maxSide, "jpg")).file,
-  );

@@ -5,12 +5,12 @@ import worker from "./encoderWorker.web";
 const fileOf = ({ file }) => file;
 const handOver = (bitmap) => transfer(bitmap, [bitmap]);
 
-export const encodePreview = ({ picture }, maxSide) =>
-  worker.call("encodeSmall", handOver(picture), maxSide).then(fileOf);
-
 export const thumbnailFrom = (canvas) =>
   createImageBitmap(canvas)
-    .then((picture) => encodePreview({ picture }, THUMBNAIL_SIDE))
+    .then((picture) =>
+      worker.call("encodeSmall", handOver(picture), THUMBNAIL_SIDE),
+    )
+    .then(fileOf)
     .catch(() => null);
 
 /** The feed calls this within the press, since React would render before the queue's turn came. */

@@ -1,12 +1,37 @@
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import { noSpaceError } from "../../utils/errors";
-import { JPEG_QUALITY, shrunkTo } from "../../utils/geometry/framing";
+import {
+  halvingSteps,
+  JPEG_QUALITY,
+  shrunkTo,
+} from "../../utils/geometry/framing";
 import { deleteTempFile, lastBytes } from "../storage/files";
 
 const ENCODINGS = {
   jpg: { format: SaveFormat.JPEG, ending: [0xff, 0xd9] },
   png: { format: SaveFormat.PNG, ending: [0xae, 0x42, 0x60, 0x82] },
 };
+
+// Android resizes in one bilinear step, which skips pixels below half the size.
+const resizeSteps =
+  Platform.OS === "android" ? halvingSteps : (_, goal) => [goal];
+
+/** Runs `work` on a file's picture, upright and within `limit`. The manipulator would decode it at full size. */
+export async function withReduced({ uri }, limit, work) {
+  const picture = await Image.loadAsync(uri, {
+    maxWidth: limit,
+    maxHeight: limit,
+  });
+  try {
+    return await work(picture);
+  } finally {
+    picture.release();
+    // expo-image would keep a copy.
+    Image.clearDiskCache();
+  }
+}
 
 /** Runs `work` on the edited image, and releases all that was made for it. */
 export async function withRendered(source, edit, work) {
@@ -42,7 +67,8 @@ export function encodeWithin(image, limit, extension) {
     return encode(image, extension);
   return withRendered(
     image,
-    (context) => context.resize(size),
+    (context) =>
+      resizeSteps(image, size).forEach((step) => context.resize(step)),
     (small) => encode(small, extension),
   );
 }

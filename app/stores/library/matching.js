@@ -1,5 +1,6 @@
 // Who sets a capture's registration: the matcher once, then the user.
 import { matchPictures } from "../../services/background/matchPictures";
+import { readGrey } from "../../services/drawing/pixels";
 import {
   autoRegistration,
   registrationWithPins,
@@ -14,7 +15,7 @@ async function search(projectId, id, options) {
   const match = await matchPictures(
     {
       reference: capture.alignmentSnapshot.overlay.uri,
-      scene: capture.fileUri,
+      readScene: (maxSide) => readGrey(capture.fileUri, maxSide, options),
       start: snapshotMatrix(capture),
       mode: "shot",
     },

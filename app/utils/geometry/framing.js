@@ -25,6 +25,22 @@ export function viewfinderCrop(picture, orientation, magnification = 1) {
   };
 }
 
+/** As `viewfinderCrop`, in parts of a pixel: in a small picture, rounding would show. */
+export function centredFrame(picture, orientation) {
+  const shape = frameOf(orientation, 1);
+  const fit = Math.min(
+    picture.width / shape.width,
+    picture.height / shape.height,
+  );
+  const { width, height } = frameOf(orientation, fit);
+  return {
+    originX: (picture.width - width) / 2,
+    originY: (picture.height - height) / 2,
+    width,
+    height,
+  };
+}
+
 const SMALL_PHOTO_SIDE = 1000;
 
 /** What a browser's zoom leaves of the sensor: `photo` is the crop. */
@@ -91,4 +107,15 @@ export function shrunkTo(size, limit) {
     width: Math.max(1, Math.round(size.width * factor)),
     height: Math.max(1, Math.round(size.height * factor)),
   };
+}
+
+/** The sizes on the way from `size` down to `goal`, each at least half of the one before. */
+export function halvingSteps(size, goal) {
+  const half = {
+    width: Math.ceil(size.width / 2),
+    height: Math.ceil(size.height / 2),
+  };
+  return half.width > goal.width || half.height > goal.height
+    ? [half, ...halvingSteps(half, goal)]
+    : [goal];
 }
