@@ -2,6 +2,7 @@
 import { View } from "react-native";
 
 export * from "@shopify/react-native-skia/lib/commonjs/skia/types/Image";
+export { TileMode } from "@shopify/react-native-skia/lib/commonjs/skia/types/ImageFilter";
 export const [Canvas, Rect, ImageShader] = [View, "SkiaRect", "SkiaShader"];
 
 /** A native object, which crosses runtimes by reference. */
@@ -17,12 +18,38 @@ export async function loadSkia() {
   // That module outlives a test file, so all files share one instance.
   const canvasKit = await (startCanvasKit.started ??= startCanvasKit());
   const web = require("@shopify/react-native-skia/lib/commonjs/skia/web");
+  const api = web.JsiSkApi(canvasKit);
+  const [decode, record] = [
+    api.Image.MakeImageFromEncoded.bind(api.Image),
+    api.PictureRecorder,
+  ];
+  const decodeBytes = (bytes) => decode(api.Data.fromBytes(bytes));
   // A phone's surface has no colour space (JsiSkSurfaceFactory.h), so no profile is applied.
-  function MakeImageFromEncoded(data) {
-    const bytes = Buffer.from(data);
-    const marker = bytes.indexOf("ICC_PROFILE");
-    if (marker >= 0) bytes[marker] = 0;
-    return canvasKit.MakeImageFromEncoded(bytes);
-  }
-  Object.assign(Skia, web.JsiSkApi({ ...canvasKit, MakeImageFromEncoded }));
+  api.Image.MakeImageFromEncoded = (data) => {
+    const marker = Buffer.from(data.ref).indexOf("ICC_PROFILE");
+    if (marker < 0) return decode(data);
+    const bytes = new Uint8Array(data.ref);
+    const untagged = () =>
+      Object.assign(decodeBytes(bytes.with(marker, 0)), {
+        withProfile: () => decodeBytes(bytes),
+        makeNonTextureImage: untagged,
+      });
+    return untagged();
+  };
+  // Except in a picture shader, which has an sRGB surface of its own (SkPictureShader.cpp).
+  api.PictureRecorder = () => {
+    const recorder = record();
+    const begin = recorder.beginRecording.bind(recorder);
+    recorder.beginRecording = (bounds) => {
+      const canvas = begin(bounds);
+      for (const name of ["drawImage", "drawImageOptions", "drawImageCubic"]) {
+        const draw = canvas[name].bind(canvas);
+        canvas[name] = (image, ...rest) =>
+          draw(image.withProfile?.() ?? image, ...rest);
+      }
+      return canvas;
+    };
+    return recorder;
+  };
+  Object.assign(Skia, api);
 }

@@ -34,6 +34,8 @@ function copy(value) {
   if (typeof value === "function") return unpack(value);
   if (typeof value !== "object" || !value || value instanceof HostObject)
     return value;
+  // Skia's objects are host objects on a phone.
+  if (value.__typename__) return value;
   const type = value.constructor?.name;
   if (ArrayBuffer.isView(value)) return new globalThis[type](value);
   if (type === "Array") return Array.from(value, copy);

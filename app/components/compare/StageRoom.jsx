@@ -1,6 +1,7 @@
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import usePicture from "../../hooks/compare/usePicture";
 import useLayoutSize from "../../hooks/ui/useLayoutSize";
+import { colors } from "../../theme";
 import { describeError } from "../../utils/errors";
 import EmptyState from "../ui/EmptyState";
 import styles from "./StageRoom.styles";
@@ -12,6 +13,7 @@ export default function StageRoom({ pair, children }) {
   const now = usePicture(pair.now.file);
   const pictures = { then: then.picture, now: now.picture };
   const error = then.error ?? now.error;
+  const isLoaded = pictures.then && pictures.now;
   return (
     <View testID="compare-room" style={styles.room} onLayout={onLayout}>
       {error && (
@@ -20,7 +22,13 @@ export default function StageRoom({ pair, children }) {
           text={describeError(error)}
         />
       )}
-      {room && pictures.then && pictures.now && children(pictures, room)}
+      {!error && !isLoaded && (
+        <ActivityIndicator
+          color={colors.accent}
+          aria-label="Loading the pictures"
+        />
+      )}
+      {room && isLoaded && children(pictures, room)}
     </View>
   );
 }

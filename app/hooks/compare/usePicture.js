@@ -1,5 +1,9 @@
 import { useEffect, useState } from "react";
 import { retainPicture } from "../../services/drawing/WarpedImage";
+import { PRIORITY, queueJob } from "../../stores/backgroundQueue";
+
+const schedule = (work, signal) =>
+  queueJob(work, { priority: PRIORITY.urgent, signal });
 
 /** `{ picture }` for WarpedImage, or `{ error }`; `{}` while it loads. */
 export default function usePicture(file) {
@@ -10,6 +14,7 @@ export default function usePicture(file) {
         file,
         (picture) => setLoaded({ file, picture }),
         (error) => setLoaded({ file, error }),
+        schedule,
       ),
     [file],
   );

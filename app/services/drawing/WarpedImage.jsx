@@ -5,24 +5,34 @@ import {
   ImageShader,
   MipmapMode,
   Rect,
-  Skia,
 } from "@shopify/react-native-skia";
 import { useDerivedValue } from "react-native-reanimated";
 import { compose, scaling } from "../../utils/geometry/matrix";
+import { runInBackground } from "../background/runInBackground";
 import { readBytes } from "../storage/files";
-import { decode } from "./skiaDrawing";
 
 const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
-/** Hands `onPicture` what WarpedImage draws, good until the returned function is called. */
-export function retainPicture(file, onPicture, onError) {
-  let isWanted = true;
-  // Skia's own loader never reports a missing file.
-  const loading = readBytes(file).then((bytes) => decode({ Skia }, bytes));
-  loading.then((image) => isWanted && onPicture(image), onError);
+/**
+ * Hands `onPicture` what WarpedImage draws, good until the returned function is called.
+ * `schedule(work, signal)` gives the decoding its turn in the background.
+ */
+export function retainPicture(file, onPicture, onError, schedule) {
+  const control = new AbortController();
+  const { signal } = control;
+  // Skia's own loader never reports a missing file, and decodes on the UI thread.
+  const loading = schedule(
+    async (turn) =>
+      runInBackground("displayCopy", { bytes: await readBytes(file) }, turn),
+    signal,
+  );
+  loading.then(
+    (image) => signal.aborted || onPicture(image),
+    (error) => signal.aborted || onError(error),
+  );
   return () => {
-    isWanted = false;
+    control.abort();
     loading.then(
       (image) => image.dispose(),
       () => {},

@@ -11,6 +11,7 @@ import { retainFileUri } from "../storage/files";
 
 const FILL = { width: "100%", height: "100%" };
 
+/** The browser itself decodes in the background, in the screen's colours and at the size shown. */
 export function retainPicture(file, onPicture, onError) {
   const image = new Image();
   image.onload = () => onPicture(image);

@@ -6,13 +6,15 @@ import {
   ImageFormat,
   MipmapMode,
   Skia,
+  TileMode,
 } from "@shopify/react-native-skia";
 import { shrunkTo } from "../../utils/geometry/framing";
 import { compose, scaling, translation } from "../../utils/geometry/matrix";
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
+import { makeDisplayCopy } from "./displayCopy";
 import { decode, encode, resample, warpWithSkia } from "./skiaDrawing";
 
-const skia = { Skia, FilterMode, ImageFormat, MipmapMode };
+const skia = { Skia, FilterMode, ImageFormat, MipmapMode, TileMode };
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 export function decodeRgba({ bytes, maxSide, crop }) {
@@ -55,6 +57,11 @@ export function encodePng({ data, width, height }) {
   const bytes = encode(image, ImageFormat.PNG);
   pixels.dispose();
   return bytes;
+}
+
+export function displayCopy({ bytes }, isCancelled) {
+  "worklet";
+  return makeDisplayCopy(skia, bytes, isCancelled);
 }
 
 export function warp(input) {

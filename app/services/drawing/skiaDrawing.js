@@ -22,41 +22,45 @@ export function decode({ Skia }, bytes) {
   return image;
 }
 
-/**
- * Draws `image` through `matrix` (pixels to pixels), frees it, and gives what `read`
- * takes from the surface. The surface is in plain memory, which has no texture limit.
- */
-export function resample(skia, image, { matrix, size, background }, read) {
+/** Gives what `work` makes of a clear surface. It is in plain memory, which has no texture limit. */
+export function withSurface({ Skia }, size, work) {
   "worklet";
-  const { Skia, FilterMode, MipmapMode } = skia;
+  const surface = Skia.Surface.Make(size.width, size.height);
+  if (!surface) throw new Error("There is not enough free memory.");
+  try {
+    return work(surface);
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** `matrix` carries pixels to pixels. */
+export function drawThrough({ FilterMode, MipmapMode }, canvas, image, matrix) {
+  "worklet";
   const centre = { x: image.width() / 2, y: image.height() / 2 };
   const scale = Math.sqrt(Math.abs(areaScaleAt(matrix, centre)));
-  const surface = Skia.Surface.Make(size.width, size.height);
-  try {
+  canvas.concat(matrix);
+  if (matrix.every((value, at) => value === IDENTITY[at]))
+    canvas.drawImage(image, 0, 0);
+  else if (scale < CUBIC_DOWN_TO)
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  // Catmull-Rom, which keeps edges sharp.
+  else canvas.drawImageCubic(image, 0, 0, 0, 0.5);
+}
+
+/** Draws `image` through `matrix`, frees it, and gives what `read` takes from the surface. */
+export function resample(skia, image, { matrix, size, background }, read) {
+  "worklet";
+  return withSurface(skia, size, (surface) => {
     try {
-      if (!surface) throw new Error("There is not enough free memory.");
       const canvas = surface.getCanvas();
-      canvas.clear(Skia.Color(background));
-      canvas.concat(matrix);
-      if (matrix.every((value, at) => value === IDENTITY[at]))
-        canvas.drawImage(image, 0, 0);
-      else if (scale < CUBIC_DOWN_TO)
-        canvas.drawImageOptions(
-          image,
-          0,
-          0,
-          FilterMode.Linear,
-          MipmapMode.Linear,
-        );
-      // Catmull-Rom, which keeps edges sharp.
-      else canvas.drawImageCubic(image, 0, 0, 0, 0.5);
+      canvas.clear(skia.Skia.Color(background));
+      drawThrough(skia, canvas, image, matrix);
     } finally {
       image.dispose();
     }
     return read(surface);
-  } finally {
-    surface?.dispose();
-  }
+  });
 }
 
 /** Frees `image`. */
