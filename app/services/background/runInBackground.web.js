@@ -1,5 +1,5 @@
 import { abortable, throwIfAborted } from "../../utils/abort";
-import { connectWorker } from "./connectWorker.web";
+import { connectWorker, notLoadedError } from "./connectWorker.web";
 
 // Started with the page and never ended, so that jobs run when the network does not.
 const jobWorker = connectWorker(
@@ -7,11 +7,15 @@ const jobWorker = connectWorker(
 );
 
 /** WebAssembly never gives memory back, so Skia's worker lives for one job. */
-function runWithSkia(name, input, signal) {
+async function runWithSkia(name, input, signal) {
   const worker = connectWorker(
     new Worker(new URL("./skia.worker", window.location.href)),
   );
-  return abortable(worker.call(name, input), signal).finally(worker.terminate);
+  const running = worker.call("load").then(
+    () => worker.call(name, input),
+    () => Promise.reject(notLoadedError()),
+  );
+  return abortable(running, signal).finally(worker.terminate);
 }
 
 export async function runInBackground(name, input, { signal } = {}) {

@@ -6,8 +6,7 @@ import { expose } from "comlink";
 import { warpWithSkia } from "../drawing/skiaDrawing";
 
 expose({
-  async warp(input) {
-    await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
-    return warpWithSkia({ ...headless, ...headless.getSkiaExports() }, input);
-  },
+  load: () => LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+  warp: (input) =>
+    warpWithSkia({ ...headless, ...headless.getSkiaExports() }, input),
 });
