@@ -1,8 +1,9 @@
 const exifr = require("exifr");
 const sharp = require("sharp");
 const { LANDSCAPE, PORTRAIT } = require("./rig/phone");
-const { findDot, pixelsOf } = require("./rig/pixels");
+const { difference, findDot, pixelsOf } = require("./rig/pixels");
 const { storedCaptures, storedFiles, storedRecords } = require("./rig/storage");
+const { streetToday } = require("./rig/street");
 const { dotsIn, dottedScene } = require("./rig/targets");
 const { test, expect, expectAt } = require("./rig/test");
 
@@ -61,6 +62,25 @@ for (const [name, sensor, viewport, pinch, size] of [
       quantisation(await sharp(jpeg).jpeg({ quality: 92 }).toBuffer()),
     );
   });
+
+test("a shot is the same whether the camera's planes are read or its picture is drawn", async ({
+  launchCamera,
+}) => {
+  // The crop starts on an odd row.
+  const phone = await launchCamera({
+    scene: await sharp(await streetToday())
+      .resize(1200, 1002)
+      .toBuffer(),
+    viewport: LANDSCAPE,
+  });
+  await phone.shoot();
+  await phone.page.evaluate(() => delete window.VideoFrame);
+  await phone.byId("shutter").tap();
+  await phone.byId("back").tap();
+  await expect(phone.byId("capture-item")).toHaveCount(2);
+  const shot = async (row) => pixelsOf((await phone.sharedFile(row)).bytes);
+  expect(difference(await shot(0), await shot(1)).worst).toBe(0);
+});
 
 test("acceptance 7: with location granted the EXIF has GPS, and the aspect is the viewfinder's", async ({
   launchCamera,

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { MAX_SHOTS_IN_MEMORY } from "../../services/camera/capabilities";
+import { maxShotsInMemory } from "../../services/encoding/encoder";
 import { ensureMicrophonePermission } from "../../services/permissions";
 import { useCaptureQueue } from "../../stores/library/captureQueue";
 import { useIsPro } from "../../stores/entitlement";
@@ -20,7 +20,7 @@ export default function useCamera(session, orientation) {
   const isInFront = useIsForeground() && isFocused;
   const isPro = useIsPro();
   const hasRoom = useCaptureQueue(
-    (queue) => queue.waiting < MAX_SHOTS_IN_MEMORY,
+    (queue) => queue.waiting < maxShotsInMemory(),
   );
   const [videoChoice, setVideoChoice] = useState(null);
   const [sensor, setSensor] = useState(null);

@@ -11,8 +11,8 @@ import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
 import { startEncoding } from "../encoding/encoder.web";
 import { CAMERA_BUSY } from "./faults";
-import { greyOfVideo } from "./greyFrame.web";
 import { recordVideo } from "./recorder.web";
+import { copyPixels, greyOfVideo } from "./videoPixels.web";
 
 // Ideals above any sensor's size give its largest picture.
 const WISHES = {
@@ -139,13 +139,7 @@ export default function CameraFeed({
     }
     return {
       async grab({ onExposing } = {}) {
-        const { originX, originY, width, height } = liveCrop();
-        // Drawn, since a bitmap taken from the video may keep its turn as a tag only.
-        const canvas = new OffscreenCanvas(width, height);
-        canvas
-          .getContext("2d", { alpha: false })
-          .drawImage(video, -originX, -originY);
-        const encoding = startEncoding(canvas.transferToImageBitmap());
+        const encoding = startEncoding(await copyPixels(video, liveCrop()));
         onExposing?.();
         return { encoding };
       },

@@ -4,6 +4,13 @@ const FULL_RANGE = { black: 0, white: 255 };
 /** How much of pixel `at` lies between `from` and `to`. */
 const share = (at, from, to) => Math.min(at + 1, to) - Math.max(at, from);
 
+// Rows are weighed in whole parts of this, since integer sums are quicker.
+const WHOLE_ROW = 256;
+
+function addRow(sums, row, weight) {
+  for (let at = 0; at < sums.length; at++) sums[at] += weight * row[at];
+}
+
 /** Fills `sums` with each column's sum between the heights `top` and `bottom`. */
 async function sumColumns(frame, top, bottom, sums, buffer) {
   const { x, y, width, height } = frame.visibleRect;
@@ -14,11 +21,12 @@ async function sumColumns(frame, top, bottom, sums, buffer) {
     rect: { x, y: y + first, width, height: end - first },
   });
   sums.fill(0);
-  for (let row = Math.floor(top); row < Math.min(bottom, end); row++) {
-    const weight = share(row, top, bottom);
-    const start = offset + (row - first) * stride;
-    for (let at = 0; at < width; at++) sums[at] += weight * buffer[start + at];
-  }
+  for (let row = Math.floor(top); row < Math.min(bottom, end); row++)
+    addRow(
+      sums,
+      buffer.subarray(offset + (row - first) * stride),
+      Math.round(WHOLE_ROW * share(row, top, bottom)),
+    );
 }
 
 /** A `crop` of a YUV VideoFrame as grey pixels of `size`, each the mean of its area. Closes the frame. */
@@ -28,7 +36,7 @@ export async function shrinkLuma({ frame, crop, size }) {
   const { black, white } = frame.colorSpace.fullRange
     ? FULL_RANGE
     : VIDEO_RANGE;
-  const sums = new Float32Array(frame.visibleRect.width);
+  const sums = new Int32Array(frame.visibleRect.width);
   const buffer = new Uint8Array(2 * sums.length * (Math.ceil(down) + 4));
   const data = new Uint8ClampedArray(width * height);
   try {
@@ -42,7 +50,7 @@ export async function shrinkLuma({ frame, crop, size }) {
         for (let at = Math.floor(left); at < right; at++)
           sum += share(at, left, right) * sums[at];
         data[y * width + x] =
-          (255 * (sum / (across * down) - black)) / (white - black);
+          (255 * (sum / (WHOLE_ROW * across * down) - black)) / (white - black);
       }
     }
     return { data: new Uint8Array(data.buffer), width, height };

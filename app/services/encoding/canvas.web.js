@@ -3,6 +3,11 @@ import { shrunkTo } from "../../utils/geometry/framing";
 // Down to this scale a linear filter reads every pixel, and is far quicker.
 const LINEAR_DOWN_TO = 0.7;
 
+/** Frees a canvas's pixels, which the collector is slow to notice. */
+export function emptyCanvas(canvas) {
+  canvas.width = canvas.height = 0;
+}
+
 /** A 2D context with the picture drawn upright on it, at most `maxSide` on its long side. */
 export function drawWithin(picture, maxSide, background) {
   const { width, height } = shrunkTo(picture, maxSide);

@@ -2,6 +2,9 @@
 import { THUMBNAIL_SIDE, viewfinderCrop } from "../../utils/geometry/framing";
 import { encode, encodeWithin, withRendered } from "./manipulator";
 
+/** How many shots may wait as raw pixels. */
+export const maxShotsInMemory = () => 3;
+
 /** A temp file, or null on failure: a capture is never given up for want of a thumbnail. */
 export const thumbnailFrom = (image) =>
   encodeWithin(image, THUMBNAIL_SIDE, "jpg").then(

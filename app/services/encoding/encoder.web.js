@@ -1,6 +1,15 @@
 import { transfer } from "comlink";
 import { THUMBNAIL_SIDE } from "../../utils/geometry/framing";
+import { clamp } from "../../utils/numbers";
 import worker from "./encoderWorker.web";
+
+// A browser grabs far faster than it encodes. This is ten 12 MP shots as YUV, or three as RGBA.
+const MAX_WAITING_BYTES = 185e6;
+const MAX_WAITING_SHOTS = 30;
+let lastShotBytes = 1;
+
+export const maxShotsInMemory = () =>
+  clamp(Math.floor(MAX_WAITING_BYTES / lastShotBytes), 1, MAX_WAITING_SHOTS);
 
 const fileOf = ({ file }) => file;
 const handOver = (bitmap) => transfer(bitmap, [bitmap]);
@@ -13,9 +22,11 @@ export const thumbnailFrom = (canvas) =>
     .then(fileOf)
     .catch(() => null);
 
-/** The feed calls this within the press, since React would render before the queue's turn came. */
-export async function startEncoding(picture) {
-  const photo = worker.call("encodeShot", handOver(picture));
+/** The feed calls this within the press, since React would render before the queue's turn came. `pixels` is from `copyPixels`. */
+export async function startEncoding(pixels) {
+  const { bitmap, planes } = pixels;
+  lastShotBytes = planes?.byteLength ?? 4 * bitmap.width * bitmap.height;
+  const photo = worker.call("encodeShot", transfer(pixels, [planes ?? bitmap]));
   const thumb = worker.call("thumbnailOfLastShot").then(fileOf, () => null);
   return { ...(await photo), thumb };
 }

@@ -1,10 +1,14 @@
 // Resizes and encodes shots and imports, off the page's thread.
 import { expose } from "comlink";
+import pLimit from "p-limit";
 import { JPEG_QUALITY, THUMBNAIL_SIDE } from "../../utils/geometry/framing";
 import { decodeWithin, drawWithin } from "./canvas.web";
 import { uprightCanvas } from "./uprightCanvas.web";
+import { bitmapOfYuv } from "./yuv.web";
 
 const JPEG = "image/jpeg";
+// So that only one shot at a time is RGBA.
+const inTurn = pLimit(1);
 let thumbnail;
 
 /** Hands a bitmap's pixels to a canvas without copying them. It ignores orientation tags. */
@@ -34,17 +38,25 @@ async function encode(canvas, type) {
 const encodeWithin = (picture, maxSide, type) =>
   encode(drawWithin(picture, maxSide).canvas, type);
 
+/** Gives the thumbnail, after it has handed `onPhoto` the photo. */
+async function encodeWithThumbnail(pixels, onPhoto) {
+  const canvas = canvasFrom(pixels.bitmap ?? (await bitmapOfYuv(pixels)));
+  try {
+    onPhoto(await encode(canvas, JPEG));
+    // A new task, so that the photo is sent first.
+    await new Promise((resolve) => setTimeout(resolve));
+    return await encodeWithin(canvas, THUMBNAIL_SIDE, JPEG);
+  } finally {
+    release(canvas);
+  }
+}
+
 expose({
-  encodeShot(bitmap) {
-    const canvas = canvasFrom(bitmap);
-    const photo = encode(canvas, JPEG);
-    thumbnail = photo
-      // A new task, so that the photo is sent first.
-      .then(() => new Promise((resolve) => setTimeout(resolve)))
-      .then(() => encodeWithin(canvas, THUMBNAIL_SIDE, JPEG))
-      .finally(() => release(canvas));
-    return photo;
-  },
+  encodeShot: (pixels) =>
+    new Promise((resolve, reject) => {
+      thumbnail = inTurn(encodeWithThumbnail, pixels, resolve);
+      thumbnail.catch(reject);
+    }),
 
   thumbnailOfLastShot: () => thumbnail,
 
