@@ -66,6 +66,7 @@ function controlsOf(page, fingers) {
     await byId("camera-ready").waitFor();
     await byId("overlay")
       .locator("img")
+      .last()
       .evaluate((image) => image.decode());
     await painted();
   }
