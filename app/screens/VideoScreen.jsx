@@ -1,6 +1,6 @@
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import EmptyState from "../components/ui/EmptyState";
 import Screen from "../components/ui/Screen";
 import useCapture from "../hooks/projects/useCapture";
@@ -15,10 +15,16 @@ const Unplayable = ({ reason }) => (
 
 function Player({ uri }) {
   const player = useVideoPlayer(uri);
-  const { error } = useEvent(player, "statusChange", {});
+  const { status, error } = useEvent(player, "statusChange", {
+    status: player.status,
+  });
+  const hasStarted = useRef(false);
+  // In a browser, playing a damaged file throws where nothing can catch it.
   useEffect(() => {
+    if (status !== "readyToPlay" || hasStarted.current) return;
+    hasStarted.current = true;
     player.play();
-  }, [player]);
+  }, [player, status]);
   return error ? (
     <Unplayable reason="Its file is damaged or missing, or in a format that this device cannot play." />
   ) : (
