@@ -68,12 +68,14 @@ const putRecords = (page, texts) => put(page, RECORDS, texts);
 const removeFile = (page, path) => callStore(page, FILES, "delete", [[path]]);
 const clearRecords = (page) => callStore(page, RECORDS, "clear");
 
-/** Leaves no room. Chromium remembers the room that it has found, so call it before the app starts. */
-async function fillQuota(page, url) {
+/** Leaves no room, or `spareBytes`. Chromium remembers the room that it has found, so call it before the app starts. */
+async function fillQuota(page, url, spareBytes) {
   const session = await page.context().newCDPSession(page);
+  const { origin } = new URL(url);
+  const { usage } = await session.send("Storage.getUsageAndQuota", { origin });
   await session.send("Storage.overrideQuotaForOrigin", {
-    origin: new URL(url).origin,
-    quotaSize: 1,
+    origin,
+    quotaSize: spareBytes ? usage + spareBytes : 1,
   });
 }
 

@@ -3,6 +3,7 @@ import { lightTap } from "../../services/haptics";
 import { openJournal } from "../../services/camera/recordingJournal";
 import { startRecording } from "../../services/camera/recordingSession";
 import { hasRoomForVideo } from "../../services/camera/recordingSpace";
+import { isDiskFull } from "../../services/storage/diskSpace";
 import { queueVideo } from "../../stores/library/captureQueue";
 import { createPendingCapture } from "../../stores/library/captures";
 import {
@@ -11,7 +12,10 @@ import {
   showNotice,
   withErrorDialog,
 } from "../../stores/messages";
+import { describeError } from "../../utils/errors";
 
+const FAILED = "The video could not be recorded";
+const NO_SPACE = "Recording stopped: not enough space.";
 const OVERDUE = "The camera is still finishing the video";
 
 // iOS drops an unfinished video when its camera is unmounted, so only the user may end the wait.
@@ -41,7 +45,20 @@ export default function useVideoRecording({
       session.getState().alignment,
       orientation,
     );
-    const journal = openJournal(pending);
+    let fault;
+    const journal = openJournal(pending, (error) => {
+      fault = error;
+      recording.stop();
+    });
+    async function keep(video) {
+      const isStored = await queueVideo(pending, await journal.finish(video));
+      if (isStored && fault)
+        showNotice(
+          isDiskFull(fault)
+            ? NO_SPACE
+            : `Recording stopped. ${describeError(fault)}`,
+        );
+    }
     const recording = startRecording(feedRef.current, {
       onChunk: journal.add,
       onOverdue: () => askToWait(recording),
@@ -50,8 +67,8 @@ export default function useVideoRecording({
     setStartedAt(Date.now());
     recording.video
       .then(
-        (video) => queueVideo(pending, video),
-        () => false,
+        (video) => withErrorDialog(FAILED, () => keep(video)),
+        () => {},
       )
       .then(journal.close);
     await recording.ended.finally(() => {
@@ -61,21 +78,14 @@ export default function useVideoRecording({
     });
     if (!recording.wasStopped)
       showNotice(
-        hasRoomForVideo()
-          ? "The camera ended the recording."
-          : "Recording stopped: not enough space.",
+        hasRoomForVideo() ? "The camera ended the recording." : NO_SPACE,
       );
   }
 
   function toggle() {
     lightTap();
     if (running.current) stop();
-    else
-      startTask(
-        "video",
-        () => withErrorDialog("The video could not be recorded", record),
-        stop,
-      );
+    else startTask("video", () => withErrorDialog(FAILED, record), stop);
   }
 
   return { startedAt, toggle, stop };

@@ -1,51 +1,98 @@
-// Chunks lie under [capture id, index]. A lock on the id tells a running
-// recording, in any tab, from one whose page is gone.
-import { createStore, del, keys, promisifyRequest, set } from "idb-keyval";
-import { joinChunks } from "./videoChunks.web";
+// Chunks lie among the files, at the video's own path, so a video is safe without
+// being copied. A lock on that path tells a running recording, in any tab, from
+// one whose page is gone.
+import { createStore, del, get, promisifyRequest, set } from "idb-keyval";
+import { capturePath } from "../../utils/library/paths";
+import { fileStore, hasKey } from "../storage/files.web";
+import {
+  chunkKeys,
+  joinChunks,
+  readChunks,
+  videoExtension,
+} from "./videoChunks.web";
 
-const chunkStore = createStore("rephotography-recordings", "chunks");
-const rangeOf = (id) => IDBKeyRange.bound([id, 0], [id, Infinity]);
-const discard = (id) => del(rangeOf(id), chunkStore);
+// Format 2 kept them apart, by the capture's id.
+const olderStore = createStore("rephotography-recordings", "chunks");
 
-export function openJournal(pending) {
+// Held while recording, so that a full disk still has room for the video's JSON and thumbnail.
+const RESERVE_BYTES = 256e3;
+const reserveKey = (path) => [path, Infinity];
+
+const inChunks = (video) => ({
+  ...video,
+  file: { ...video.file, isInChunks: true },
+});
+
+export function openJournal(pending, onFail) {
+  const chunks = [];
   const writes = [];
-  let unlock;
+  let path;
+  let close;
   const closed = new Promise((resolve) => {
-    unlock = resolve;
+    close = resolve;
   });
-  navigator.locks.request(pending.id, () => closed);
 
   async function write(chunk, index) {
-    const entry = { ...chunk, thumb: await chunk.thumb, index, pending };
-    await set([pending.id, index], entry, chunkStore);
+    if (index === 0) {
+      path = capturePath(pending, videoExtension(chunk.blob));
+      navigator.locks.request(path, () => closed);
+      const reserve = new Blob([new Uint8Array(RESERVE_BYTES)]);
+      await set(reserveKey(path), reserve, fileStore);
+    }
+    const head = index === 0 && { thumb: await chunk.thumb, pending };
+    await set([path, index], { ...chunk, ...head, index }, fileStore);
   }
 
   return {
-    // The recording itself goes on without its journal.
-    add: (chunk) => writes.push(write(chunk, writes.length).catch(() => {})),
-    async close(isStored) {
-      await Promise.all(writes);
-      if (isStored) await discard(pending.id).catch(() => {});
-      unlock();
+    add(chunk) {
+      const writing = write(chunk, chunks.length);
+      writing.catch(onFail);
+      chunks.push(chunk);
+      writes.push(writing);
     },
+    async finish(video) {
+      const results = await Promise.allSettled(writes);
+      const gap = results.findIndex(({ status }) => status === "rejected");
+      const count = gap < 0 ? chunks.length : gap;
+      const unwanted = IDBKeyRange.bound([path, count], reserveKey(path));
+      await del(unwanted, fileStore).catch(() => {});
+      if (count === 0) throw results[0].reason;
+      return inChunks(
+        gap < 0 ? video : await joinChunks(chunks.slice(0, count)),
+      );
+    },
+    close,
   };
 }
 
-async function replay(id, save) {
-  const entries = await chunkStore("readonly", (store) =>
-    promisifyRequest(store.getAll(rangeOf(id))),
-  );
-  // Nothing after a gap would play.
-  const chunks = entries.filter(({ index }, at) => index === at);
-  const isDone =
-    chunks.length === 0 ||
-    (await save(chunks[0].pending, await joinChunks(chunks)));
-  if (isDone) await discard(id);
+async function replay(store, name, library) {
+  const isOlder = store === olderStore;
+  if (!isOlder && (await hasKey(name))) return;
+  const discard = () => del(chunkKeys(name), store);
+  const { pending } = (await get([name, 0], store)) ?? {};
+  if (!pending || !library.hasProject(pending)) return discard();
+  if (library.hasCapture(pending)) return isOlder && discard();
+  await del(reserveKey(name), store);
+  const video = await joinChunks(await readChunks(store, name));
+  if (!(await library.store(pending, isOlder ? video : inChunks(video))))
+    return;
+  if (isOlder) await discard();
+  // With no room for its mark it is found at every launch, which needs no telling.
+  if (isOlder || (await hasKey(name))) library.onSaved();
 }
 
-export async function replayJournals(save) {
-  const ids = new Set((await keys(chunkStore)).map(([id]) => id));
+async function replayAll(store, library) {
+  const keys = await store("readonly", (entries) =>
+    promisifyRequest(entries.getAllKeys(chunkKeys("", "\uffff"))),
+  );
   await Promise.all(
-    [...ids].map((id) => navigator.locks.request(id, () => replay(id, save))),
+    [...new Set(keys.map(([name]) => name))].map((name) =>
+      navigator.locks.request(name, () => replay(store, name, library)),
+    ),
   );
 }
+
+export const replayJournals = (library) =>
+  Promise.all(
+    [fileStore, olderStore].map((store) => replayAll(store, library)),
+  );

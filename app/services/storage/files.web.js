@@ -1,25 +1,33 @@
-// Blobs in IndexedDB, where a write is whole or absent by itself.
+// Blobs in IndexedDB, where a write is whole or absent by itself. A video that
+// there was no room to write whole stays in the chunks that it was recorded in.
 import { createStore, get, promisifyRequest, set } from "idb-keyval";
 import { explainedError } from "../../utils/errors";
 import { mimeTypeOf } from "../../utils/library/paths";
+import { chunkKeys, joinChunks, readChunks } from "../camera/videoChunks.web";
 import { readDetached } from "./detachedRead.web";
 
 const HEADER_BYTES = 64 * 1024;
 const PAGE_SIZE = 500;
+const IN_CHUNKS = { isInChunks: true };
 
 // A video may not fit in memory, and a thumbnail holds little space.
 const FULL_PICTURE = /^(?!.*thumb\.).*\.(jpg|png)$/;
 
 const STORE = ["rephotography", "files"];
-const fileStore = createStore(...STORE);
+export const fileStore = createStore(...STORE);
 
 const keysInside = (folder, after = `${folder}/`) =>
   IDBKeyRange.bound(after, `${folder}/\uffff`, true);
 
 async function storedBlob(path) {
-  if (!FULL_PICTURE.test(path)) return get(path, fileStore);
-  const buffer = await readDetached(...STORE, path);
-  return buffer && new Blob([buffer], { type: mimeTypeOf(path) });
+  if (FULL_PICTURE.test(path)) {
+    const buffer = await readDetached(...STORE, path);
+    return buffer && new Blob([buffer], { type: mimeTypeOf(path) });
+  }
+  const value = await get(path, fileStore);
+  if (value !== undefined && !value.isInChunks) return value;
+  const chunks = await readChunks(fileStore, path);
+  return chunks.length > 0 && (await joinChunks(chunks)).file.blob;
 }
 
 export async function blobOf(source) {
@@ -47,15 +55,23 @@ export async function editHeader({ blob }, extension, edit) {
   return { blob: new Blob(parts, { type: mimeTypeOf(extension) }) };
 }
 
-export async function moveToStorage({ blob }, path) {
+/** On a full disk even the mark may not fit; the next launch finds the chunks without it. */
+const replaceChunks = (path, blob) =>
+  fileStore("readwrite", (files) => {
+    files.put(blob, path);
+    files.delete(chunkKeys(path));
+    return promisifyRequest(files.transaction);
+  })
+    .catch(() => set(path, IN_CHUNKS, fileStore))
+    .catch(() => {});
+
+/** `isInChunks` says that the file's chunks lie at `path` already. */
+export async function moveToStorage({ blob, isInChunks }, path) {
   const type = mimeTypeOf(path);
   // A picked File is only a pointer to the user's disk until its bytes are read.
   const body = blob instanceof File ? await blob.arrayBuffer() : blob;
-  await set(
-    path,
-    body.type === type ? body : new Blob([body], { type }),
-    fileStore,
-  );
+  const typed = body.type === type ? body : new Blob([body], { type });
+  await (isInChunks ? replaceChunks(path, typed) : set(path, typed, fileStore));
 }
 
 export const writeText = (path, text) => set(path, text, fileStore);
@@ -84,6 +100,8 @@ export const remove = (path) =>
   fileStore("readwrite", (files) => {
     files.delete(path);
     files.delete(keysInside(path));
+    files.delete(chunkKeys(path));
+    files.delete(chunkKeys(`${path}/`, `${path}/\uffff`));
     return promisifyRequest(files.transaction);
   });
 
@@ -102,10 +120,12 @@ export const moveFolder = (path, newPath) =>
   });
 
 // Only the key is read; see detachedRead.web.js.
-export const fileExists = (path) =>
-  fileStore("readonly", (files) => promisifyRequest(files.getKey(path))).then(
+export const hasKey = (key) =>
+  fileStore("readonly", (files) => promisifyRequest(files.getKey(key))).then(
     Boolean,
   );
+export const fileExists = async (path) =>
+  (await hasKey(path)) || hasKey([path, 0]);
 export const sizeOf = (tempFile) => tempFile.blob.size;
 export const modifiedAt = () => null;
 export const readBytes = async (source) =>

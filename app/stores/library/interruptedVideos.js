@@ -4,16 +4,15 @@ import { queueVideo } from "./captureQueue";
 import { captureOf } from "./captures";
 import { recordOf } from "./records";
 
-async function saveInterrupted(pending, video) {
-  const { projectId, id } = pending;
-  if (!recordOf(projectId) || captureOf(projectId, id)) return true;
-  const isStored = await queueVideo(pending, video);
-  if (isStored) showNotice("An interrupted recording was saved.");
-  return isStored;
-}
+const library = {
+  hasProject: ({ projectId }) => Boolean(recordOf(projectId)),
+  hasCapture: ({ projectId, id }) => Boolean(captureOf(projectId, id)),
+  store: queueVideo,
+  onSaved: () => showNotice("An interrupted recording was saved."),
+};
 
 /** Stores what was recorded before the last page went. Call it once the library is loaded. */
 export const recoverInterruptedVideos = () =>
   withErrorDialog("An interrupted recording could not be read", () =>
-    replayJournals(saveInterrupted),
+    replayJournals(library),
   );
