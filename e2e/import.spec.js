@@ -1,5 +1,6 @@
 const fs = require("node:fs/promises");
 const sharp = require("sharp");
+const { tiffOf } = require("../test/scans/writers");
 const { pngOf, scans, turned } = require("../test/scans");
 const { expectedLook, importedLook, previewLook } = require("./rig/imports");
 const { difference } = require("./rig/pixels");
@@ -77,6 +78,15 @@ test("a file that cannot be used gets a message that names the cause, and the ea
     [Buffer.alloc(0), "empty"],
     [jpeg.subarray(0, 9000), "cut off"],
     [Buffer.from("%PDF-1.7"), "cannot read PDF files"],
+    [
+      tiffOf([Buffer.of(255)], {
+        width: 200e6,
+        height: 1,
+        bits: 1,
+        compression: 4,
+      }),
+      "65535 pixels a side",
+    ],
     [
       Buffer.from("\0\0\0\x10ftypheic\0\0\0\0\0\0\0\x10mdat12345678", "latin1"),
       "Save it as JPEG or PNG",
