@@ -63,23 +63,28 @@ for (const [name, sensor, viewport, pinch, size] of [
     );
   });
 
-test("a shot is the same whether the camera's planes are read or its picture is drawn", async ({
+test("a shot is the same whether the camera's frame is read at once, waits as a copy or is drawn", async ({
   launchCamera,
 }) => {
-  // The crop starts on an odd row.
-  const phone = await launchCamera({
-    scene: await sharp(await streetToday())
-      .resize(1200, 1002)
-      .toBuffer(),
-    viewport: LANDSCAPE,
+  // Slow to encode, and its crop starts on an odd row.
+  const scene = await sharp(await streetToday())
+    .resize(3200, 2402)
+    .toBuffer();
+  const phone = await launchCamera({ scene, viewport: LANDSCAPE });
+  await phone.byId("shutter").evaluate(async (shutter) => {
+    for (let press = 0; press < 3; press++) {
+      if (press === 2) delete window.VideoFrame;
+      shutter.click();
+      do await new Promise((resolve) => setTimeout(resolve, 40));
+      while (shutter.ariaDisabled === "true");
+    }
   });
-  await phone.shoot();
-  await phone.page.evaluate(() => delete window.VideoFrame);
-  await phone.byId("shutter").tap();
   await phone.byId("back").tap();
-  await expect(phone.byId("capture-item")).toHaveCount(2);
+  await expect(phone.byId("capture-item")).toHaveCount(3);
   const shot = async (row) => pixelsOf((await phone.sharedFile(row)).bytes);
-  expect(difference(await shot(0), await shot(1)).worst).toBe(0);
+  const drawn = await shot(0);
+  for (const row of [1, 2])
+    expect(difference(drawn, await shot(row)).worst).toBe(0);
 });
 
 test("acceptance 7: with location granted the EXIF has GPS, and the aspect is the viewfinder's", async ({

@@ -12,7 +12,7 @@ import { digitalZoomInfo } from "../../utils/geometry/framing";
 import { startEncoding } from "../encoding/encoder.web";
 import { CAMERA_BUSY } from "./faults";
 import { recordVideo } from "./recorder.web";
-import { copyPixels, greyOfVideo } from "./videoPixels.web";
+import { greyOfVideo, shotOfVideo } from "./videoPixels.web";
 
 // Ideals above any sensor's size give its largest picture.
 const WISHES = {
@@ -139,7 +139,7 @@ export default function CameraFeed({
     }
     return {
       async grab({ onExposing } = {}) {
-        const encoding = startEncoding(await copyPixels(video, liveCrop()));
+        const encoding = startEncoding(shotOfVideo(video, liveCrop()));
         onExposing?.();
         return { encoding };
       },

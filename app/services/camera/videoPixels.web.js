@@ -52,24 +52,10 @@ function drawnBitmap(video, crop) {
   return bitmap;
 }
 
-/** `{ planes, init, crop }`, or else `{ bitmap }`. A copy, since the camera has only a few frames to lend. */
-export async function copyPixels(video, crop) {
+/** `{ frame, crop }`, or else `{ bitmap }`. */
+export function shotOfVideo(video, crop) {
   const frame = uprightYuvFrame(video);
-  if (!frame) return { bitmap: drawnBitmap(video, crop) };
-  try {
-    const planes = new ArrayBuffer(frame.allocationSize());
-    const init = {
-      format: frame.format,
-      codedWidth: frame.visibleRect.width,
-      codedHeight: frame.visibleRect.height,
-      colorSpace: frame.colorSpace.toJSON(),
-      timestamp: 0,
-      layout: await frame.copyTo(planes),
-    };
-    return { planes, init, crop };
-  } finally {
-    frame.close();
-  }
+  return frame ? { frame, crop } : { bitmap: drawnBitmap(video, crop) };
 }
 
 export async function greyOfVideo(video, crop, maxSide, { signal } = {}) {

@@ -2,11 +2,13 @@ import { transfer } from "comlink";
 import { THUMBNAIL_SIDE } from "../../utils/geometry/framing";
 import { clamp } from "../../utils/numbers";
 import worker from "./encoderWorker.web";
+import { copyOfFrame } from "./yuv.web";
 
 // A browser grabs far faster than it encodes. This is ten 12 MP shots as YUV, or three as RGBA.
 const MAX_WAITING_BYTES = 185e6;
 const MAX_WAITING_SHOTS = 30;
 let lastShotBytes = 1;
+let shotsInWorker = 0;
 
 export const maxShotsInMemory = () =>
   clamp(Math.floor(MAX_WAITING_BYTES / lastShotBytes), 1, MAX_WAITING_SHOTS);
@@ -22,12 +24,20 @@ export const thumbnailFrom = (canvas) =>
     .then(fileOf)
     .catch(() => null);
 
-/** The feed calls this within the press, since React would render before the queue's turn came. `pixels` is from `copyPixels`. */
-export async function startEncoding(pixels) {
-  const { bitmap, planes } = pixels;
-  lastShotBytes = planes?.byteLength ?? 4 * bitmap.width * bitmap.height;
-  const photo = worker.call("encodeShot", transfer(pixels, [planes ?? bitmap]));
-  const thumb = worker.call("thumbnailOfLastShot").then(fileOf, () => null);
+/** The feed calls this within the press, since React would render before the queue's turn came. */
+export async function startEncoding({ bitmap, frame, crop }) {
+  lastShotBytes = frame?.allocationSize() ?? 4 * bitmap.width * bitmap.height;
+  // The camera has only a few frames to lend, so one that must wait is copied.
+  if (frame && shotsInWorker > 0) frame = await copyOfFrame(frame);
+  shotsInWorker++;
+  const photo = worker.call(
+    "encodeShot",
+    transfer({ bitmap, frame, crop }, [frame ?? bitmap]),
+  );
+  const thumb = worker
+    .call("thumbnailOfLastShot")
+    .then(fileOf, () => null)
+    .finally(() => shotsInWorker--);
   return { ...(await photo), thumb };
 }
 
