@@ -12,7 +12,7 @@ const MAX_SIDE = 160;
 const CASES = [
   ["a 4:3 sensor in landscape", [1600, 1200], [1600, 1200]],
   ["a wide sensor in landscape", [1920, 1080], [1440, 1080]],
-  ["a squarer sensor in portrait", [1400, 1600], [1200, 1600]],
+  ["a squarer sensor in portrait", [1402, 1600], [1200, 1600]],
 ].map(([name, sensor, frame]) => ({
   name,
   sensor,

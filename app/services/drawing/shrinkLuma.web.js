@@ -1,58 +1,77 @@
+// The camera makes a new buffer for each frame that comes while one is lent, so this
+// must be quick: it sums four pixels at a time, in the 16-bit halves of two words.
+import { clamp } from "../../utils/numbers";
+
 const VIDEO_RANGE = { black: 16, white: 235 };
 const FULL_RANGE = { black: 0, white: 255 };
+// The rows' weights add up to this, so that a sum fits 16 bits.
+const TOTAL_WEIGHT = 256;
 
-/** How much of pixel `at` lies between `from` and `to`. */
-const share = (at, from, to) => Math.min(at + 1, to) - Math.max(at, from);
-
-// Rows are weighed in whole parts of this, since integer sums are quicker.
-const WHOLE_ROW = 256;
-
-function addRow(sums, row, weight) {
-  for (let at = 0; at < sums.length; at++) sums[at] += weight * row[at];
+function addRow(even, odd, words, weight) {
+  for (let at = 0; at < even.length; at++) {
+    even[at] += Math.imul(weight, words[at] & 0xff00ff);
+    odd[at] += Math.imul(weight, (words[at] >>> 8) & 0xff00ff);
+  }
 }
 
-/** Fills `sums` with each column's sum between the heights `top` and `bottom`. */
-async function sumColumns(frame, top, bottom, sums, buffer) {
+/** Gives a function that reads the frame's band of `depth` rows from `top`, as the sums of its even and odd columns. */
+function bandReader(frame, depth) {
   const { x, y, width, height } = frame.visibleRect;
-  // The colour planes have half the rows, so a copy starts and ends on even ones.
-  const first = 2 * Math.floor(top / 2);
-  const end = Math.min(height, 2 * Math.ceil(bottom / 2));
-  const [{ offset, stride }] = await frame.copyTo(buffer, {
-    rect: { x, y: y + first, width, height: end - first },
-  });
-  sums.fill(0);
-  for (let row = Math.floor(top); row < Math.min(bottom, end); row++)
-    addRow(
-      sums,
-      buffer.subarray(offset + (row - first) * stride),
-      Math.round(WHOLE_ROW * share(row, top, bottom)),
-    );
+  const rowWords = Math.ceil(width / 4);
+  const planeWords = rowWords * (Math.ceil(depth) + 4);
+  const layout = Array.from(
+    { length: frame.format === "NV12" ? 2 : 3 },
+    (_, plane) => ({ offset: 4 * plane * planeWords, stride: 4 * rowWords }),
+  );
+  const words = new Int32Array(layout.length * planeWords);
+  const sums = [new Int32Array(rowWords), new Int32Array(rowWords)];
+  const halves = sums.map(({ buffer }) => new Uint16Array(buffer));
+  return async (top) => {
+    // The colour planes have half the rows, so a copy starts and ends on even ones.
+    const first = 2 * Math.floor(top / 2);
+    const end = Math.min(height, 2 * Math.ceil((top + depth) / 2));
+    const rect = { x, y: y + first, width, height: end - first };
+    await frame.copyTo(words, { rect, layout });
+    const weightAbove = (row) =>
+      Math.round(TOTAL_WEIGHT * clamp((row - top) / depth, 0, 1));
+    sums.forEach((each) => each.fill(0));
+    for (let row = first; row < end; row++) {
+      const weight = weightAbove(row + 1) - weightAbove(row);
+      if (weight)
+        addRow(...sums, words.subarray((row - first) * rowWords), weight);
+    }
+    return halves;
+  };
+}
+
+/** The mean level of the columns from `left` to `right`, which may cut pixels. */
+function meanOf(halves, left, right) {
+  let sum = 0;
+  for (let at = Math.floor(left); at < right; at++)
+    sum +=
+      (Math.min(at + 1, right) - Math.max(at, left)) * halves[at & 1][at >> 1];
+  return sum / (TOTAL_WEIGHT * (right - left));
 }
 
 /** A `crop` of a YUV VideoFrame as grey pixels of `size`, each the mean of its area. Closes the frame. */
 export async function shrinkLuma({ frame, crop, size }) {
   const { width, height } = size;
-  const [across, down] = [crop.width / width, crop.height / height];
   const { black, white } = frame.colorSpace.fullRange
     ? FULL_RANGE
     : VIDEO_RANGE;
-  const sums = new Int32Array(frame.visibleRect.width);
-  const buffer = new Uint8Array(2 * sums.length * (Math.ceil(down) + 4));
+  const edge = (x) => crop.originX + (x * crop.width) / width;
+  const depth = crop.height / height;
   const data = new Uint8ClampedArray(width * height);
+  function fillRow(halves, y) {
+    for (let x = 0; x < width; x++)
+      data[y * width + x] =
+        (255 * (meanOf(halves, edge(x), edge(x + 1)) - black)) /
+        (white - black);
+  }
   try {
-    for (let y = 0; y < height; y++) {
-      const top = crop.originY + y * down;
-      await sumColumns(frame, top, top + down, sums, buffer);
-      for (let x = 0; x < width; x++) {
-        const left = crop.originX + x * across;
-        const right = Math.min(sums.length, left + across);
-        let sum = 0;
-        for (let at = Math.floor(left); at < right; at++)
-          sum += share(at, left, right) * sums[at];
-        data[y * width + x] =
-          (255 * (sum / (WHOLE_ROW * across * down) - black)) / (white - black);
-      }
-    }
+    const readBand = bandReader(frame, depth);
+    for (let y = 0; y < height; y++)
+      fillRow(await readBand(crop.originY + y * depth), y);
     return { data: new Uint8Array(data.buffer), width, height };
   } finally {
     frame.close();
