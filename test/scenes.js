@@ -10,7 +10,7 @@ import {
   transformPoint,
   translation,
 } from "../app/utils/geometry/matrix";
-import { gaussianBlur } from "../app/utils/matching/greyImage";
+import { gaussianBlur } from "../app/utils/image/greyImage";
 
 // A phone's main lens, as a share of the picture's long side.
 const FOCAL_LENGTH = 0.75;

@@ -1,7 +1,7 @@
 // Describes a picture by the directions of its edges, which outlast light, colour
 // and fading. A direction has no sign, so a negative equals its print.
 "worklet";
-import { boxBlur, gradients } from "./greyImage";
+import { boxBlur, gradients } from "../image/greyImage";
 import { packMap, wholeWords } from "./windowSums";
 
 /** Half a turn is cut into this many directions, each with its own map of the scene. */

@@ -21,7 +21,7 @@ import {
   translation,
 } from "../geometry/matrix";
 import { findMatch } from "./findMatch";
-import { resize } from "./greyImage";
+import { resize } from "../image/greyImage";
 
 const SIZE = { width: 480, height: 360 };
 const CAREFUL = { dx: 22, dy: -17, scale: 1.035, degrees: -1.8 };

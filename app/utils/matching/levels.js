@@ -11,7 +11,7 @@ import {
 } from "../geometry/matrix";
 import { clamp } from "../numbers";
 import { directionMaps, edgePatches } from "./edges";
-import { resize } from "./greyImage";
+import { resize } from "../image/greyImage";
 
 // Makes a 4:3 picture two radii wide.
 const RADIUS_A_DIAGONAL = 0.4;

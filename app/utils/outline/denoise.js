@@ -1,6 +1,6 @@
 // Blurs a print just enough to lose its grain, its paper or its halftone screen.
 "worklet";
-import { boxBlur, gradients, resize } from "../matching/greyImage";
+import { boxBlur, gradients, resize } from "../image/greyImage";
 
 // Each box blurs what the one before left. More than `survival` of a scene's
 // roughness outlasts it, so where less does, it has wiped out a texture.

@@ -1,6 +1,6 @@
 // From an old photo's grey pixels to a transparent picture of its lines.
 "worklet";
-import { resize } from "../matching/greyImage";
+import { resize } from "../image/greyImage";
 import { denoise } from "./denoise";
 import { findLines } from "./findLines";
 import { paintLines } from "./strokes";
