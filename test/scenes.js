@@ -103,6 +103,26 @@ export function town(seed, size) {
   );
 }
 
+/** Three round spots on a plain ground, which any other three resemble. */
+export function spots(seed, size) {
+  const random = seededRandom(seed);
+  const spot = () => {
+    const wide = size.width * random(0.1, 0.2);
+    return {
+      left: random(0, size.width - wide),
+      top: random(0, size.height - wide),
+      wide,
+      tall: wide,
+      level: random(20, 90),
+      holds: oval,
+    };
+  };
+  return drawn(
+    paint(size, () => 190),
+    Array.from({ length: 3 }, spot),
+  );
+}
+
 export function withTrees(picture, seed) {
   const random = seededRandom(seed);
   const { width, height } = picture;
@@ -181,13 +201,6 @@ export function handError({ width, height }, { dx, dy, scale, degrees }) {
   const to = { x: from.x + dx * unit, y: from.y + dy * unit };
   return similarity({ from, to, factor: scale, turnDeg: degrees });
 }
-
-export const inFractions = (matrix, from, to) =>
-  compose(
-    scaling(from.width, from.height),
-    matrix,
-    scaling(1 / to.width, 1 / to.height),
-  );
 
 /** Landmarks, in fractions, all over the part of the old photo that `truth`, in fractions, lays within the scene. */
 export function landmarksOf(truth) {

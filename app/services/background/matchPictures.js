@@ -2,16 +2,16 @@ import { MATCH_SIDE } from "../../utils/matching/findMatch";
 import { readGrey } from "../drawing/pixels";
 import { runInBackground } from "./runInBackground";
 
-// Each mode's last old photo, since taps and shots come in runs. A path never gets another picture.
-const lastRead = {};
+// The last old photo, since taps and shots come in runs. A path never gets another picture.
+let lastRead;
 
-async function readReference(path, mode, options) {
-  if (lastRead[mode]?.path !== path)
-    lastRead[mode] = {
+async function readReference(path, options) {
+  if (lastRead?.path !== path)
+    lastRead = {
       path,
-      grey: await readGrey(path, MATCH_SIDE[mode], options),
+      grey: await readGrey(path, MATCH_SIDE, options),
     };
-  return lastRead[mode].grey;
+  return lastRead.grey;
 }
 
 /**
@@ -23,8 +23,8 @@ export async function matchPictures(
   options,
 ) {
   const [scene, reference] = await Promise.all([
-    readScene(MATCH_SIDE[mode], options),
-    readReference(path, mode, options),
+    readScene(MATCH_SIDE, options),
+    readReference(path, options),
   ]);
   return runInBackground(
     "findMatch",

@@ -4,7 +4,7 @@ import { orientationOf, overlayMatrix } from "../geometry/alignment";
 import { fitPins } from "./pins";
 
 /** Raise it when the matcher's answers change. */
-export const MATCHER_VERSION = 1;
+export const MATCHER_VERSION = 2;
 
 /** As it lay in the viewfinder at the press. */
 export const snapshotMatrix = (capture) =>
@@ -24,7 +24,7 @@ export const autoRegistration = (match) => ({
   inUse: Boolean(match),
   pins: [],
   matcherVersion: MATCHER_VERSION,
-  verdict: null,
+  verdict: { fit: "none", misfit: null, sharpness: null, ...match?.verdict },
 });
 
 const withoutPins = (registration) =>

@@ -48,6 +48,25 @@ export function compose(...steps) {
   ]);
 }
 
+/** A matrix between the fractions of two pictures, as one between their pixels. */
+export function inPixels(matrix, from, to) {
+  "worklet";
+  return compose(
+    scaling(1 / from.width, 1 / from.height),
+    matrix,
+    scaling(to.width, to.height),
+  );
+}
+
+export function inFractions(matrix, from, to) {
+  "worklet";
+  return compose(
+    scaling(from.width, from.height),
+    matrix,
+    scaling(1 / to.width, 1 / to.height),
+  );
+}
+
 export function determinant(m) {
   "worklet";
   return (
@@ -83,6 +102,12 @@ export function depthAt(m, point) {
 export function areaScaleAt(m, point) {
   "worklet";
   return determinant(m) / depthAt(m, point) ** 3;
+}
+
+/** How much a length at that point grows, on average. */
+export function enlargementAt(m, point) {
+  "worklet";
+  return Math.sqrt(Math.abs(areaScaleAt(m, point)));
 }
 
 export function transformPoint(m, point) {

@@ -1,56 +1,65 @@
-// Gathers the fits that compete: the likeliest corrections, and rivals to the best of them.
+// Gathers the fits that compete, searching further only while none stands out.
 "worklet";
-import { similarPart, termsOf } from "./correction";
-import { fit } from "./fit";
-import { areDistinct, search } from "./search";
+import { judge } from "./judge";
+import { placementCost } from "./placement";
+import { searchAnywhere, searchFine, searchNear, searchRough } from "./search";
+import { CANDIDATES, CHECKS } from "./tuning";
+import { centreOf, gapBetween, matrixOf, rivalsOf, verify } from "./verify";
 
-/** How far off a careful hand and another lens can leave a photo, in a correction's terms. */
-export const CAREFUL_HAND = {
-  move: 0.14,
-  size: 0.08,
-  turn: 0.06,
-  stretch: 0.04,
-  tilt: 0.09,
-};
-const AFTER_ROUGH = { ...CAREFUL_HAND, move: 0.09, count: 7, keep: 3 };
-// The best fit, moved to the next best places however poor they are.
-const FOR_RIVALS = { move: 0.2, count: 3, peakShare: 0.2 };
+/** A verified fit, with the evidence that it was `grown` with, the `cost` of the user's placement under it, and its `score`. */
+function candidateOf(pair, proposal) {
+  const fit = verify(pair, proposal, CHECKS.first);
+  if (fit.inliers.length === 0) return null;
+  const cost = placementCost(pair, matrixOf(fit), centreOf(fit));
+  const score =
+    fit.evidence +
+    CANDIDATES.grownWeight * proposal.evidence -
+    fit.model.rarityOf(fit.terms) -
+    CANDIDATES.placementWeight * cost;
+  return { ...fit, grown: proposal.evidence, cost, score };
+}
 
-export function bestOf(fits) {
-  return fits.reduce((a, b) => (b.evidence > a.evidence ? b : a));
+/** Checks the best few proposals that are not among the `candidates` already, and adds them. */
+function addBest(pair, proposals, candidates) {
+  proposals.sort((a, b) => b.evidence - a.evidence);
+  let checked = 0;
+  proposals.forEach((proposal) => {
+    const least = CANDIDATES.leastShare * proposals[0].evidence;
+    if (checked === CANDIDATES.most || proposal.evidence < least) return;
+    const twin = candidates.find(
+      (other) => gapBetween(proposal, other, 0.5) < CANDIDATES.same,
+    );
+    if (twin && twin.grown >= proposal.evidence) return;
+    checked++;
+    const candidate = candidateOf(pair, proposal);
+    if (candidate) candidates.push(candidate);
+  });
+  candidates.sort((a, b) => b.score - a.score);
+}
+
+function standsOut(best, proposals) {
+  const rival = rivalsOf(best, proposals)[0]?.evidence ?? 0;
+  const { clear, timesRival, decisive } = CANDIDATES;
+  return best.score >= Math.min(decisive, clear + timesRival * rival);
 }
 
 /**
- * Fits at the `middle` level, with the evidence of the `coarse` one added. The first search is
- * of `range`, at the `rough` level if there is one. Of a search's `count` results, `keep` are fitted in full.
+ * The fit that `judge` accepts, or null. The first two searches are coarse, and only what stands
+ * out in them is judged. The other two are for old photos of which little survives.
  */
-export function candidateFits({ rough, coarse, middle }, range, checkpoint) {
-  const fits = [];
-  const add = (guess) => {
-    const found = fit(middle, guess, checkpoint);
-    found.evidence += fit(coarse, found.terms, checkpoint).evidence;
-    fits.push(found);
-  };
-  const explore = (level, around, within) =>
-    search(level, around, within, checkpoint)
-      .map((guess) => fit(coarse, guess, checkpoint))
-      .sort((a, b) => b.evidence - a.evidence)
-      .map(({ terms }) => terms)
-      .filter((terms, at, all) =>
-        all.slice(0, at).every((better) => areDistinct(middle, terms, better)),
-      )
-      .slice(0, within.keep)
-      .forEach(add);
-
-  explore(rough ?? coarse, termsOf({}), range);
-  if (fits.length === 0) return fits;
-  if (rough) explore(coarse, similarPart(bestOf(fits).terms), AFTER_ROUGH);
-  search(coarse, bestOf(fits).terms, FOR_RIVALS, checkpoint)
-    .filter((guess) =>
-      fits.every(({ terms }) => areDistinct(coarse, guess, terms)),
-    )
-    .forEach(add);
-  // Tables centred on the best fit reach patches that its first guess left too far off.
-  add(bestOf(fits).terms);
-  return fits;
+export function findFit(pair) {
+  const candidates = [];
+  let judged;
+  let fit = null;
+  [searchRough, searchAnywhere, searchNear, searchFine].some((search, at) => {
+    const proposals = search(pair);
+    addBest(pair, proposals, candidates);
+    const [best] = candidates;
+    if (best === judged || (at < 2 && !standsOut(best, proposals)))
+      return false;
+    judged = best;
+    fit = judge(pair, candidates);
+    return fit !== null;
+  });
+  return fit;
 }

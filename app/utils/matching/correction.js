@@ -1,66 +1,86 @@
-// A correction is the homography that follows the user's placement, as eight terms.
-// It acts about the overlap's centre in units of its radius, so one correction serves
-// in every frame: anything with a `start` matrix, a `centre` and a `radius`.
+// A correction is the homography that follows a placement, as eight terms: a move across
+// and down, a size, a turn, a stretch, a shear, and the perspective of a pan and of a tilt.
+// It acts about a frame's `centre`, in units of its `radius`, after its `start` matrix.
 "worklet";
 import { compose, invert, scaling, translation } from "../geometry/matrix";
+import { PRIOR } from "./tuning";
 
-// Terms follow Student's distribution with these degrees of freedom, since a view
-// camera's upright walls need many times the usual tilt.
-const TAILS = 3;
+const SHAPE_FROM = 4;
 
-/** A move across and down, a size, a turn in radians, a stretch, a shear, and the perspective of a pan and of a tilt. */
-export function termsOf({
-  move = 0,
-  size = 0,
-  turn = 0,
-  stretch = 0,
-  shear = 0,
-  pan = 0,
-  tilt = 0,
-}) {
-  return [move, move, size, turn, stretch, shear, pan, tilt];
-}
-
-export function similarPart(terms) {
-  return terms.slice(0, 4).concat(0, 0, 0, 0);
-}
-
-export function toRadii({ centre, radius }) {
+function toRadii({ centre, radius }) {
   return compose(translation(-centre.x, -centre.y), scaling(1 / radius));
 }
 
-export function corrected(frame, terms) {
+function corrected(frame, terms) {
   const [x, y, size, turn, stretch, shear, pan, tilt] = terms;
   const inward = toRadii(frame);
   // prettier-ignore
-  const correction = [
-    1 + size + stretch, shear - turn, x,
-    shear + turn, 1 + size - stretch, y,
+  const shape = [
+    1 + size + stretch, shear - turn, 0,
+    shear + turn, 1 + size - stretch, 0,
     -pan, -tilt, 1,
   ];
-  return compose(frame.start, inward, correction, invert(inward));
+  return compose(frame.start, inward, shape, translation(x, y), invert(inward));
 }
 
-/** How each term moves a point that the correction carries from (x, y) to `to`, in radii. */
-export function jacobianAt({ x, y }, to) {
-  return {
-    across: [1, 0, x, -y, x, y, x * to.x, y * to.x],
-    down: [0, 1, y, x, -y, x, x * to.y, y * to.y],
+function locatorFor(frame) {
+  const { centre, radius } = frame;
+  const [xx, xy, x0, yx, yy, y0, wx, wy, w0] = compose(
+    frame.start,
+    toRadii(frame),
+  );
+  return (terms, point, across, down) => {
+    const w = wx * point.x + wy * point.y + w0;
+    const x = (xx * point.x + xy * point.y + x0) / w;
+    const y = (yx * point.x + yy * point.y + y0) / w;
+    const depth = 1 - terms[6] * x - terms[7] * y;
+    const toX =
+      ((1 + terms[2] + terms[4]) * x + (terms[5] - terms[3]) * y) / depth;
+    const toY =
+      ((terms[5] + terms[3]) * x + (1 + terms[2] - terms[4]) * y) / depth;
+    const gainX = (radius * x) / depth;
+    const gainY = (radius * y) / depth;
+    across[0] = down[1] = radius;
+    across[2] = across[4] = down[3] = down[5] = gainX;
+    across[5] = down[2] = gainY;
+    across[3] = down[4] = -gainY;
+    across[6] = gainX * toX;
+    across[7] = gainY * toX;
+    down[6] = gainX * toY;
+    down[7] = gainY * toY;
+    return {
+      x: centre.x + radius * (toX + terms[0]),
+      y: centre.y + radius * (toY + terms[1]),
+    };
   };
 }
 
-/** How firmly each term is held to zero, as one over its variance, given the terms' `usual` sizes. */
-export function stiffnessOf(terms, usual) {
-  return terms.map(
-    (term, at) => (TAILS + 1) / (TAILS * usual[at] ** 2 + term ** 2),
+// The four terms of shape follow one Student's distribution: most retakes need
+// next to none of them, and those from another spot or lens need all at once.
+function oddnessOf(terms) {
+  return PRIOR.usualShape.reduce(
+    (sum, usual, at) => sum + (terms[SHAPE_FROM + at] / usual) ** 2,
+    PRIOR.tails,
   );
 }
 
-/** The log of how much rarer this correction is than none. */
-export function rarityOf(terms, usual) {
-  const odds = terms.reduce(
-    (product, term, at) => product * (1 + (term / usual[at]) ** 2 / TAILS),
-    1,
-  );
-  return ((TAILS + 1) / 2) * Math.log(odds);
+/**
+ * What `propose` and `refine` need to fit corrections in a frame.
+ * - `locate(terms, point, across, down)` gives where the point lands, and fills the last two with the Jacobian.
+ * - `spreads` are the terms' standard deviations before any patch is seen.
+ * - `stiffnessOf(terms)` is how firmly the prior holds each to zero, and `rarityOf(terms)` its cost in evidence.
+ */
+export function perspectiveModel(frame) {
+  const power = PRIOR.tails + PRIOR.usualShape.length;
+  return {
+    frame,
+    locate: locatorFor(frame),
+    matrixOf: (terms) => corrected(frame, terms),
+    spreads: [1, 1, PRIOR.size, PRIOR.turn].concat(PRIOR.openShape),
+    stiffnessOf: (terms) =>
+      [1, 1, (2 * PRIOR.size) ** -2, (2 * PRIOR.turn) ** -2].concat(
+        PRIOR.usualShape.map((usual) => power / oddnessOf(terms) / usual ** 2),
+      ),
+    rarityOf: (terms) => (power / 2) * Math.log(oddnessOf(terms) / PRIOR.tails),
+  };
 }
