@@ -115,12 +115,14 @@ async function askStore(name, request) {
   const report = (message) => isLatest() && replaceStoreMessage(message);
   const answering = request(isLatest).catch((error) =>
     report(
-      `The store could not be reached. ${error instanceof UserError ? error.message : "Check the connection, then try again."}`,
+      error instanceof UserError
+        ? error.message
+        : "The store could not be reached. Check the connection, then try again.",
     ),
   );
   await withTimeout(STORE_TIMEOUT_MS, answering).catch(() =>
     report(
-      "The store did not answer in time. If it confirms a purchase later, that still counts.",
+      "The store did not answer in time. A late confirmation still counts.",
     ),
   );
   useStoreRequest.setState({ running: null });
