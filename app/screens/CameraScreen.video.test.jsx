@@ -102,6 +102,7 @@ test.each([
     phone.camera.finishMs = 40000;
     const id = await startRecording();
     await stop();
+    expect(screen.getByRole("timer")).toHaveTextContent("Saving");
     await pass(16000);
     expect(screen.getByText(OVERDUE)).toBeOnTheScreen();
     await pass(25000);

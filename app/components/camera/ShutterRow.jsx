@@ -37,7 +37,10 @@ export default function ShutterRow({
         {camera.recordingSince === null ? (
           <VideoSwitch session={session} camera={camera} />
         ) : (
-          <RecordingTime since={camera.recordingSince} />
+          <RecordingTime
+            since={camera.recordingSince}
+            isFinishing={camera.isFinishing}
+          />
         )}
       </View>
     </View>

@@ -88,6 +88,7 @@ export default function useCamera(session, orientation) {
     grabGrey,
     isBusy,
     recordingSince: isReady ? recording.startedAt : null,
+    isFinishing: recording.isFinishing,
     canPress: isReady && (isRecording || (hasRoom && !isBusy)),
     press: video ? recording.toggle : shoot,
     toggleVideo,

@@ -37,8 +37,12 @@ export default function useVideoRecording({
 }) {
   const running = useRef(null);
   const [startedAt, setStartedAt] = useState(null);
+  const [isFinishing, setFinishing] = useState(false);
 
-  const stop = useCallback(() => running.current?.stop(), []);
+  const stop = useCallback(() => {
+    running.current?.stop();
+    setFinishing(running.current !== null);
+  }, []);
 
   async function record() {
     const pending = createPendingCapture(
@@ -75,6 +79,7 @@ export default function useVideoRecording({
       hideDialog(OVERDUE);
       running.current = null;
       setStartedAt(null);
+      setFinishing(false);
     });
     if (!recording.wasStopped)
       showNotice(
@@ -88,5 +93,5 @@ export default function useVideoRecording({
     else startTask("video", () => withErrorDialog(FAILED, record), stop);
   }
 
-  return { startedAt, toggle, stop };
+  return { startedAt, isFinishing, toggle, stop };
 }
