@@ -46,6 +46,9 @@ function standsOut(best, proposals) {
 /**
  * The fit that `judge` accepts, or null. The first two searches are coarse, and only what stands
  * out in them is judged. The other two are for old photos of which little survives.
+ *
+ * A `pair` is the `sought` picture from `prepare`, the `searched` one from `describe`,
+ * a `start` matrix between their pixels, and a `checkpoint`.
  */
 export function findFit(pair) {
   const candidates = [];

@@ -118,7 +118,7 @@ export function levelsFor({ sought, searched }, { radius, enlargement }, side) {
  * Seeks each patch of `levels` within `across` and `down` of where `matrix` lays it. Gives
  * a search: the levels with their `correspondences`. Each has its `patch`, the (x, y) where that
  * was laid, the box that was searched, the `peaks` there, and the share that lies `elsewhere`.
- * Lengths are in the searched picture's pixels.
+ * Lengths are in the searched picture's pixels. `matrix` may be a function of the patch.
  */
 export function correspond(pair, levels, matrix, { across, down, peaks }) {
   const { maps, patches } = levels;
@@ -131,7 +131,8 @@ export function correspond(pair, levels, matrix, { across, down, peaks }) {
   };
   const correspondences = patches.map((patch) => {
     pair.checkpoint();
-    return correspondenceOf(patch, matrix, maps, pixel, range);
+    const own = typeof matrix === "function" ? matrix(patch) : matrix;
+    return correspondenceOf(patch, own, maps, pixel, range);
   });
   return { ...levels, correspondences: correspondences.filter(Boolean) };
 }

@@ -22,7 +22,7 @@ import { matrixOf, verify } from "./verify";
 export const MATCH_SIDE = 768;
 
 /** What comes nearest to `matrix` at a fit's inliers, by moving, scaling and turning `start`. */
-function nearestPlacement(start, matrix, { inliers }) {
+export function nearestPlacement(start, matrix, { inliers }) {
   const moved = fitSimilarity(
     inliers.map(({ patch, trust }) => ({
       from: transformPoint(start, patch),
@@ -34,13 +34,10 @@ function nearestPlacement(start, matrix, { inliers }) {
 }
 
 /**
- * The match of a pair, in pixels, or null: its `layers`, the homography `matrix`, the nearest
- * `placement` that fingers could give, and the `verdict`. A pair is the `sought` picture from
- * `prepare`, the `searched` one from `describe`, a `start` matrix between them, and a `checkpoint`.
+ * What the fit that was `found` comes to, in pixels, or null: its `layers`, the homography
+ * `matrix`, the nearest `placement` that fingers could give, and the `verdict`.
  */
-export function matchPair(pair) {
-  const found = findFit(pair);
-  if (!found) return null;
+export function matchOf(pair, found) {
   const survey = layersAbout(pair, found);
   const { layers } = survey;
   const [main] = layers;
@@ -72,7 +69,8 @@ export function findMatch({ reference, scene, start, mode }, isCancelled) {
       start: inPixels(start, reference, scene),
       checkpoint,
     };
-    const match = matchPair(pair);
+    const found = findFit(pair);
+    const match = found && matchOf(pair, found);
     if (!match) return null;
     const matrix = mode === "shot" ? exactMatrix(pair, match) : match.placement;
     return {

@@ -67,9 +67,10 @@ export function weigh(correspondence, predicted, survival, polarity) {
   return { ratio, weight: gain * odds, gain, moments };
 }
 
-/** A prediction that may be `noise` off in any direction. */
-export function roughly({ x, y }, noise) {
-  return { x, y, xx: noise * noise, xy: 0, yy: noise * noise };
+/** A prediction that may be `noise` off in any direction, and further along its own slide, if it has one. */
+export function roughly({ x, y, slideX = 0, slideY = 0 }, noise) {
+  const xx = noise * noise + slideX * slideX;
+  return { x, y, xx, xy: slideX * slideY, yy: noise * noise + slideY * slideY };
 }
 
 /**

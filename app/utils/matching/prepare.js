@@ -133,10 +133,10 @@ function patchesOf(image, picture, checkpoint) {
 /**
  * The picture's pyramid, with `patchesAt(level)`: a grid of `rows` by `columns`, and its `patches`
  * that are not blank. A patch's `points` are the x, y and direction of each of its edges
- * in turn, in the picture's pixels, and (x, y) is their mean.
+ * in turn, in the picture's pixels, and (x, y) is their mean. A pyramid that is `made` already saves time.
  */
-export function prepare(picture, checkpoint) {
-  const pyramid = pyramidOf(picture, checkpoint);
+export function prepare(picture, checkpoint, made) {
+  const pyramid = made ?? pyramidOf(picture, checkpoint);
   return {
     ...pyramid,
     patchesAt: perLevel((level) =>

@@ -2,7 +2,7 @@
 // where the fit so far predicts it, and tightens the fit: a Kalman filter. So one surviving
 // house is enough to begin with, and no range of perspective has to be stepped through.
 "worklet";
-import { survivalMap, weigh } from "./likelihood";
+import { roughly, survivalMap, weigh } from "./likelihood";
 import { seedsIn } from "./seeds";
 import { GROWTH, SEEDS, WEIGHTS } from "./tuning";
 
@@ -16,10 +16,7 @@ function filterFor({ locate, spreads }, noise, polarity) {
   );
 
   const predict = (patch) => {
-    const { x, y } = locate(terms, patch, across, down);
-    let xx = noise * noise;
-    let xy = 0;
-    let yy = xx;
+    const predicted = roughly(locate(terms, patch, across, down), noise);
     for (let row = 0, at = 0; row < count; row++) {
       let sumX = 0;
       let sumY = 0;
@@ -30,11 +27,11 @@ function filterFor({ locate, spreads }, noise, polarity) {
       }
       gainX[row] = sumX;
       gainY[row] = sumY;
-      xx += sumX * across[row];
-      xy += sumX * down[row];
-      yy += sumY * down[row];
+      predicted.xx += sumX * across[row];
+      predicted.xy += sumX * down[row];
+      predicted.yy += sumY * down[row];
     }
-    return { x, y, xx, xy, yy };
+    return predicted;
   };
 
   const update = ({ gain, moments }) => {

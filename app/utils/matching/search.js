@@ -15,7 +15,8 @@ import { propose } from "./propose";
 import { SEARCHES } from "./tuning";
 import { centreOf, matrixOf } from "./verify";
 
-function searchFrame(pair, frame, plan, densityAt) {
+/** Proposals from one frame, by a `plan` with a `side`, a reach `across` and `down`, `peaks` and `seeds`. */
+export function searchFrame(pair, frame, plan, densityAt) {
   const levels = levelsFor(pair, frame, plan.side);
   const search = correspond(pair, levels, frame.start, plan);
   const model = perspectiveModel(frame);
