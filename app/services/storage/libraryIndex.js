@@ -16,7 +16,8 @@ export async function readIndex(projectId, keys) {
   for (const key of keys)
     if (key.startsWith(start)) parts[key.slice(start.length)] = await read(key);
   const { project, alignment, ...pages } = parts;
-  return { parts, project, alignment, captures: Object.values(pages).flat() };
+  const captures = Object.values(pages).flat();
+  return { isIndex: true, parts, project, alignment, captures };
 }
 
 /** The latest changed first. */
@@ -38,9 +39,6 @@ export function indexParts({ project, alignment, captures = [] } = {}) {
   return project ? { project, alignment, ...pages } : {};
 }
 
-// The keys whose last write failed.
-const missed = new Set();
-
 const isSame = (one, other) =>
   shallow(one, other) || JSON.stringify(one) === JSON.stringify(other);
 
@@ -50,10 +48,7 @@ export async function updateIndex(projectId, parts, before) {
     const [key, value] = [keyOf(projectId, name), parts[name]];
     const remove = () => removeRecord(key).catch(() => {});
     if (!value) await remove();
-    else if (missed.delete(key) || !isSame(value, before[name]))
-      await writeRecord(key, { value }, "library").catch(() => {
-        missed.add(key);
-        return remove();
-      });
+    else if (!isSame(value, before[name]))
+      await writeRecord(key, { value }, "library").catch(remove);
   }
 }

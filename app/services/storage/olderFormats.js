@@ -1,54 +1,45 @@
-// Formats 1 and 2 kept a whole project under one key. Format 2 repeated the project
-// and its alignment in a file beside the folder. Both stay until the folder has it all.
-import { projectFolder } from "../../utils/library/paths";
+// Formats 1 and 2 kept a whole project under one key, and format 2 repeated its top in a file
+// beside the folder. Such a record stands in for the index until the folder has all of it.
+import { idInName, projectFolder } from "../../utils/library/paths";
 import { remove } from "./files";
-import { readJson } from "./jsonFiles";
+import { heldJsonIn, readJson } from "./jsonFiles";
 import { readRecord, removeRecord } from "./recordStorage";
 
-const KEY = "project:";
+const keyOf = (projectId) => `project:${projectId}`;
 const sidecarOf = (projectId) => `${projectFolder(projectId)}.json`;
 const listIn = (value) => (Array.isArray(value) ? value : []);
 
-export const olderProjectIds = (keys) =>
-  keys.filter((key) => key.startsWith(KEY)).map((key) => key.slice(KEY.length));
-
-/** What a kill left undeleted. A damaged list must not take anything else with it. */
-function trashOf({ trash, ...rest }) {
-  const isNamed = (path) =>
-    JSON.stringify(rest).includes(path.split("/")[2]?.slice(0, 36));
-  return listIn(trash).filter(
-    (path) => typeof path === "string" && !isNamed(path),
-  );
-}
-
-export async function readOlderFormat(projectId) {
-  const [stored, sidecar] = await Promise.all([
-    readRecord(KEY + projectId, "library"),
-    readJson(sidecarOf(projectId)),
-  ]);
-  const copies = [stored.record, sidecar.record].filter(Boolean);
-  if (copies[1]?.project?.updatedAt > copies[0]?.project?.updatedAt)
-    copies.reverse();
-  const rows = listIn(stored.record?.captures);
-  return {
-    stored,
-    copies,
-    // Numbered as those versions showed them, unless the oldest were cut off.
-    captures: rows.map((row, at) => ({
-      ...row,
-      take: stored.isDamaged ? null : rows.length - at,
-    })),
-    trash: copies.flatMap(trashOf),
-    isThere: stored.text !== null || sidecar.text !== null,
-    hasFailed: stored.hasFailed && !sidecar.record,
-    isDeleted: copies.some(
-      ({ project, trash }) =>
-        project === null && listIn(trash).includes(projectFolder(projectId)),
-    ),
-  };
-}
-
 export async function removeOlderFormat(projectId) {
   await remove(sidecarOf(projectId));
-  await removeRecord(KEY + projectId);
+  await removeRecord(keyOf(projectId));
+}
+
+/** Finishes the deletions that a kill interrupted. A damaged list must take nothing else with it. */
+async function emptyTrash(projectId, { trash, ...kept }) {
+  for (const path of listIn(trash).map(String)) {
+    const [, , name = projectId] = path.split("/");
+    const isInside = `${path}/`.startsWith(`${projectFolder(projectId)}/`);
+    if (isInside && !JSON.stringify(kept).includes(name.split(".")[0]))
+      await remove(path).catch(() => {});
+  }
+}
+
+/** The project's `copy`, if there is one, and `retire`, which removes it if the folder has it all by then. */
+export async function readOlderFormat(id) {
+  const stored = await readRecord(keyOf(id), "library");
+  const { record } = stored.record ? stored : await readJson(sidecarOf(id));
+  if (!record) return { hasFailed: stored.hasFailed };
+  await emptyTrash(id, record);
+  // Numbered as those versions showed them.
+  const captures = listIn(record.captures).map((row, at, rows) => ({
+    ...row,
+    id: idInName(row?.id) ?? idInName(row?.fileUri),
+    take: rows.length - at,
+  }));
+  async function retire() {
+    if (heldJsonIn(projectFolder(id)).length > 0) return;
+    // A record that could not be read stays until its project goes.
+    await (stored.record ? removeOlderFormat(id) : remove(sidecarOf(id)));
+  }
+  return { copy: { ...record, captures }, retire };
 }

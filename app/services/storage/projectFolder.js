@@ -1,5 +1,4 @@
-// Reads a project from its folder. The index and the older formats only spare
-// reads and fill gaps: they bring back nothing that the folder lacks.
+// A project's folder is first read, which writes nothing, and then repaired.
 import { imageMeta } from "image-meta";
 import { readExif } from "../../utils/formats/exif";
 import {
@@ -7,7 +6,6 @@ import {
   captureJson,
   capturePath,
   captureThumbnail,
-  folderOf,
   idInName,
   overlayThumbnail,
   projectFolder,
@@ -15,19 +13,29 @@ import {
 } from "../../utils/library/paths";
 import { overlayFoldersOf, overlayOf } from "../../utils/library/projectRecord";
 import {
+  assembleRecord,
+  rebuildAlignment,
   rebuildCapture,
-  rebuildRecord,
-  upgradeCapture,
+  rebuildProject,
 } from "../../utils/library/rebuild";
 import {
   ALIGNMENT,
+  captureSchema,
+  EXIF_FIELDS,
   fits,
   isCapture,
   OVERLAY,
   PROJECT,
 } from "../../utils/library/schema";
 import { createPause } from "../../utils/timeSlices";
-import { firstBytes, listFolder, modifiedAt, readBytes } from "./files";
+import {
+  firstBytes,
+  listFolder,
+  modifiedAt,
+  moveFolder,
+  readBytes,
+  remove,
+} from "./files";
 import { holdJson, readJson } from "./jsonFiles";
 
 // The app writes its EXIF first, and it is shorter than this.
@@ -37,176 +45,141 @@ const DRAWABLE_OVERLAYS = ["working.jpg", "working.png", "original.jpg"];
 // A located photo stands before the one that it replaces.
 const MEDIA_ENDINGS = ["located.jpg", "jpg", "mov", "mp4", "webm"];
 
-/** Null unless the folder holds a picture to draw. One of `known` saves reading it. */
-async function describeOverlay(folder, known) {
+async function listOverlay(folder) {
   const names = await listFolder(folder);
   const name = DRAWABLE_OVERLAYS.find((each) => names.includes(each));
-  if (!name) return null;
-  const uri = `${folder}/${name}`;
-  const size = known.find((each) => each?.uri === uri && fits(OVERLAY, each));
-  const bytes = size ? null : await readBytes(uri);
+  const uri = name && `${folder}/${name}`;
+  // A Save writes the thumbnail last.
+  const isWhole = uri && names.includes(overlayThumbnail(uri).split("/").pop());
+  return { folder, uri, isWhole };
+}
+
+/** What the `names` alone tell: the `overlays`, the `captures`, and the `leftovers` of a kill. */
+async function listProject(projectId, pause) {
+  const names = new Set(await listFolder(projectFolder(projectId)));
+  const [overlays, captures, leftovers] = [[], [], []];
+  const ids = [...names].map((name) => name.slice(0, ID_LENGTH));
+  for (const id of new Set(ids)) {
+    await pause();
+    const has = (ending) => names.has(`${id}.${ending}`);
+    const ending = MEDIA_ENDINGS.find(has);
+    const files = { id, projectId, hasJson: has("json") };
+    files.kind = ending && (ending.endsWith("jpg") ? "photo" : "video");
+    files.fileUri = ending && capturePath(files, ending);
+    files.thumbUri = has("thumb.jpg") ? captureThumbnail(files) : null;
+    if (files.fileUri || files.thumbUri) captures.push(files);
+    // A capture's JSON is written first and deleted last.
+    else if (files.hasJson) leftovers.push(captureJson(files));
+    else if (names.has(id) && idInName(id))
+      overlays.push(await listOverlay(`${projectFolder(projectId)}/${id}`));
+    if (has("located.jpg") && has("jpg"))
+      leftovers.push(capturePath(files, "jpg"));
+  }
+  return { names, overlays, captures, leftovers };
+}
+
+/** A project's overlay fields from a picture in its folder, if none of the `sources` has them. */
+async function askOverlay(overlays, sources) {
+  const { uri } = overlays.find(({ isWhole }) => isWhole) ?? overlays[0] ?? {};
+  if (!uri || sources.some((each) => fits(OVERLAY, overlayOf(each)))) return {};
+  const bytes = await readBytes(uri);
   try {
-    const { width, height } = size ?? imageMeta(bytes);
-    // A Save writes the thumbnail last.
-    const isFinished = names.includes(overlayThumbnail(uri).split("/").pop());
-    return { uri, width, height, isFinished, writtenAt: modifiedAt(uri) };
+    const { width, height } = imageMeta(bytes);
+    return { overlayUri: uri, overlayWidth: width, overlayHeight: height };
   } catch {
-    return null;
+    return { overlayUri: uri };
   }
 }
 
-/** What the names alone tell of a capture. */
-function filesOf(identity, endings) {
-  const ending = MEDIA_ENDINGS.find((each) => endings.includes(each));
-  const hasThumbnail = endings.includes("thumb.jpg");
-  return {
-    ...identity,
-    ...(ending && { kind: ending.endsWith("jpg") ? "photo" : "video" }),
-    ...(ending && { fileUri: capturePath(identity, ending) }),
-    thumbUri: hasThumbnail ? captureThumbnail(identity) : null,
-  };
+/** What a capture's own file tells, if none of the `sources` describes that file. */
+async function askCapture({ kind, fileUri }, sources) {
+  const isTold = (each) => each.fileUri === fileUri && fits(EXIF_FIELDS, each);
+  if (!fileUri || sources.some(isTold)) return {};
+  const exif =
+    kind === "photo" && readExif(await firstBytes(fileUri, EXIF_BYTES));
+  return { takenAt: modifiedAt(fileUri), ...exif };
 }
 
-/** A capture, perhaps with no take yet, from the `rows` that tell of it and else from its file. */
-async function captureFrom(files, rows, copies, overlays) {
-  const { kind, fileUri } = files;
-  const sources = rows.filter(Boolean).map(upgradeCapture);
-  const isTold = (row) =>
-    row.fileUri === fileUri && isCapture({ ...row, take: 1 });
-  if (fileUri && !sources.some(isTold)) {
-    if (kind === "photo")
-      sources.push(readExif(await firstBytes(fileUri, EXIF_BYTES)));
-    sources.push({ takenAt: modifiedAt(fileUri) });
-  }
-  return rebuildCapture(files, sources, copies, overlays);
-}
-
+/** Whether a row of the index spares reading the capture's JSON. */
 const isCurrent = (row, files, overlays) =>
+  files.hasJson &&
   isCapture(row) &&
   row.fileUri === files.fileUri &&
   row.thumbUri === files.thumbUri &&
   overlays.some(({ uri }) => uri === row.alignmentSnapshot.overlay.uri);
 
-const byId = (rows) =>
-  new Map(
-    rows.map((row) => [idInName(row?.id) ?? idInName(row?.fileUri), row]),
-  );
-
-/** Gives the captures, and adds to `found` their `leftovers` and the `jsons` that had to be read. */
-async function readCaptures(
-  projectId,
-  names,
-  { indexed, older, copies, overlays },
-  found,
-) {
+/**
+ * The project's `record`, if one is there, and the `jsons` that were read for it, by path.
+ * The `copy` fills gaps in those, and brings back nothing that the folder lacks.
+ */
+export async function readFolder(id, copy) {
   const pause = createPause();
-  const endingsById = {};
-  for (const name of names)
-    if (name[ID_LENGTH] === ".")
-      (endingsById[name.slice(0, ID_LENGTH)] ??= []).push(
-        name.slice(ID_LENGTH + 1),
-      );
-  const [indexRows, olderRows] = [byId(indexed.captures), byId(older.captures)];
+  const listed = await listProject(id, pause);
+  const { names, overlays } = listed;
+  const jsons = new Map();
+  async function sourcesOf(path, copied) {
+    jsons.set(path, await readJson(path));
+    return [jsons.get(path).record, copied].filter(Boolean);
+  }
+  const isThere =
+    names.has("project.json") ||
+    listed.captures.length > 0 ||
+    overlays.some(({ isWhole }) => isWhole) ||
+    (copy.project && names.size > 0);
+  if (!isThere) return { ...listed, jsons };
+
+  const [projects, alignments] = await Promise.all([
+    sourcesOf(projectJson(id), copy.project),
+    sourcesOf(alignmentJson(id), copy.alignment),
+  ]);
+  const overlay = await askOverlay(overlays, projects);
+  const project = rebuildProject(id, [...projects, overlay]);
+  const alignment = rebuildAlignment(id, alignments);
+  const rows = new Map(copy.captures.map((row) => [row?.id, row]));
   const captures = [];
-  for (const [id, endings] of Object.entries(endingsById)) {
+  let guessedCount = 0;
+  for (const files of listed.captures) {
     await pause();
-    const files = filesOf({ id, projectId }, endings);
-    const row = indexRows.get(id);
-    if (endings.includes("located.jpg") && endings.includes("jpg"))
-      found.leftovers.push(capturePath(files, "jpg"));
-    // The JSON is written first and deleted last.
-    if (!files.fileUri && !files.thumbUri)
-      found.leftovers.push(captureJson(files));
-    else if (
-      !older.isThere &&
-      endings.includes("json") &&
-      isCurrent(row, files, overlays)
-    )
-      captures.push(row);
+    const row = rows.get(files.id);
+    if (copy.isIndex && isCurrent(row, files, overlays)) captures.push(row);
     else {
-      const json = await readJson(captureJson(files));
-      const rows = [json.record, row, olderRows.get(id)];
-      captures.push(await captureFrom(files, rows, copies, overlays));
-      found.jsons.set(captureJson(files), json);
-      if (!rows.some(Boolean)) found.guessedCount++;
+      const sources = await sourcesOf(captureJson(files), row);
+      if (sources.length === 0) guessedCount++;
+      sources.push(await askCapture(files, sources));
+      captures.push(rebuildCapture(files, sources, project, alignment));
     }
   }
-  return captures;
+  const record = assembleRecord(project, alignment, captures);
+  return { ...listed, record, jsons, guessedCount };
 }
 
-/**
- * `{ record, leftovers, spares, guessedCount }`; `{ isNewer }`; or `{}` if no project is there.
- * `spares` are whole old photos that nothing names. JSON that needs writing anew is held.
- */
-export async function readProjectFolder(projectId, indexed, older) {
-  const folder = projectFolder(projectId);
-  const [listed, own, view] = await Promise.all([
-    listFolder(folder),
-    readJson(projectJson(projectId)),
-    readJson(alignmentJson(projectId)),
-  ]);
-  if (own.isNewer || older.stored.isNewer) return { isNewer: true };
-  if (listed.length === 0 || older.isDeleted) return {};
-  const leftovers = older.trash.filter((path) => folderOf(path) === folder);
-  const names = listed.filter(
-    (name) => !leftovers.includes(`${folder}/${name}`),
-  );
-  const folders = names
-    .filter((name) => name.length === ID_LENGTH && idInName(name))
-    .map((name) => `${folder}/${name}`);
-  const known = indexed.captures
-    .map((row) => row?.alignmentSnapshot?.overlay)
-    .concat(overlayOf(own.record ?? {}));
-  const described = folders.map((each) => describeOverlay(each, known));
-  const overlays = (await Promise.all(described)).filter(Boolean);
-  const finished = overlays.filter(({ isFinished }) => isFinished);
-  const copies = [
-    { project: own.record, alignment: view.record },
-    indexed,
-    ...older.copies,
-  ];
-  const found = { leftovers, jsons: new Map(), guessedCount: 0 };
-  const captures = await readCaptures(
-    projectId,
-    names,
-    { indexed, older, copies, overlays },
-    found,
-  );
-  const isNamed = own.text !== null || older.stored.record || older.hasFailed;
-  if (!isNamed && captures.length + finished.length === 0) return {};
-  const record = rebuildRecord(projectId, copies, captures, overlays);
-
-  const reads = [own, view, ...found.jsons.values()];
-  if (reads.some(({ isNewer }) => isNewer)) return { isNewer: true };
-  // What failed to read may be whole next time, so no guess is written over it.
-  if (
-    reads.some(({ hasFailed }) => hasFailed) ||
-    (older.hasFailed && !own.record)
-  )
-    return { record, isUnsure: true };
-  for (const capture of record.captures) {
-    const json = found.jsons.get(captureJson(capture));
-    if (
-      json &&
-      !(isCapture(json.record) && json.record.fileUri === capture.fileUri)
-    )
-      holdJson(captureJson(capture), capture, json);
+/** Makes the folder say what was read from it. Resolves to the ids of the projects that this adds. */
+export async function repairFolder(id, found) {
+  const { record, jsons, overlays, leftovers } = found;
+  if (!record) return remove(projectFolder(id)).then(() => []);
+  function mend(path, schema, part) {
+    const json = jsons.get(path);
+    if (!json) return;
+    // A kill can leave a located photo that its JSON does not name yet.
+    if (!fits(schema, json.record) || json.record.fileUri !== part.fileUri)
+      holdJson(path, part);
   }
-  if (!fits(ALIGNMENT, view.record))
-    holdJson(alignmentJson(projectId), record.alignment, view);
-  if (!fits(PROJECT, own.record))
-    holdJson(
-      projectJson(projectId),
-      record.project,
-      own.text ? own : older.stored,
-    );
+  for (const capture of record.captures)
+    mend(captureJson(capture), captureSchema(capture.kind), capture);
+  mend(alignmentJson(id), ALIGNMENT, record.alignment);
+  mend(projectJson(id), PROJECT, record.project);
+  for (const path of leftovers) await remove(path);
 
-  const needed = overlayFoldersOf(record);
-  const spares = finished
-    .map(({ uri }) => folderOf(uri))
-    .filter((each) => !needed.has(each));
-  leftovers.push(
-    ...folders.filter((each) => !needed.has(each) && !spares.includes(each)),
-  );
-  return { ...found, record, spares };
+  const named = overlayFoldersOf(record);
+  const addedIds = [];
+  for (const { folder, isWhole } of overlays) {
+    if (named.has(folder)) continue;
+    if (isWhole) {
+      // Nothing tells which captures it belongs to, so it becomes a project.
+      const newId = idInName(folder);
+      await moveFolder(folder, `${projectFolder(newId)}/${newId}`);
+      addedIds.push(newId);
+    } else await remove(folder);
+  }
+  return addedIds;
 }

@@ -8,8 +8,8 @@ import {
   remove,
 } from "../../services/storage/files";
 import {
-  dropHeldJson,
   readJson,
+  removeJson,
   writeJson,
   writeOrHoldJson,
 } from "../../services/storage/jsonFiles";
@@ -99,8 +99,7 @@ async function addCapture(fields, file, thumbnail, onStored) {
     try {
       await moveToStorage(await file, capture.fileUri);
     } catch (error) {
-      dropHeldJson(json);
-      await remove(json).catch(() => {});
+      await removeJson(json);
       throw error;
     }
     return withNewCapture(record, capture);

@@ -116,6 +116,19 @@ describe("format 2", () => {
     });
   });
 
+  test.each([
+    ["lost", undefined],
+    ["damaged", "{cut"],
+  ])("opens whole from its files when its record is %s", async (_, text) => {
+    await launchWith(stored);
+    const whole = allRecords();
+    phone.reset();
+    install({ ...format2, records: {} });
+    if (text) phone.records.set(key, text);
+    await relaunch();
+    expect([allRecords(), phone.records.get(key)]).toEqual([whole, text]);
+  });
+
   test("has the deletions finished that a kill interrupted", async () => {
     const { id } = stored.project;
     await launchWith({

@@ -4,6 +4,7 @@ import { removeSharedCopies } from "../../services/sharing/share";
 import { fileExists, remove, removeFolder } from "../../services/storage/files";
 import {
   dropHeldJson,
+  removeJson,
   writeJson,
   writeOrHoldJson,
 } from "../../services/storage/jsonFiles";
@@ -213,10 +214,11 @@ export const deleteCapture = (id, captureId) =>
       capture.fileUri,
     ])
       await remove(path);
-    const json = captureJson(capture);
-    dropHeldJson(json);
-    await Promise.allSettled([`${json}.damaged`, json, ...folders].map(remove));
-    await removeSharedCopies(capture).catch(() => {});
+    await removeJson(captureJson(capture));
+    await Promise.allSettled([
+      ...folders.map(remove),
+      removeSharedCopies(capture),
+    ]);
     if (next.project.coverCaptureId === captureId)
       next.project = { ...next.project, coverCaptureId: null };
     return next;

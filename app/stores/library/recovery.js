@@ -1,12 +1,7 @@
-// Opens the library. A project is shown once its folder has been read, and what a
-// kill, a full disk or an older version left there is put right behind the screens.
+// Opens the library. Each project's folder is read, shown, indexed and then repaired.
 import { create } from "zustand";
-import { listFolder, moveFolder, remove } from "../../services/storage/files";
-import {
-  dropHeldJson,
-  isAnyJsonHeld,
-  writeHeldJson,
-} from "../../services/storage/jsonFiles";
+import { listFolder } from "../../services/storage/files";
+import { dropHeldJson, writeHeldJson } from "../../services/storage/jsonFiles";
 import {
   indexedProjectIds,
   indexParts,
@@ -14,12 +9,8 @@ import {
   updateIndex,
 } from "../../services/storage/libraryIndex";
 import { withFilesLock } from "../../services/storage/lock";
-import {
-  olderProjectIds,
-  readOlderFormat,
-  removeOlderFormat,
-} from "../../services/storage/olderFormats";
-import { readProjectFolder } from "../../services/storage/projectFolder";
+import { readOlderFormat } from "../../services/storage/olderFormats";
+import { readFolder, repairFolder } from "../../services/storage/projectFolder";
 import { recordKeys } from "../../services/storage/recordStorage";
 import {
   idInName,
@@ -47,30 +38,32 @@ function tally(what, count) {
     useRecovery.setState((state) => ({ [what]: state[what] + count }));
 }
 
-/** Resolves to whether an older format is left to remove. */
+/** Resolves to the function that retires its older format, if it has one. */
 async function openProject(id, keys, { readOnly } = {}) {
-  const [indexed, older] = await Promise.all([
+  const [index, older] = await Promise.all([
     readIndex(id, keys),
     readOlderFormat(id),
   ]);
-  const found = await readProjectFolder(id, indexed, older);
-  const { record, leftovers = [projectFolder(id)], spares = [] } = found;
-  if (found.isNewer) return tally("newer", 1);
-  const isNew = !recordOf(id) && !indexed.project && !older.stored.record;
-  tally("projects", record && isNew ? 1 : 0);
-  tally("captures", isNew ? record?.captures.length : found.guessedCount);
+  const found = await readFolder(id, older.copy ?? index);
+  const { record } = found;
+  const jsons = [...found.jsons.values()];
+  if (jsons.some(({ isNewer }) => isNewer)) return tally("newer", 1);
+
+  const isBack = record && !recordOf(id) && !index.project && !older.copy;
+  tally("projects", isBack ? 1 : 0);
+  tally("captures", isBack ? record.captures.length : found.guessedCount);
   showRecord(id, record);
   if (!record) dropHeldJson(projectFolder(id));
-  if (found.isUnsure || readOnly) return false;
-  await updateIndex(id, indexParts(record), indexed.parts);
-  for (const path of leftovers) await remove(path);
-  // Nothing tells which captures a spare old photo belongs to, so it becomes a project.
-  for (const folder of spares) {
-    const newId = idInName(folder);
-    await moveFolder(folder, `${projectFolder(newId)}/${newId}`);
-    await openProject(newId, []);
-  }
-  return older.isThere;
+
+  // What failed to read may be whole next time, so no guess is written over it.
+  const isUnsure =
+    jsons.some(({ hasFailed }) => hasFailed) ||
+    (older.hasFailed && !found.names.has("project.json"));
+  if (readOnly || isUnsure) return;
+  await updateIndex(id, indexParts(record), index.parts);
+  for (const addedId of await repairFolder(id, found))
+    await openProject(addedId, []);
+  return older.retire;
 }
 
 /** What fails is tried again at the next launch. */
@@ -90,8 +83,8 @@ async function listProjectIds(keys, indexedIds) {
     showError(error, "Your projects could not be read");
     return [];
   });
-  const onDisk = names.map(idInName).filter(Boolean);
-  return [...new Set([...indexedIds, ...olderProjectIds(keys), ...onDisk])];
+  const ids = [...indexedIds, ...[...keys, ...names].map(idInName)];
+  return [...new Set(ids)].filter(Boolean);
 }
 
 /** Resolves once the top of the list can be shown. `opening` goes on with the rest. */
@@ -103,18 +96,16 @@ export async function openLibrary() {
     indexedIds.length <= FIRST_COUNT &&
     (await listProjectIds(keys, indexedIds));
   const first = (listed || indexedIds).slice(0, FIRST_COUNT);
-  const areOlder = await withFilesLock(() =>
+  const retirements = await withFilesLock(() =>
     Promise.all(first.map((id) => tryToOpen(id, keys))),
   );
   // Turn by turn, so that the app stays usable.
   async function openTheRest() {
     const all = listed || (await listProjectIds(keys, indexedIds));
     for (const id of all.slice(first.length))
-      areOlder.push(await withFilesLock(() => tryToOpen(id, keys)));
+      retirements.push(await withFilesLock(() => tryToOpen(id, keys)));
     while (await withFilesLock(writeHeldJson));
-    for (const id of all.filter((_, at) => areOlder[at]))
-      if (!isAnyJsonHeld(projectFolder(id)))
-        await removeOlderFormat(id).catch(() => {});
+    for (const retire of retirements) await retire?.().catch(() => {});
   }
   return { opening: openTheRest() };
 }

@@ -1,4 +1,4 @@
-// Whole records from what is left of them: each field comes from the first source that has it right.
+// Whole records from partial ones: each field comes from the first of the `sources` that has it right.
 import {
   frameOf,
   inOrientation,
@@ -13,165 +13,86 @@ import {
   fits,
   MATCHER,
   mergeValid,
-  OVERLAY,
   POSITION,
   PROJECT,
-  REGISTRATION,
-  TRIM,
 } from "./schema";
 
-const RECOVERED_NAME = "Recovered project";
 // For a picture that can be neither read nor drawn, so that layouts still have a shape.
 const UNKNOWN_SIZE = frameOf("landscape", 3);
+const FIRST_MATCHER = { matcherVersion: 1, verdict: null };
 
-function upgradeRegistration(stored) {
-  const first = { matcherVersion: 1, verdict: null };
-  const registration = { ...stored, ...mergeValid(MATCHER, [stored, first]) };
-  if (stored?.beforePins)
-    registration.beforePins = upgradeRegistration(stored.beforePins) ?? null;
-  if (fits(REGISTRATION, registration)) return registration;
-  return stored === null ? null : undefined;
+export function rebuildProject(id, sources) {
+  const now = new Date().toISOString();
+  const defaults = {
+    name: "Recovered project",
+    overlayUri: `${projectFolder(id)}/missing/original.jpg`,
+    overlayWidth: UNKNOWN_SIZE.width,
+    overlayHeight: UNKNOWN_SIZE.height,
+    lastTake: 0,
+    trims: {},
+    createdAt: now,
+    updatedAt: now,
+  };
+  return mergeValid(PROJECT, [{ id }, ...sources, defaults]);
 }
 
-/** With the fields that earlier formats lack. Its snapshot's come from the project's alignment. */
-export const upgradeCapture = (capture) => ({
-  ...capture,
-  registration: upgradeRegistration(capture.registration),
-});
-
-/** The overlay on the disk that was the newest at `time`, as far as the disk tells. */
-function overlayAt(onDisk, time) {
-  const finished = onDisk.filter(({ isFinished }) => isFinished);
-  const newestFirst = [...(finished.length > 0 ? finished : onDisk)].sort(
-    (a, b) => (a.writtenAt < b.writtenAt ? 1 : -1),
-  );
-  return (
-    newestFirst.find(({ writtenAt }) => writtenAt <= time) ?? newestFirst.at(-1)
-  );
-}
-
-/** An overlay that is named but gone stays missing: another would be the wrong picture. */
-function chooseOverlay(named, onDisk, time) {
-  const find = (isIt) =>
-    named.map((each) => onDisk.find((found) => isIt(found, each ?? {})));
-  return [
-    ...find((found, { uri }) => found.uri === uri),
-    ...named,
-    ...find(
-      (found, { width, height }) =>
-        found.width === width && found.height === height,
-    ),
-    overlayAt(onDisk, time),
-  ].find((each) => fits(OVERLAY, each));
-}
-
-const missingOverlay = (projectId) => ({
-  uri: `${projectFolder(projectId)}/missing/original.jpg`,
-  ...UNKNOWN_SIZE,
-});
-
-const rebuildAlignment = (projectId, copies) =>
+export const rebuildAlignment = (projectId, sources) =>
   mergeValid(ALIGNMENT, [
     { projectId },
-    ...copies.map((copy) => copy?.alignment),
+    ...sources,
     newAlignment(projectId, "off"),
   ]);
 
-/** `files` is what the disk holds of it, and `sources` are partial captures. */
-export function rebuildCapture(files, sources, copies, overlays) {
-  const kind = files.kind ?? sources.find(Boolean)?.kind;
+/** A verdict that is bad or absent must not cost the match and its pins. */
+function withMatcher(registration) {
+  if (!registration) return registration;
+  const matcher = mergeValid(MATCHER, [registration, FIRST_MATCHER]);
+  const whole = { ...registration, ...matcher };
+  if (whole.beforePins) whole.beforePins = withMatcher(whole.beforePins);
+  return whole;
+}
+
+/** `files` is what the folder holds of it. Its `take` is null unless a source has one. */
+export function rebuildCapture(files, sources, project, alignment) {
+  const kind = files.kind ?? sources[0]?.kind;
   const schema = captureSchema(kind);
-  const { lat, lon } = sources.find((each) => fits(POSITION, each)) ?? {
-    lat: null,
-    lon: null,
-  };
+  // One that came late may be in the EXIF alone.
+  const position = sources.find((each) => fits(POSITION, each));
   const capture = mergeValid(schema, [
-    { ...files, lat, lon },
-    ...sources,
-    {
-      thumbUri: null,
-      width: null,
-      height: null,
-      durationMs: null,
-      registration: null,
-      takenAt: copies.find((copy) => copy.project)?.project.updatedAt,
-    },
+    files,
+    position && { lat: position.lat, lon: position.lon },
+    ...sources.map((each) => ({
+      ...each,
+      registration: withMatcher(each.registration),
+    })),
     {
       kind: "photo",
       fileUri: capturePath(files, "jpg"),
-      ...UNKNOWN_SIZE,
-      takenAt: new Date().toISOString(),
+      takenAt: project.updatedAt,
+      ...(kind !== "video" && UNKNOWN_SIZE),
     },
   ]);
-  const named = sources.map((each) => each?.alignmentSnapshot?.overlay);
-  const overlay =
-    chooseOverlay(named, overlays, capture.takenAt) ??
-    missingOverlay(files.projectId);
-  return {
-    ...capture,
-    alignmentSnapshot: mergeValid(schema.alignmentSnapshot, [
-      { overlay },
-      capture.alignmentSnapshot,
-      inOrientation(
-        rebuildAlignment(files.projectId, copies),
-        orientationOf(capture),
-      ),
-    ]),
-  };
+  const alignmentSnapshot = mergeValid(schema.alignmentSnapshot, [
+    capture.alignmentSnapshot,
+    inOrientation(alignment, orientationOf(capture)),
+    { overlay: overlayOf(project) },
+  ]);
+  return { ...capture, alignmentSnapshot };
 }
 
-/** The last take first. Those that have no number get the next ones, in the order of their times. */
-function numbered(captures, lastTake) {
-  let take = captures.reduce(
-    (most, each) => Math.max(most, each.take ?? 0),
-    lastTake,
-  );
-  const added = captures
+/** Captures with no take get the next numbers, in the order of their times. */
+export function assembleRecord(project, alignment, captures) {
+  let take = project.lastTake;
+  for (const capture of captures) take = Math.max(take, capture.take);
+  captures
     .filter((capture) => !capture.take)
     .sort((a, b) => (a.takenAt < b.takenAt ? -1 : 1))
-    .map((capture) => ({ ...capture, take: ++take }));
-  return captures
-    .filter((capture) => capture.take)
-    .concat(added)
-    .sort((a, b) => b.take - a.take);
-}
-
-const validTrims = (trims) =>
-  Object.fromEntries(
-    Object.entries(trims ?? {}).filter(([, trim]) => fits(TRIM, trim)),
-  );
-
-/** `copies` are partial records, the most trusted first. `found` are its captures. */
-export function rebuildRecord(id, copies, found, overlays) {
-  const now = new Date().toISOString();
-  const projects = copies.map((copy) => copy?.project ?? {});
-  const overlay =
-    chooseOverlay(projects.map(overlayOf), overlays, now) ?? missingOverlay(id);
-  const createdAt =
-    found.map(({ takenAt }) => takenAt).sort()[0] ?? overlay.writtenAt ?? now;
-  const project = mergeValid(PROJECT, [
-    {
-      id,
-      overlayUri: overlay.uri,
-      overlayWidth: overlay.width,
-      overlayHeight: overlay.height,
-    },
-    ...projects,
-    {
-      name: RECOVERED_NAME,
-      note: null,
-      coverCaptureId: null,
-      lastTake: 0,
-      trims: validTrims(projects[0].trims),
-      createdAt,
-      updatedAt: createdAt,
-    },
-  ]);
-  if (!found.some((capture) => capture.id === project.coverCaptureId))
-    project.coverCaptureId = null;
+    .forEach((capture) => (capture.take = ++take));
+  const hasCover = captures.some(({ id }) => id === project.coverCaptureId);
+  const covered = hasCover ? project : { ...project, coverCaptureId: null };
   return {
-    project: found.reduce(datedBy, project),
-    alignment: rebuildAlignment(id, copies),
-    captures: numbered(found, project.lastTake),
+    project: captures.reduce(datedBy, covered),
+    alignment,
+    captures: captures.sort((a, b) => b.take - a.take),
   };
 }

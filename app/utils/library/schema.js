@@ -21,7 +21,7 @@ const countFrom = (low) => (value) => Number.isInteger(value) && value >= low;
 
 const POINT = { x: isNumber, y: isNumber };
 
-export const TRIM = { corners: rowOf(4, POINT), aspect: isPositive };
+const TRIM = { corners: rowOf(4, POINT), aspect: isPositive };
 
 export const MATCHER = {
   matcherVersion: countFrom(1),
@@ -32,7 +32,7 @@ export const MATCHER = {
   }),
 };
 
-export const REGISTRATION = {
+const REGISTRATION = {
   matrix: orNull(rowOf(9, isNumber)),
   origin: oneOf(["auto", "pins"]),
   inUse: isBoolean,
@@ -73,6 +73,15 @@ export const PROJECT = {
   updatedAt: isDate,
 };
 
+/** What a photo's EXIF repeats. */
+export const EXIF_FIELDS = {
+  width: isPositive,
+  height: isPositive,
+  lat: orNull(POSITION.lat),
+  lon: orNull(POSITION.lon),
+  takenAt: isDate,
+};
+
 const PHOTO = {
   id: isText,
   projectId: isText,
@@ -80,12 +89,8 @@ const PHOTO = {
   kind: oneOf(["photo"]),
   fileUri: isPath,
   thumbUri: orNull(isPath),
-  width: isPositive,
-  height: isPositive,
+  ...EXIF_FIELDS,
   durationMs: orNull(isNumber),
-  lat: orNull(POSITION.lat),
-  lon: orNull(POSITION.lon),
-  takenAt: isDate,
   alignmentSnapshot: { ...VIEW, overlay: OVERLAY },
   registration: orNull(REGISTRATION),
 };
@@ -109,9 +114,10 @@ export function fits(schema, value) {
   return true;
 }
 
-/** Each field from the first of `sources` in which it is valid. */
+/** Each field from the first of `sources` in which it is valid, or else null. */
 export function mergeValid(schema, sources) {
-  if (typeof schema === "function") return sources.find((each) => schema(each));
+  if (typeof schema === "function")
+    return sources.find((each) => schema(each)) ?? null;
   return Object.fromEntries(
     Object.entries(schema).map(([field, inner]) => [
       field,
