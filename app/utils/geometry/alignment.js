@@ -141,29 +141,40 @@ export function overlayTransform(alignment, frame, photo, box) {
   ];
 }
 
-function withinReach(centre, scale, rotationDeg, photo) {
+/** From the frame's centre to the overlay's nearest point. */
+function gapOf(alignment, photo) {
   "worklet";
-  if (Math.hypot(centre.x, centre.y) <= KEEP_IN_VIEW_RADIUS) return centre;
+  const { scale, rotationDeg } = alignment;
   const size = fittedSize(photo);
   const reachX = (size.width * scale) / 2;
   const reachY = (size.height * scale) / 2;
-  const own = transformPoint(rotation(-rotationDeg), centre);
-  const gap = transformPoint(rotation(rotationDeg), {
+  const own = transformPoint(rotation(-rotationDeg), centreOf(alignment));
+  return transformPoint(rotation(rotationDeg), {
     x: own.x - clamp(own.x, -reachX, reachX),
     y: own.y - clamp(own.y, -reachY, reachY),
   });
-  const excess = Math.max(
-    0,
-    1 - KEEP_IN_VIEW_RADIUS / Math.hypot(gap.x, gap.y),
+}
+
+/** Snap may have left it further out `before`, and from there it must not jump. */
+function keptInView(alignment, before, photo) {
+  "worklet";
+  const centre = centreOf(alignment);
+  if (Math.hypot(centre.x, centre.y) <= KEEP_IN_VIEW_RADIUS) return alignment;
+  const [gap, was] = [gapOf(alignment, photo), gapOf(before, photo)];
+  const most = Math.max(KEEP_IN_VIEW_RADIUS, Math.hypot(was.x, was.y));
+  const excess = Math.max(0, 1 - most / Math.hypot(gap.x, gap.y));
+  return centredAt(
+    alignment,
+    { x: centre.x - gap.x * excess, y: centre.y - gap.y * excess },
+    alignment.orientation,
   );
-  return { x: centre.x - gap.x * excess, y: centre.y - gap.y * excess };
 }
 
 /**
  * Carries the overlay's point under `from` to `to` (both in the frame's pixels),
  * scaling by `factor` and turning by `turnDeg` about it.
  */
-export function moveOverlay(alignment, motion, frame, photo) {
+export function carryOverlay(alignment, motion, frame, photo) {
   "worklet";
   const { from, to, factor = 1, turnDeg = 0 } = motion;
   if (!Number.isFinite(from.x + from.y + to.x + to.y + factor + turnDeg))
@@ -180,9 +191,18 @@ export function moveOverlay(alignment, motion, frame, photo) {
   };
   return centredAt(
     { ...alignment, scale, rotationDeg },
-    withinReach(centre, scale, rotationDeg, photo),
+    centre,
     orientationOf(frame),
   );
+}
+
+/** As `carryOverlay`, but by a hand, which must not lose the overlay. */
+export function moveOverlay(alignment, motion, frame, photo) {
+  "worklet";
+  const carried = carryOverlay(alignment, motion, frame, photo);
+  return carried === alignment
+    ? alignment
+    : keptInView(carried, alignment, photo);
 }
 
 /** A fine step: pixels, degrees and scale, about the overlay's own centre. */

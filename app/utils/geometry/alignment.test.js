@@ -243,6 +243,23 @@ test("Snap reaches any place that moving, scaling and turning can, flipped or no
   );
 });
 
+test("Snap reaches a small print in the very corner, and a touch does not make it jump", () => {
+  const photo = { width: 600, height: 1200 };
+  const frame = frameOf("landscape", 300);
+  const start = { ...newAlignment("p", "off"), scale: 10, offsetY: 3 };
+  const goal = { scale: 0.25, offsetX: 0.45, offsetY: -0.36 };
+  const matrix = overlayMatrix(
+    { ...start, ...goal, orientation: "landscape" },
+    photo,
+    "landscape",
+  );
+  const snapped = snapOverlay(start, matrix, frame, photo);
+  const outward = nudgeOverlay(snapped, { dx: 0.001 }, frame, photo);
+  for (const alignment of [snapped, outward])
+    for (const [name, value] of Object.entries(goal))
+      expect(alignment[name]).toBeCloseTo(value, 4);
+});
+
 const PHOTO = { width: 1500, height: 1000 };
 const FRAME = { width: 400, height: 300 };
 const START = { ...DEFAULT_PLACEMENT, orientation: "landscape" };

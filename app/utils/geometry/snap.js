@@ -1,5 +1,5 @@
 import { wrapDegrees } from "../numbers";
-import { moveOverlay, orientationOf, overlayMatrix } from "./alignment";
+import { carryOverlay, orientationOf, overlayMatrix } from "./alignment";
 import { motionSince, takeGrip } from "./grip";
 import { compose, scaling, transformPoint } from "./matrix";
 
@@ -18,7 +18,7 @@ export function snapOverlay(alignment, matrix, frame, photo) {
     takeGrip(null, cornersUnder(now)),
     cornersUnder(matrix),
   );
-  return moveOverlay(alignment, motion, frame, photo);
+  return carryOverlay(alignment, motion, frame, photo);
 }
 
 /** The alignment at `progress`, 0 to 1, of a glide. Both ends have the same orientation. */
