@@ -87,7 +87,7 @@ test("the shot lies where the snapshot says, after the old photo was moved and r
   await phone.byId("project-card").tap();
   await phone.byId("capture-compare").tap();
   await compareReady(phone);
-  await expect(phone.byId("match-status")).toHaveText(/No sure match.*as shot/);
+  await expect(phone.byId("match-status")).toHaveText(/Not found.*as shot/);
   const { red, green, blue } = await dotsOnStage(phone);
   expectAt("compare error", red, green, 1);
   // Straight and mirrored: in the file, blue is 324 px right of red and 162 px below.

@@ -27,9 +27,7 @@ test("a rough line-up comes out as Then and Now in register, and only that loads
     { x: right.x + 10, y: right.y - 4 },
   ]);
   await shootAndCompare(phone);
-  await expect(phone.byId("match-status")).toHaveText(
-    "Matched to the old photo.",
-  );
+  await expect(phone.byId("fit-whole")).toBeVisible();
   const loadsCanvasKit = () => phone.requests.some((url) => /wasm/.test(url));
   expect(loadsCanvasKit()).toBe(false);
 

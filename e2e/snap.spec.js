@@ -1,7 +1,14 @@
 const sharp = require("sharp");
+const { compareReady, exported, shiftBetween } = require("./rig/compare");
+const { textFaults } = require("./rig/largeText");
 const { LANDSCAPE, PORTRAIT } = require("./rig/phone");
 const { difference, pixelsOf } = require("./rig/pixels");
-const { liningUp, streetLongAgo, streetToday } = require("./rig/street");
+const {
+  liningUp,
+  streetFromAside,
+  streetLongAgo,
+  streetToday,
+} = require("./rig/street");
 const { dottedScene, motion } = require("./rig/targets");
 const { test, expect, expectWithin } = require("./rig/test");
 
@@ -50,7 +57,7 @@ for (const [name, viewport, isMirrored, zoom] of [
     const rough = await overlayEdges(phone);
 
     await phone.byId("snap").tap();
-    await phone.byText("Lined up").waitFor();
+    await phone.byId("fit-whole").waitFor();
     const error = async () =>
       Math.max(
         ...(await overlayEdges(phone)).map((edge, at) =>
@@ -62,13 +69,95 @@ for (const [name, viewport, isMirrored, zoom] of [
     expect(await overlayEdges(phone)).toEqual(rough);
   });
 
+/** Snaps and shoots, and finds one verdict on the Camera, the row and Compare. */
+async function retake(launchCamera, scene, verdict, words) {
+  const photo = await streetLongAgo();
+  const phone = await launchCamera({ scene, photo, viewport: LANDSCAPE });
+  async function expectVerdict() {
+    await expect(phone.byId(/^fit-/)).toHaveCount(1);
+    await expect(phone.byId(verdict)).toContainText(words);
+  }
+  await phone.byId("snap").tap();
+  await expectVerdict();
+  await phone.byId("opacity-up").tap();
+  await phone.shoot();
+  await expectVerdict();
+  // Before the shot's own match has begun.
+  await phone.page.reload();
+  await phone.byId("project-card").tap();
+  await expectVerdict();
+  await phone.byId("capture-compare").tap();
+  await compareReady(phone);
+  await expectVerdict();
+  return phone;
+}
+
+test("Snap with no placing, then a shot, gives a pair in register", async ({
+  launchCamera,
+}) => {
+  const phone = await retake(
+    launchCamera,
+    await streetToday(),
+    "fit-whole",
+    "Fits throughout",
+  );
+  const then = await exported(phone, "share-then");
+  const now = await exported(phone, "share-now");
+  for (const across of [0.12, 0.62])
+    expectWithin(
+      "pair's shift",
+      await shiftBetween(then, now, { across, down: 0.6 }),
+      1.5,
+    );
+  await phone.byLabel("As shot").tap();
+  await expect(phone.byId(/^fit-/)).toHaveCount(0);
+});
+
+test("from the wrong spot, it fits in part", async ({ launchCamera }) => {
+  await retake(
+    launchCamera,
+    await streetFromAside(),
+    "fit-partial",
+    "near and far disagree",
+  );
+});
+
+test("elsewhere, it is not found", async ({ launchCamera }) => {
+  await retake(launchCamera, await dottedScene(), "fit-none", "Not found");
+});
+
+test("Snap says when to zoom in, finds the photo again after it, and says when that went too far", async ({
+  launchCamera,
+}) => {
+  const photo = await sharp(await streetLongAgo())
+    .extract({ left: 210, top: 240, width: 680, height: 510 })
+    .toBuffer();
+  const viewport = { width: 568, height: 320 };
+  const phone = await launchCamera({
+    scene: await streetToday(),
+    photo,
+    viewport,
+  });
+  await phone.byId("mode-camera").tap();
+  for (const [factor, words] of [
+    [1, /Fits, but it is small.*zoom in/],
+    [2, /Fits throughout/],
+    [1.5, /Fits, but much is outside.*Zoom out/],
+  ]) {
+    await pinch(phone, motion({ factor }));
+    await phone.byId("snap").tap();
+    await expect(phone.byId("fit-whole")).toContainText(words);
+    expect(await textFaults(phone.page)).toEqual([]);
+  }
+});
+
 test("before another scene, Snap moves nothing and says what to try", async ({
   launchCamera,
 }) => {
   const phone = await launchCamera({ photo: await streetLongAgo() });
   const before = await overlayEdges(phone);
   await phone.byId("snap").tap();
-  await phone.byText("No sure match").waitFor();
+  await expect(phone.byId("fit-none")).toContainText("Aim at the scene");
   expect(await overlayEdges(phone)).toEqual(before);
   await expect(phone.byLabel("Undo")).toBeDisabled();
 });

@@ -18,9 +18,7 @@ async function keep(what, name, bytes) {
 }
 
 async function handOver({ page }) {
-  console.log(
-    "Scroll to shrink the old photo, drag it roughly into place, and click Snap. Press the shutter, then click Saved.",
-  );
+  console.log("Click Snap. Press the shutter, then click Saved.");
   console.log("Close the window to end.");
   page.on("download", async (file) =>
     keep(

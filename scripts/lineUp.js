@@ -12,7 +12,7 @@ async function lineUpRoughly(phone) {
 
 async function snap(phone) {
   await phone.byId("snap").tap();
-  await phone.byText("Lined up").waitFor();
+  await phone.byText("Fits").waitFor();
   await phone.page.waitForTimeout(GLIDE_MS);
 }
 

@@ -44,6 +44,7 @@ export const tapId = async (id) =>
   tap(await until(() => screen.getByTestId(id)));
 export const tapLabel = async (label) =>
   tap(await until(() => screen.getByLabelText(label)));
+export const seeId = (id) => until(() => screen.getByTestId(id));
 export const seeText = (text) => until(() => screen.getByText(text));
 
 export function turnScreen(screenDeg) {
@@ -79,6 +80,13 @@ export async function openCamera(prepare) {
   await cameraReady();
   await pass(10);
   return projectId;
+}
+
+/** Lays out Compare, and waits for its search. */
+export async function showStage() {
+  const layout = { width: 360, height: 500 };
+  fireEvent(await seeId("compare-room"), "layout", { nativeEvent: { layout } });
+  await seeId("match-status");
 }
 
 export async function storedCaptures(projectId, count) {

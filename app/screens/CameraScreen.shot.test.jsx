@@ -176,7 +176,7 @@ describe("the shutter", () => {
     expect(screen.queryByTestId("capture-toast")).toBeNull();
     await release();
     await tapId("capture-toast");
-    await seeText("Matched to the old photo.");
+    await until(() => screen.getByTestId("match-status"));
     expect(recordOf(id).captures).toHaveLength(1);
   });
 

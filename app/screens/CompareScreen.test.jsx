@@ -12,7 +12,9 @@ import {
   openCamera,
   openProject,
   pass,
+  seeId,
   seeText,
+  showStage,
   storedCaptures,
   tapId,
   tapLabel,
@@ -20,20 +22,18 @@ import {
 } from "../../test/screens";
 import * as background from "../services/background/runInBackground";
 import { PRIORITY } from "../stores/backgroundQueue";
+import { saveRegistration } from "../stores/library/captures";
 import { matchCapture, savePins } from "../stores/library/matching";
 import { recordOf } from "../stores/library/records";
-import { transformPoint } from "../utils/geometry/matrix";
+import {
+  autoRegistration,
+  MATCHER_VERSION,
+} from "../utils/compare/registration";
+import { IDENTITY, transformPoint } from "../utils/geometry/matrix";
 
 afterEach(() => jest.restoreAllMocks());
 
-const ROOM = { width: 360, height: 500 };
 const captureIn = (projectId) => recordOf(projectId).captures[0];
-
-async function showStage() {
-  const room = await until(() => screen.getByTestId("compare-room"));
-  fireEvent(room, "layout", { nativeEvent: { layout: ROOM } });
-  await until(() => screen.getByTestId("match-status"));
-}
 
 /** The stage is about 360 × 240, and shows the whole old photo. */
 async function openCompare(prepare) {
@@ -96,7 +96,7 @@ test("a rough shot is matched behind the Camera, and comes out as Then and Now i
 
   await tapId("capture-toast");
   await showStage();
-  await seeText("Matched to the old photo.");
+  await seeId("fit-whole");
   const [then, now] = [await shared("share-then"), await shared("share-now")];
   expect(now.name).toBe(then.name.replace(" then.jpg", " now.jpg"));
   expect([then.width, then.height]).toEqual([now.width, now.height]);
@@ -114,7 +114,7 @@ test("an earlier shot is searched when Compare opens, once, and stays as shot if
   });
   await tapId("capture-compare");
   await showStage();
-  await seeText(/No sure match/);
+  await seeText(/Not found, so this is as shot.\sAdjust/);
   await tapId("back");
   const jobs = jest.spyOn(background, "runInBackground");
   await tapId("capture-compare");
@@ -124,6 +124,61 @@ test("an earlier shot is searched when Compare opens, once, and stays as shot if
     "displayCopy",
     "displayCopy",
   ]);
+});
+
+describe("the verdict", () => {
+  const verdicts = () =>
+    screen.queryAllByTestId(/^fit-/).map(({ props }) => props.testID);
+  const judged = (fit) =>
+    autoRegistration({ matrix: IDENTITY, verdict: { fit, misfit: 1 } });
+  const FIRST_MATCHER = { matcherVersion: 1, verdict: null };
+  const openWith = (registration) =>
+    openProject(async (id) =>
+      saveRegistration(id, await addShot(id), () => registration),
+    );
+
+  test.each([
+    ["whole", judged("whole"), ["fit-whole"], /Fits throughout/],
+    ["parallax", judged("parallax"), ["fit-partial"], /spot is wrong/],
+    ["sparse", judged("sparse"), ["fit-partial"], /too little survives/],
+    ["not found", autoRegistration(null), ["fit-none"], /Not found/],
+    ["set aside", { ...judged("whole"), inUse: false }, [], /^As shot, /],
+    ["unjudged", { ...judged("whole"), ...FIRST_MATCHER }, [], /did not judge/],
+    [
+      "pinned",
+      { ...judged("whole"), origin: "pins", verdict: null },
+      [],
+      /your pins/,
+    ],
+  ])(
+    "is the same on the row and in Compare, and the stored fit stays: %s",
+    async (_, registration, shown, words) => {
+      const projectId = await openWith(registration);
+      await seeId("capture-item");
+      await pass(2000);
+      expect(verdicts()).toEqual(shown);
+      await tapId("capture-compare");
+      await showStage();
+      await seeId("compare-stage");
+      expect(verdicts()).toEqual(shown);
+      expect(screen.getByText(words)).toBeOnTheScreen();
+      expect(captureIn(projectId).registration).toEqual(registration);
+    },
+  );
+
+  const FOUND_NOTHING = { ...autoRegistration(null), ...FIRST_MATCHER };
+  test.each([
+    ["a shot whose match was cut short", null],
+    ["a shot in which an older matcher found nothing", FOUND_NOTHING],
+  ])("comes to the row of %s", async (_, registration) => {
+    const projectId = await openWith(registration);
+    await seeText("Matching…");
+    await pass(1000);
+    await seeId(/^fit-/);
+    expect(captureIn(projectId).registration.matcherVersion).toBe(
+      MATCHER_VERSION,
+    );
+  });
 });
 
 test("a search that ends after the user has pinned leaves the pins alone", async () => {

@@ -28,7 +28,7 @@ const COVERS = {
     },
     async () => {
       await inApp(endSearch);
-      await seeText(/Lined up|No sure match/);
+      await seeText(/Fits|Not found/);
       expect(countsAsShown()).toBe(false);
       await pass(3000);
     },

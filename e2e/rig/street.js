@@ -113,6 +113,17 @@ const svg = (width, height, body) =>
 /** Square, so that it acts as a sensor does when the window is turned. */
 const streetToday = () => svg(SIDE, SIDE, street(true)).png().toBuffer();
 
+/** Today from the wrong spot: the houses on the right, which are nearer, have slid against the rest. */
+const streetFromAside = () =>
+  svg(
+    SIDE,
+    SIDE,
+    `${street(true)}<clipPath id="near">${rect(876, 0, SIDE, SIDE, "#000")}</clipPath>
+     <g transform="translate(40 24)"><g clip-path="url(#near)">${street(true)}</g></g>`,
+  )
+    .png()
+    .toBuffer();
+
 // The old photographer stood a little aside, and held the camera askew.
 const OLD = {
   width: 1200,
@@ -174,6 +185,7 @@ function liningUp(viewfinder) {
 
 module.exports = {
   streetToday,
+  streetFromAside,
   streetRoughlyFramed,
   streetLongAgo,
   liningUp,

@@ -36,7 +36,7 @@ export default function CameraControls({
   const status = (
     <StatusLine
       camera={camera}
-      snapStatus={snap.status}
+      snap={snap}
       isDrawingOutline={isDrawingOutline}
       isCentred={isNarrow}
       {...scene}

@@ -45,7 +45,7 @@ export default function OverlayAids({ snap, ...shared }) {
         testID="snap"
         icon="magnet-outline"
         word="Snap"
-        isBusy={snap.status === "searching"}
+        isBusy={snap.isSearching}
         disabled={!snap.isAvailable}
         onPress={withHaptic(snap.start)}
       />

@@ -3,12 +3,15 @@ import { AccessibilityInfo, View } from "react-native";
 import { useStore } from "zustand";
 import useIsRecent from "../../hooks/ui/useIsRecent";
 import useNotice from "../../hooks/ui/useNotice";
+import { isHidden } from "../../stores/camera/overlayDisplay";
 import {
   FEED_STATUS,
   hintFor,
-  SNAP_STATUS,
+  SEARCHING,
   warningFor,
 } from "../../stores/camera/status";
+import Verdict from "../verdict/Verdict";
+import { snapVerdict } from "../verdict/verdictWords";
 import ControlText from "./ControlText";
 import styles from "./StatusLine.styles";
 
@@ -21,40 +24,40 @@ const ANSWER_MS = 3000;
 export default function StatusLine({
   session,
   camera,
-  snapStatus,
+  snap,
   isCentred,
   ...scene
 }) {
-  const snap = SNAP_STATUS[snapStatus];
-  const isSnapNew = useIsRecent(snap, ANSWER_MS);
-  const notice = useNotice({
-    isCovered: snapStatus === "searching" || isSnapNew,
-  });
+  const verdict = snap.verdict && snapVerdict(snap.verdict);
+  const answer = snap.isSearching ? SEARCHING : verdict?.words;
+  const isAnswerNew = useIsRecent(answer, ANSWER_MS);
+  const notice = useNotice({ isCovered: snap.isSearching || isAnswerNew });
+  const hidden = useStore(session, isHidden);
   const warning = useStore(session, (state) => warningFor(state, camera));
   const hint = useStore(session, (state) => hintFor(state, scene, camera));
   const feed = FEED_STATUS[camera.feed.status];
-  const alert = notice ?? snap ?? (feed ? null : warning);
+  const isAnswerCovered = hidden && !snap.isSearching && !isAnswerNew;
+  const alert =
+    notice ?? (isAnswerCovered ? null : answer) ?? (feed ? null : warning);
   const text = alert ?? feed ?? hint;
 
   useEffect(() => {
-    if (snap) AccessibilityInfo.announceForAccessibility(snap);
-  }, [snap]);
+    if (answer) AccessibilityInfo.announceForAccessibility(answer);
+  }, [answer]);
 
+  const line = {
+    role: alert ? "alert" : undefined,
+    numberOfLines: 3,
+    allowFontScaling: text.length <= TWO_LINES,
+    style: [styles.text, isCentred && styles.centred, alert && styles.alert],
+  };
   return (
-    <View style={styles.slot}>
-      <ControlText
-        testID="camera-status"
-        role={alert ? "alert" : undefined}
-        numberOfLines={3}
-        allowFontScaling={text.length <= TWO_LINES}
-        style={[
-          styles.text,
-          isCentred && styles.centred,
-          alert && styles.alert,
-        ]}
-      >
-        {text}
-      </ControlText>
+    <View testID="camera-status" style={styles.slot}>
+      {text === verdict?.words ? (
+        <Verdict as={ControlText} {...verdict} {...line} />
+      ) : (
+        <ControlText {...line}>{text}</ControlText>
+      )}
     </View>
   );
 }

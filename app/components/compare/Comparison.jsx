@@ -11,6 +11,7 @@ import { useSharedValue } from "react-native-reanimated";
 import useExport from "../../hooks/compare/useExport";
 import useMatch from "../../hooks/compare/useMatch";
 import useBlink from "../../hooks/ui/useBlink";
+import { PRIORITY } from "../../stores/backgroundQueue";
 import { colors } from "../../theme";
 import { compositeOf } from "../../utils/compare/composite";
 import { pairOf } from "../../utils/compare/pair";
@@ -31,7 +32,7 @@ export default function Comparison({ capture, projectName }) {
   const [chosenView, setView] = useState("slider");
   const [isAdjusting, setAdjusting] = useState(false);
   usePreventRemove(isAdjusting, () => setAdjusting(false));
-  const match = useMatch(capture);
+  const match = useMatch(capture, PRIORITY.awaited);
   const exports = useExport(projectName, capture);
   const pair = pairOf(capture);
   const view = pair.overlaps ? chosenView : "side-by-side";

@@ -1,26 +1,42 @@
+import { View } from "react-native";
 import { toUserError } from "../../services/storage/diskSpace";
+import { measuredFit } from "../../utils/compare/registration";
+import Verdict from "../verdict/Verdict";
+import { compareAdvice, shotVerdict } from "../verdict/verdictWords";
 import Caption from "./Caption";
 
-function statusOf(registration, overlaps, error) {
+const APART = "The two barely overlap, so each is shown whole.";
+
+function Outcome({ registration, overlaps, error }) {
   if (error) {
     const { title, message } = toUserError(error, "It could not be matched");
-    return `${title}. ${message}`;
+    return <Caption>{`${title}. ${message}`}</Caption>;
   }
-  if (!overlaps) return "The two barely overlap, so each is shown whole.";
-  if (!registration.matrix)
-    return "No sure match, so this is as shot.\nAdjust lets you fit it yourself.";
-  if (!registration.inUse) return "As shot, the way you lined it up.";
-  return registration.origin === "pins"
-    ? "Matched by your pins."
-    : "Matched to the old photo.";
+  const fit = measuredFit(registration);
+  if (fit) {
+    const verdict = shotVerdict(fit);
+    const more = overlaps ? compareAdvice(fit) : APART;
+    const words = more ? `${verdict.words}\n${more}` : verdict.words;
+    return <Verdict as={Caption} {...verdict} words={words} />;
+  }
+  if (!overlaps) return <Caption>{APART}</Caption>;
+  if (!registration.inUse)
+    return <Caption>As shot, the way you lined it up.</Caption>;
+  return registration.origin === "pins" ? (
+    <Caption>Matched by your pins.</Caption>
+  ) : (
+    <Caption>
+      Matched by an earlier version, which did not judge the fit.
+    </Caption>
+  );
 }
 
-export default function MatchStatus({ registration, overlaps, match }) {
+export default function MatchStatus({ match, ...pair }) {
   return match.isSearching ? (
     <Caption>Matching to the old photo…</Caption>
   ) : (
-    <Caption testID="match-status">
-      {statusOf(registration, overlaps, match.error)}
-    </Caption>
+    <View testID="match-status">
+      <Outcome error={match.error} {...pair} />
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import { shareFile } from "../../services/sharing/share";
 import { withErrorDialog, showDialog } from "../../stores/messages";
 import { deleteCapture } from "../../stores/library/projects";
 import { colors } from "../../theme";
+import { measuredFit } from "../../utils/compare/registration";
 import { captureFileName } from "../../utils/fileNames";
 import { formatDuration, formatDateTime } from "../../utils/text";
 import styles from "./CaptureRow.styles";
@@ -13,6 +14,8 @@ import CoverButton from "./CoverButton";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Touchable from "../ui/Touchable";
+import { shotVerdict } from "../verdict/verdictWords";
+import CaptureRowFit from "./CaptureRowFit";
 import CaptureThumbnail from "./CaptureThumbnail";
 
 const OPEN_BUTTONS = {
@@ -36,6 +39,9 @@ export default function CaptureRow({ project, capture }) {
   const isMissing = useIsFileMissing(fileUri);
   const [sharing, startSharing] = useExclusiveTask();
   const moment = formatDateTime(capture.takenAt);
+  const fit = !isMissing && measuredFit(capture.registration);
+  const verdict = fit ? shotVerdict(fit) : null;
+  const name = `Take ${take}, ${isMissing ? "missing " : ""}${kind} of ${moment}`;
 
   const share = () =>
     startSharing("share", () =>
@@ -64,7 +70,7 @@ export default function CaptureRow({ project, capture }) {
   return (
     <View testID="capture-item" style={styles.row}>
       <Touchable
-        label={`Take ${take}, ${isMissing ? "missing " : ""}${kind} of ${moment}`}
+        label={verdict ? `${name}. ${verdict.words}` : name}
         style={styles.summary}
         onPress={isMissing ? askToDelete : open}
       >
@@ -75,7 +81,10 @@ export default function CaptureRow({ project, capture }) {
           {isMissing ? (
             <Text style={styles.missing}>File missing</Text>
           ) : (
-            <Text style={styles.facts}>{factsOf(capture)}</Text>
+            <>
+              <Text style={styles.facts}>{factsOf(capture)}</Text>
+              <CaptureRowFit capture={capture} verdict={verdict} />
+            </>
           )}
         </View>
       </Touchable>

@@ -15,6 +15,7 @@ export default StyleSheet.create({
   words: { flexShrink: 1, gap: 2 },
   take: type.strong,
   facts: { ...type.caption, fontVariant: ["tabular-nums"] },
+  fit: { ...type.caption, maxWidth: 240 },
   missing: type.warning,
   actions: {
     ...layout.row,

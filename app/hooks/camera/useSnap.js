@@ -1,68 +1,60 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { firmTap } from "../../services/haptics";
+import { isRearranged } from "../../stores/camera/alignSession";
 import { findSnap } from "../../stores/camera/snap";
 import { showError } from "../../stores/messages";
 
-const OUTCOME_MS = { snapped: 3000, unsure: 8000 };
-
 /**
- * Snap. `status` is null, "searching", or for a while after it "snapped" or
- * "unsure". Whatever changes the overlay or the camera's view cancels it.
+ * Snap. A touch, or whatever changes the overlay or the camera's view, cancels its search.
+ * Its `verdict`, `{ fit, framing }`, stays until such a change.
  */
 export default function useSnap({ session, frame, overlay }, camera) {
   const search = useRef(null);
-  const [status, setStatus] = useState(null);
+  const [isSearching, setSearching] = useState(false);
+  const [verdict, setVerdict] = useState(null);
   const { canGrabGrey, grabGrey } = camera;
 
-  const end = useCallback((outcome = null) => {
+  const cancel = useCallback(() => {
     search.current?.abort();
     search.current = null;
-    setStatus(outcome);
+    setSearching(false);
   }, []);
+  const clear = useCallback(() => {
+    cancel();
+    setVerdict(null);
+  }, [cancel]);
 
   useEffect(() => {
-    const unsubscribe = session.live.subscribe((now, before) => {
-      const isNewTouch = now.isTouched && !before.isTouched;
-      const isDragged =
-        search.current &&
-        before.isTouched &&
-        now.alignment !== before.alignment;
-      if (isNewTouch || isDragged || now.lastEdit !== before.lastEdit) end();
+    if (!isSearching && !verdict) return undefined;
+    return session.live.subscribe((now, before) => {
+      if (isRearranged(now, before)) clear();
+      else if (now.isTouched && !before.isTouched) cancel();
     });
-    return () => {
-      unsubscribe();
-      end();
-    };
-  }, [session, frame, canGrabGrey, end]);
-
-  useEffect(() => {
-    if (!OUTCOME_MS[status]) return undefined;
-    const timer = setTimeout(() => end(), OUTCOME_MS[status]);
-    return () => clearTimeout(timer);
-  }, [status, end]);
+  }, [session, isSearching, verdict, cancel, clear]);
+  useEffect(() => clear, [frame, canGrabGrey, clear]);
 
   function start() {
     if (search.current) return;
     search.current = new AbortController();
     const { signal } = search.current;
     const { alignment } = session.getState();
-    setStatus("searching");
+    setVerdict(null);
+    setSearching(true);
     findSnap({ alignment, overlay, frame, grabGrey }, signal).then(
-      (snapped) => {
+      ({ snapped, fit, framing }) => {
         if (signal.aborted) return;
-        if (snapped) {
-          session.glideTo(snapped);
-          firmTap();
-        }
-        end(snapped ? "snapped" : "unsure");
+        if (snapped) session.glideTo(snapped);
+        if (fit === "whole" && !framing) firmTap();
+        cancel();
+        setVerdict({ fit, framing });
       },
       (error) => {
         if (signal.aborted) return;
-        end();
+        cancel();
         showError(error, "Snap did not work");
       },
     );
   }
 
-  return { status, isAvailable: canGrabGrey, start, cancel: () => end() };
+  return { isSearching, verdict, isAvailable: canGrabGrey, start, cancel };
 }

@@ -1,20 +1,22 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { PRIORITY } from "../../stores/backgroundQueue";
 import { matchCapture } from "../../stores/library/matching";
+import { needsMatch } from "../../utils/compare/registration";
 
-/** Has a capture matched if it has not been. `error` is why the search failed. */
-export default function useMatch({ projectId, id, registration }) {
+/** Has a capture matched if it needs to be, while its screen is in front. `error` is why the search failed. */
+export default function useMatch(capture, priority) {
+  const { projectId, id } = capture;
   const [error, setError] = useState(null);
-  const isWanted = !registration;
+  const isWanted = needsMatch(capture);
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!isWanted) return undefined;
+    if (!isWanted || !isFocused) return undefined;
     const control = new AbortController();
     const { signal } = control;
-    matchCapture(
-      { projectId, id },
-      { priority: PRIORITY.awaited, signal },
-    ).catch((fault) => signal.aborted || setError(fault));
+    matchCapture({ projectId, id }, { priority, signal }).catch(
+      (fault) => signal.aborted || setError(fault),
+    );
     return () => control.abort();
-  }, [projectId, id, isWanted]);
+  }, [projectId, id, priority, isWanted, isFocused]);
   return { isSearching: isWanted && !error, error: isWanted ? error : null };
 }

@@ -17,6 +17,11 @@ const READOUT_MS = 150;
 const placementOf = ({ projectId, opacity, grid, outline, ...placement }) =>
   placement;
 
+/** Whether the overlay was moved or edited, or the camera zoomed, between two states. */
+export const isRearranged = (now, before) =>
+  now.lastEdit !== before.lastEdit ||
+  !shallow(placementOf(now.alignment), placementOf(before.alignment));
+
 /** A store of the visit's state, with its actions as methods. */
 export function createAlignSession(alignment) {
   const store = createThrottledStore(

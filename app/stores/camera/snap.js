@@ -1,9 +1,13 @@
 import { matchPictures } from "../../services/background/matchPictures";
 import { orientationOf, overlayMatrix } from "../../utils/geometry/alignment";
 import { snapOverlay } from "../../utils/geometry/snap";
+import { framingOf } from "../../utils/geometry/snapFraming";
 import { PRIORITY, queueJob } from "../backgroundQueue";
 
-/** The alignment that lays the overlay on what the camera sees now, or null if that is not sure. */
+/**
+ * The verdict's `fit` on what the camera sees now. Unless that is "none", `snapped` is the
+ * alignment that lays the overlay on the scene, and `framing` what is wrong with the frame.
+ */
 export async function findSnap(
   { alignment, overlay, frame, grabGrey },
   signal,
@@ -18,5 +22,8 @@ export async function findSnap(
     priority: PRIORITY.urgent,
     signal,
   });
-  return match && snapOverlay(alignment, match.matrix, frame, overlay);
+  if (!match) return { fit: "none" };
+  const snapped = snapOverlay(alignment, match.matrix, frame, overlay);
+  const framing = framingOf(snapped, overlay);
+  return { fit: match.verdict.fit, snapped, framing };
 }

@@ -10,11 +10,7 @@ import {
   isPeeking,
 } from "./overlayDisplay";
 
-export const SNAP_STATUS = {
-  searching: "Hold still: looking for the scene…",
-  snapped: "Lined up. Undo takes it back",
-  unsure: "No sure match. Drag the photo closer, then Snap again",
-};
+export const SEARCHING = "Hold still: looking for the scene…";
 
 export const FEED_STATUS = {
   off: "Starting the camera…",
@@ -48,5 +44,5 @@ export function hintFor(
     return "Turn the phone to suit this photo";
   return video
     ? "Drag and pinch to line up. Snap needs Photo mode"
-    : "Drag and pinch it close, then Snap";
+    : "Aim at the scene, then Snap";
 }

@@ -1,8 +1,9 @@
-// Who sets a capture's registration: the matcher once, then the user.
+// Who sets a capture's registration: the matcher until it has found a fit, then the user.
 import { matchPictures } from "../../services/background/matchPictures";
 import { readGrey } from "../../services/drawing/pixels";
 import {
   autoRegistration,
+  needsMatch,
   registrationWithPins,
   snapshotMatrix,
 } from "../../utils/compare/registration";
@@ -11,7 +12,7 @@ import { captureOf, saveRegistration } from "./captures";
 
 async function search(projectId, id, options) {
   const capture = captureOf(projectId, id);
-  if (capture?.kind !== "photo" || capture.registration) return;
+  if (!capture || !needsMatch(capture)) return;
   const match = await matchPictures(
     {
       reference: capture.alignmentSnapshot.overlay.uri,
@@ -21,14 +22,14 @@ async function search(projectId, id, options) {
     },
     options,
   );
-  await saveRegistration(
-    projectId,
-    id,
-    (current) => current ?? autoRegistration(match),
+  await saveRegistration(projectId, id, (registration) =>
+    needsMatch({ ...capture, registration })
+      ? autoRegistration(match)
+      : registration,
   );
 }
 
-/** Resolves once a photo has a registration. It takes the queue's `priority` and `signal`. */
+/** Resolves once a photo needs no match. It takes the queue's `priority` and `signal`. */
 export const matchCapture = ({ projectId, id }, options) =>
   queueJob((turn) => search(projectId, id, turn), {
     ...options,

@@ -17,7 +17,19 @@ export const snapshotMatrix = (capture) =>
 export const matrixInUse = (capture, registration = capture.registration) =>
   (registration?.inUse && registration.matrix) || snapshotMatrix(capture);
 
-/** What the search found. Finding nothing is kept too, so that it is not run again. */
+/** Whether a capture was never searched, or only in vain by an older matcher. */
+export const needsMatch = ({ kind, registration }) =>
+  kind === "photo" &&
+  (!registration ||
+    (!registration.matrix && registration.matcherVersion < MATCHER_VERSION));
+
+/** The verdict's `fit`, or null if it is not about the pair that is shown: pins and As shot are not judged. */
+export function measuredFit(registration) {
+  const isSetAside = registration?.matrix && !registration.inUse;
+  return (!isSetAside && registration?.verdict?.fit) || null;
+}
+
+/** What the search found. Finding nothing is kept too, so that this matcher does not run again. */
 export const autoRegistration = (match) => ({
   matrix: match?.matrix ?? null,
   origin: "auto",
