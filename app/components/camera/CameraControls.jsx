@@ -35,6 +35,7 @@ export default function CameraControls({
 
   const status = (
     <StatusLine
+      projectId={projectId}
       camera={camera}
       snap={snap}
       isDrawingOutline={isDrawingOutline}

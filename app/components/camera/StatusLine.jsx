@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useStore } from "zustand";
+import useWayToLastTake from "../../hooks/camera/useWayToLastTake";
 import useIsRecent from "../../hooks/ui/useIsRecent";
 import useNotice from "../../hooks/ui/useNotice";
 import { isHidden } from "../../stores/camera/overlayDisplay";
@@ -13,6 +14,7 @@ import {
 import Verdict from "../verdict/Verdict";
 import { snapVerdict } from "../verdict/verdictWords";
 import ControlText from "./ControlText";
+import NoteButton from "./NoteButton";
 import styles from "./StatusLine.styles";
 
 // More letters than this may take three lines, which leave no room to grow.
@@ -22,6 +24,7 @@ const ANSWER_MS = 3000;
 
 /** One slot off the picture for what matters most now: Snap's answer, a notice, a warning or a hint. */
 export default function StatusLine({
+  projectId,
   session,
   camera,
   snap,
@@ -34,7 +37,10 @@ export default function StatusLine({
   const notice = useNotice({ isCovered: snap.isSearching || isAnswerNew });
   const hidden = useStore(session, isHidden);
   const warning = useStore(session, (state) => warningFor(state, camera));
-  const hint = useStore(session, (state) => hintFor(state, scene, camera));
+  const wayToLastTake = useWayToLastTake(projectId, camera.locationTracker);
+  const hint = useStore(session, (state) =>
+    hintFor(state, { ...scene, wayToLastTake }, camera),
+  );
   const feed = FEED_STATUS[camera.feed.status];
   const isAnswerCovered = hidden && !snap.isSearching && !isAnswerNew;
   const alert =
@@ -49,10 +55,15 @@ export default function StatusLine({
     role: alert ? "alert" : undefined,
     numberOfLines: 3,
     allowFontScaling: text.length <= TWO_LINES,
-    style: [styles.text, isCentred && styles.centred, alert && styles.alert],
+    style: [
+      styles.text,
+      isCentred && styles.centred,
+      alert ? styles.alert : styles.hint,
+    ],
   };
   return (
-    <View testID="camera-status" style={styles.slot}>
+    <View testID="camera-status" style={[styles.slot, !alert && styles.row]}>
+      {!alert && <NoteButton session={session} projectId={projectId} />}
       {text === verdict?.words ? (
         <Verdict as={ControlText} {...verdict} {...line} />
       ) : (

@@ -86,6 +86,7 @@ export default function useCamera(session, orientation) {
     zoomInfo: (zoom) => sensor && digitalZoomInfo(sensor, orientation, zoom),
     canGrabGrey: isReady && !video,
     grabGrey,
+    locationTracker,
     isBusy,
     recordingSince: isReady ? recording.startedAt : null,
     isFinishing: recording.isFinishing,

@@ -3,6 +3,8 @@ import { watchPosition } from "./watchPosition";
 const WAIT_MS = 5000;
 // About 15 m at a walk.
 const STALE_MS = 10000;
+// A resting watch is silent, and a new one reports at once.
+const RENEW_MS = STALE_MS / 2;
 const LATE = { reason: "late" };
 
 const isRecent = (time) => Date.now() - time <= STALE_MS;
@@ -15,17 +17,35 @@ const fixOf = ({ coords }) => ({
 /** Follows the position from `start` until `stop`, and after that while a shot still waits for it. */
 export function createLocationTracker() {
   const waiting = new Set();
+  const followers = new Set();
   let latest = null;
+  let timers = [];
   let isWanted = false;
   let hasAsked = false;
   let stopWatching;
 
   const answerAll = (answer) => waiting.forEach((settle) => settle(answer));
 
+  const recentFix = () =>
+    latest && isRecent(latest.timestamp) ? fixOf(latest) : null;
+
+  function tellFollowers() {
+    timers.forEach(clearTimeout);
+    const fix = recentFix();
+    followers.forEach((follower) => follower(fix));
+    if (!fix || followers.size === 0) return;
+    const msLeft = latest.timestamp + STALE_MS - Date.now();
+    timers = [
+      setTimeout(restartWatch, RENEW_MS),
+      setTimeout(tellFollowers, msLeft + 1),
+    ];
+  }
+
   function endWatch() {
     stopWatching?.();
     stopWatching = null;
     latest = null;
+    tellFollowers();
   }
 
   function endWatchIfUnused() {
@@ -33,12 +53,13 @@ export function createLocationTracker() {
   }
 
   function restartWatch() {
-    endWatch();
+    stopWatching?.();
     stopWatching = watchPosition({
       mayAsk: !hasAsked,
       onPosition(position) {
         if (!isRecent(position.timestamp)) return;
         latest = position;
+        tellFollowers();
         answerAll({ fix: fixOf(position) });
       },
       onRefusal: (reason) => answerAll({ reason }),
@@ -49,9 +70,7 @@ export function createLocationTracker() {
   /** `answer` gives `{ fix }` or `{ reason }` within 5 s; `fix` is set as soon as there is one. */
   function locate() {
     const askedAt = Date.now();
-    const request = {
-      fix: latest && isRecent(latest.timestamp) ? fixOf(latest) : null,
-    };
+    const request = { fix: recentFix() };
     request.answer = new Promise((resolve) => {
       if (request.fix) return resolve({ fix: request.fix });
       const timer = setTimeout(() => settle(LATE), WAIT_MS);
@@ -65,7 +84,6 @@ export function createLocationTracker() {
         resolve(answer);
       }
       waiting.add(settle);
-      // A new watch reports at once where a resting one is silent.
       if (waiting.size === 1) restartWatch();
     });
     return request;
@@ -73,6 +91,15 @@ export function createLocationTracker() {
 
   return {
     locate,
+    /** Gives `follower` each fix, and null when the last has gone stale. It starts no watch. */
+    follow(follower) {
+      followers.add(follower);
+      tellFollowers();
+      return () => {
+        followers.delete(follower);
+        tellFollowers();
+      };
+    },
     start() {
       isWanted = true;
       if (waiting.size === 0) restartWatch();

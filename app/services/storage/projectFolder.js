@@ -1,6 +1,6 @@
 // A project's folder is first read, which writes nothing, and then repaired.
 import { imageMeta } from "image-meta";
-import { readExif } from "../../utils/formats/exif";
+import { EXIF_BYTES, readExif } from "../../utils/formats/exif";
 import {
   alignmentJson,
   captureJson,
@@ -38,8 +38,6 @@ import {
 } from "./files";
 import { holdJson, readJson } from "./jsonFiles";
 
-// The app writes its EXIF first, and it is shorter than this.
-const EXIF_BYTES = 2048;
 const ID_LENGTH = 36;
 const DRAWABLE_OVERLAYS = ["working.jpg", "working.png", "original.jpg"];
 // A located photo stands before the one that it replaces.

@@ -33,13 +33,14 @@ export function warningFor(state, { zoomInfo, video }) {
 
 export function hintFor(
   state,
-  { overlay, frame, isDrawingOutline },
+  { overlay, frame, isDrawingOutline, wayToLastTake },
   { video },
 ) {
   if (isDrawingOutline) return "Drawing the outline…";
   if (state.mode === "camera") return "Pinch to zoom the camera";
   if (isBlinking(state)) return "Blinking: what jumps is not lined up";
   if (state.fine) return "Tap to step, hold to repeat";
+  if (wayToLastTake) return wayToLastTake;
   if (suitsOtherOrientation(state.alignment, overlay, orientationOf(frame)))
     return "Turn the phone to suit this photo";
   return video

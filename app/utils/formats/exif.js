@@ -4,6 +4,9 @@ import { textAt, viewOf } from "./bytes";
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 
+/** The app writes its EXIF first, and it is shorter than this. */
+export const EXIF_BYTES = 2048;
+
 // piexifjs predates EXIF 2.31, which added this tag.
 const OFFSET_TIME_ORIGINAL = 36881;
 piexif.TAGS.Exif[OFFSET_TIME_ORIGINAL] = {
@@ -60,10 +63,13 @@ function tagsAt(view, start) {
   return tags;
 }
 
+const ratioAt = (view, start) =>
+  view.getUint32(start) / view.getUint32(start + 4);
+
 function degreesAt(view, start, reference) {
   if (!start) return null;
-  const [degrees, minutes, seconds] = [0, 8, 16].map(
-    (at) => view.getUint32(start + at) / view.getUint32(start + at + 4),
+  const [degrees, minutes, seconds] = [0, 8, 16].map((at) =>
+    ratioAt(view, start + at),
   );
   const sign = "SW".includes(String.fromCharCode(reference >>> 24)) ? -1 : 1;
   return sign * Number((degrees + minutes / 60 + seconds / 3600).toFixed(7));
@@ -85,6 +91,7 @@ export function readExif(bytes) {
     const zone = textAt(block, exif[OFFSET_TIME_ORIGINAL], 6);
     const degrees = (tag) =>
       degreesAt(view, gps[GPSIFD[tag]], gps[GPSIFD[`${tag}Ref`]]);
+    const errorAt = gps[GPSIFD.GPSHPositioningError];
     return {
       takenAt: new Date(
         local.replace(/:(..):(..) /, "-$1-$2T") + zone,
@@ -93,6 +100,7 @@ export function readExif(bytes) {
       height: exif[ExifIFD.PixelYDimension],
       lat: degrees("GPSLatitude"),
       lon: degrees("GPSLongitude"),
+      accuracy: errorAt ? ratioAt(view, errorAt) : null,
     };
   } catch {
     return {};

@@ -54,13 +54,14 @@ test("the encoder's own metadata goes, and the pixels and colour profile stay", 
 });
 
 describe("reading it back", () => {
-  const PLACE = { lat: -33.85, lon: 151.2 };
+  const PLACE = { lat: -33.85, lon: 151.2, accuracy: 12.5 };
 
   test.each([PLACE, { lat: 47.4575, lon: -0.5 }, null])(
     "gives the time, the size and the position %j",
     async (fix) => {
       expect(readExif(stamp(await oldPhoto(), fix))).toEqual({
         ...CAPTURE,
+        accuracy: null,
         ...(fix ?? { lat: null, lon: null }),
       });
     },
@@ -79,6 +80,6 @@ describe("reading it back", () => {
       (at) =>
         Object.keys(readExif(whole.slice().fill(0x7f, at, at + 1))).length,
     );
-    expect(new Set(counts)).toEqual(new Set([0, 5]));
+    expect(new Set(counts)).toEqual(new Set([0, 6]));
   });
 });
