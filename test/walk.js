@@ -16,7 +16,13 @@ const MOST_LOOKS = 8;
  */
 export function guideIn(
   street,
-  { oldPhoto = oldPhotoOf(street), people = 0, focal = FOCAL, onJob } = {},
+  {
+    oldPhoto = oldPhotoOf(street),
+    people = 0,
+    focal = FOCAL,
+    onJob,
+    onAdvice,
+  } = {},
 ) {
   let advice;
   let start = UNPLACED;
@@ -30,6 +36,7 @@ export function guideIn(
       return JOBS[name](input, () => false);
     },
     onAdvice(heard) {
+      onAdvice?.(heard);
       advice = heard;
       start = heard.placement ?? start;
     },

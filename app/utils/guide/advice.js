@@ -4,11 +4,15 @@ import { ADVICE } from "./tuning";
 const toHalves = (steps) =>
   Math.abs(steps) < 5 ? Math.round(2 * steps) / 2 : Math.round(steps);
 
-/** `way` and its `deviations` are right, down and ahead, in steps. */
-export function adviceFor(way, deviations) {
-  const [right, down, ahead] = way.map((steps, axis) =>
+/** The way, with nothing for each part that cannot be told from nothing. */
+export const partsTold = (way, deviations) =>
+  way.map((steps, axis) =>
     Math.abs(steps) > ADVICE.deviations * deviations[axis] ? steps : 0,
   );
+
+/** `way` and its `deviations` are right, down and ahead, in steps. */
+export function adviceFor(way, deviations) {
+  const [right, down, ahead] = partsTold(way, deviations);
   const far = Math.hypot(way[0], way[2]);
   const isHigh = Math.abs(down) > ADVICE.height + ADVICE.heightShare * far;
   const height = isHigh ? (down < 0 ? "higher" : "lower") : null;

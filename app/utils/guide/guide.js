@@ -1,4 +1,5 @@
 // Guide from look to look: when to think, what is remembered, and how long a step is.
+import { clamp } from "../numbers";
 import { adviceFor } from "./advice";
 import { ADVICE, STILLNESS } from "./tuning";
 
@@ -14,7 +15,11 @@ const lengthOf = (vector) => Math.hypot(...vector);
 function stepsWalked(earlier, { way, step }) {
   const { distance, asked = 1 } = earlier;
   return distance >= ADVICE.leastYardstick
-    ? distance / lengthOf(way.map((each, axis) => each - step[axis]))
+    ? clamp(
+        distance / lengthOf(way.map((each, axis) => each - step[axis])),
+        ADVICE.leastWalked * asked,
+        ADVICE.mostWalked * asked,
+      )
     : asked;
 }
 
@@ -88,11 +93,11 @@ export function createGuide({
     return advice;
   }
 
-  function adviceWithoutWay(grey, { cause, fit }) {
+  function adviceWithoutWay(grey, { cause, isWhole }) {
     // Where the old photo is out of sight, a look that knew the way is worth more.
     if (cause !== "notFound" || !earlier[0].distance) earlier = [{ grey }];
-    if (cause !== "noDepth" || fit !== "whole" || hasSeenDepth)
-      return { kind: "unsure", cause: cause === "lost" ? "unclear" : cause };
+    if (cause !== "noDepth" || !isWhole || hasSeenDepth)
+      return { kind: "unsure", cause };
     const hasSteppedAgain =
       answered.advice.cause === "flat" || answered.advice.isFlat;
     return hasSteppedAgain

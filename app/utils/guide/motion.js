@@ -3,7 +3,7 @@
 // other look's aim, the `bearing` and `climb` toward its spot, and the `zoom` that corrects the lens.
 "worklet";
 import { compose, IDENTITY, solve } from "../geometry/matrix";
-import { clamp } from "../numbers";
+import { clamp, quantileOf } from "../numbers";
 import { MOTION } from "./tuning";
 
 const TERMS = 6;
@@ -202,11 +202,9 @@ export function fitStep(rays, expected, checkpoint) {
   const every = Math.ceil(rays.length / MOTION.sample);
   const sample = rays.filter((ray, at) => at % every === 0);
   const { turn, seen } = fitTurn(sample);
-  const flows = seen
-    .map(({ flowX, flowY }) => Math.hypot(flowX, flowY))
-    .sort((a, b) => a - b);
+  const flows = seen.map(({ flowX, flowY }) => Math.hypot(flowX, flowY));
   // A turn in place takes up the mean parallax, which a step must have back.
-  const mean = 3 * flows[Math.floor(0.8 * flows.length)];
+  const mean = 3 * quantileOf(flows, 0.8);
   const rough = Array.from({ length: MOTION.bearings }, (_, at) => {
     checkpoint();
     const bearing = (2 * Math.PI * at) / MOTION.bearings;
@@ -241,9 +239,7 @@ export function fitStep(rays, expected, checkpoint) {
       const advised =
         expected === null ? 0 : Math.cos(motion.bearing - expected);
       motion.cost -=
-        (MOTION.advised * advised +
-          MOTION.grounded * groundedness(rays, motion)) /
-        2;
+        MOTION.advised * advised + MOTION.grounded * groundedness(rays, motion);
       return motion;
     })
     .sort((a, b) => a.cost - b.cost);

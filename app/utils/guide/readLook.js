@@ -8,6 +8,7 @@ import { matchOf, nearestPlacement } from "../matching/findMatch";
 import { frameOf } from "../matching/frames";
 import { prepare } from "../matching/prepare";
 import { matrixOf } from "../matching/verify";
+import { smoothed } from "./depth";
 import {
   fitStep,
   fitTurn,
@@ -17,92 +18,83 @@ import {
   stepOf,
 } from "./motion";
 import { trackLooks } from "./tracks";
-import { MOTION, TRACKING, WAY } from "./tuning";
+import { MOTION, TRACKING, TRUST } from "./tuning";
 import { fitWay } from "./way";
 
-/** How near the look's patches are, by an earlier look; or else a `cause`. */
-function depthFrom(sought, { grey, expected }, focal, checkpoint) {
+/** How near the patches of the `sought` look are, by an earlier one; or else a `cause`. */
+function depthFrom({ sought, checkpoint }, { grey, expected }, focal) {
   const searched = describe(grey, checkpoint);
   const tracked = trackLooks({ sought, searched, checkpoint });
-  if (!tracked) return { cause: "lost" };
+  if (!tracked) return { cause: "unclear" };
   const rays = raysOf(tracked.tracks, sought, focal);
   if (movedShare(fitTurn(rays)) < MOTION.leastMoved)
     return { cause: "noDepth" };
   const motion = fitStep(rays, expected ?? null, checkpoint);
-  if (!motion) return { cause: "unclear" };
-  return { motion, depths: nearnessOf(rays, motion), levels: tracked.levels };
+  const depths = motion && smoothed(nearnessOf(rays, motion), tracked.levels);
+  if (!(depths?.size >= TRACKING.leastTracks)) return { cause: "unclear" };
+  const { width, height } = sought;
+  const lens = {
+    centre: { x: width / 2, y: height / 2 },
+    length: focal * motion.zoom * Math.max(width, height),
+  };
+  return { depths, level: tracked.levels.level, lens, step: stepOf(motion) };
 }
 
-function wayBy(
-  depth,
-  { sought, reference, found, placement, focal, checkpoint },
-) {
+/** `isFound` says that the matcher itself vouches for the old photo. */
+function isTrusted({ way, deviations, merit, rarity, relief }, isFound) {
+  if (merit < (isFound ? TRUST.leastMerit : TRUST.unaidedMerit)) return false;
+  const oddness = Math.max(0, rarity - TRUST.usualRarity);
+  if (relief > TRUST.leastRelief + TRUST.reliefARarity * oddness) return true;
+  const isLong = [0, 2].some(
+    (axis) => Math.abs(way[axis]) > TRUST.strongDeviations * deviations[axis],
+  );
+  return isFound && isLong && merit > TRUST.strongMerit;
+}
+
+function read({ reference, here, earlier, start, focal }, checkpoint) {
   const pair = {
-    sought,
-    searched: describe(reference, checkpoint),
+    sought: prepare(reference, checkpoint),
+    searched: describe(here, checkpoint),
+    start: inPixels(start, reference, here),
     checkpoint,
   };
-  const frame = frameOf(pair, invert(placement));
-  if (!frame || depth.depths.size < TRACKING.leastTracks) return null;
-  const { searched } = pair;
-  const maps = searched.mapsAt(
-    searched.levelFor(depth.levels.pixel * frame.enlargement),
-  );
-  const levels = { ...depth.levels, maps, pixel: searched.width / maps.width };
-  const lens = {
-    centre: { x: sought.width / 2, y: sought.height / 2 },
-    length: focal * depth.motion.zoom * Math.max(sought.width, sought.height),
+  // From the wrong spot no one wall may convince the matcher, though all of them together do.
+  const candidates = [];
+  const sure = findFit(pair, candidates);
+  const found = sure ?? candidates[0];
+  const laid = found && nearestPlacement(pair.start, matrixOf(found), found);
+  const back = {
+    sought: prepare(here, checkpoint, pair.searched),
+    searched: describe(reference, checkpoint, pair.sought),
+    checkpoint,
   };
-  return fitWay(pair, { frame, found, levels, lens }, depth.depths);
+  const frame = laid && frameOf(back, invert(laid));
+  if (!frame) return { cause: "notFound" };
+  const placement = inFractions(laid, reference, here);
+
+  const causes = [];
+  for (let from = 0; from < earlier.length; from++) {
+    const depth = depthFrom(back, earlier[from], focal);
+    causes.push(depth.cause ?? "unclear");
+    if (depth.cause) continue;
+    const fit = fitWay(back, { frame, found, lens: depth.lens }, depth);
+    if (!fit || !isTrusted(fit, sure !== null)) break;
+    const { way, deviations } = fit;
+    return { placement, way, deviations, from, step: depth.step };
+  }
+  if (!sure) return { cause: "notFound" };
+  const fit = matchOf(pair, sure)?.verdict.fit;
+  return { placement, cause: causes[0], isWhole: fit === "whole" };
 }
 
 /**
  * `reference` is the old photo, `here` the look, and `start` the overlay's matrix between their fractions.
- * `earlier` looks, the likeliest first, are each `{ grey, expected }`: the bearing at which its spot should lie, if known.
+ * `earlier` looks, newest first, are each `{ grey, expected }`: the bearing at which its spot should lie, if known.
  *
  * Gives the overlay's `placement` if the photo is found, and one of:
  * - the `way` and its `deviations`, in lengths of the `step` to the earlier look numbered `from`;
- * - a `cause`: "notFound", "lost" if the looks do not meet, "noDepth" or "unclear", with the matcher's `fit`.
+ * - a `cause`: "notFound", "noDepth" or "unclear", and whether the photo fits throughout, `isWhole`.
  */
-export function readLook(
-  { reference, here, earlier, start, focal },
-  isCancelled,
-) {
-  return cancellable(isCancelled, (checkpoint) => {
-    const pair = {
-      sought: prepare(reference, checkpoint),
-      searched: describe(here, checkpoint),
-      start: inPixels(start, reference, here),
-      checkpoint,
-    };
-    const found = findFit(pair);
-    const placement =
-      found && nearestPlacement(pair.start, matrixOf(found), found);
-    if (!placement) return { cause: "notFound" };
-    const laid = { placement: inFractions(placement, reference, here) };
-
-    const sought = prepare(here, checkpoint, pair.searched);
-    let cause;
-    for (let from = 0; from < earlier.length; from++) {
-      const depth = depthFrom(sought, earlier[from], focal, checkpoint);
-      const fitted =
-        depth.motion &&
-        wayBy(depth, {
-          sought,
-          reference,
-          found,
-          placement,
-          focal,
-          checkpoint,
-        });
-      if (fitted?.relief > WAY.leastRelief)
-        return { ...laid, ...fitted, from, step: stepOf(depth.motion) };
-      cause ??= depth.cause ?? (fitted ? "noDepth" : "unclear");
-    }
-    return {
-      ...laid,
-      cause,
-      fit: matchOf(pair, found)?.verdict.fit ?? "sparse",
-    };
-  });
+export function readLook(input, isCancelled) {
+  return cancellable(isCancelled, (checkpoint) => read(input, checkpoint));
 }

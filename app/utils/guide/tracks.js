@@ -54,9 +54,9 @@ function coarseMatrix(pair, long) {
     const frame = resized(pair, IDENTITY, size);
     const [fit] = searchFrame(pair, frame, within, () => across ** -2);
     if (fit && fit.polarity > 0 && !(best?.evidence > fit.evidence)) best = fit;
-    return best?.evidence > 3 * TRACKING.enoughEvidence;
+    return best?.evidence > TRACKING.decisive;
   });
-  return best?.evidence > TRACKING.enoughEvidence ? matrixOf(best) : null;
+  return best?.evidence > TRACKING.leastEvidence ? matrixOf(best) : null;
 }
 
 /** The `tracks` from the sought look into the searched one, and the `levels` that they were found at. Null if the looks do not meet. */

@@ -1,177 +1,125 @@
-// Fits where the old camera stood: the matcher's eight terms, and three more for the way to it.
-// A patch at x, of nearness ρ, is seen from there at (x − ρ·(right, down)) / (1 − ρ·ahead).
-// The homography then takes up the old camera's aim, lens and crop, so none need be known.
+// Fits where the old camera stood, by the matcher's stages and a model with depth.
 "worklet";
-import { compose, scaling, solve, translation } from "../geometry/matrix";
-import { perspectiveModel } from "../matching/correction";
-import { correspond } from "../matching/correspond";
+import { invert, solve } from "../geometry/matrix";
+import { correspond, levelsAt } from "../matching/correspond";
 import { propose } from "../matching/propose";
 import { refine } from "../matching/refine";
+import { PATCHES } from "../matching/tuning";
+import { matrixOf } from "../matching/verify";
+import { quantileOf } from "../numbers";
+import { carryDepths, reliefOf, spreadOf } from "./depth";
+import { parallaxModel, WAY_TERMS } from "./parallaxModel";
 import { WAY } from "./tuning";
 
-const RIGHT = 8;
-const DOWN = 9;
-const AHEAD = 10;
-const WAY_TERMS = [RIGHT, DOWN, AHEAD];
+const SAMPLES = 20;
 
-/** `depths` are nearness less that of the plane on which the frame's start holds. */
-function parallaxModel(frame, lens, depths, usualWay) {
-  const plane = perspectiveModel(frame);
-  const { centre, length } = lens;
-  const wayspreads = [usualWay, WAY.downShare * usualWay, usualWay];
-  const [xx, xy, , yx, yy] = frame.start;
-  const locate = (terms, patch, across, down) => {
-    const { nearness, deviation } = depths.get(patch);
-    const gain = 1 / Math.max(0.2, 1 - nearness * terms[AHEAD]);
-    const x = gain * (patch.x - centre.x - nearness * length * terms[RIGHT]);
-    const y = gain * (patch.y - centre.y - nearness * length * terms[DOWN]);
-    const to = plane.locate(
-      terms,
-      { x: centre.x + x, y: centre.y + y },
-      across,
-      down,
+/** The nearness of the patches on which `found`, the matcher's fit, lays its inliers. */
+function matchedNearness(found, depths) {
+  const known = Array.from(depths.keys());
+  const every = Math.ceil(found.inliers.length / SAMPLES);
+  const values = found.inliers
+    .filter((inlier, at) => at % every === 0)
+    .map(({ to }) => {
+      const awayOf = ({ x, y }) => Math.abs(x - to.x) + Math.abs(y - to.y);
+      const nearest = known.reduce((a, b) => (awayOf(b) < awayOf(a) ? b : a));
+      return depths.get(nearest).nearness;
+    });
+  return quantileOf(values, 0.5);
+}
+
+/** Lays the patches of the wall that the matcher found by its fit, in their right shape, and the rest by the frame. */
+function firstLayOf(found, frame, pixel) {
+  const onWall = invert(matrixOf(found));
+  const reach = (1.5 * PATCHES.side * pixel) / frame.enlargement;
+  return ({ x, y }) => {
+    const near = found.inliers.filter(
+      ({ to }) => Math.abs(to.x - x) < reach && Math.abs(to.y - y) < reach,
     );
-    const lever = gain * nearness * (1 + terms[2]);
-    across[RIGHT] = -lever * length * xx;
-    down[RIGHT] = -lever * length * yx;
-    across[DOWN] = -lever * length * xy;
-    down[DOWN] = -lever * length * yy;
-    across[AHEAD] = lever * (xx * x + xy * y);
-    down[AHEAD] = lever * (yx * x + yy * y);
-    // The further the way, the more a patch's own doubt of depth blurs its place.
-    const slideX =
-      gain * deviation * (x * terms[AHEAD] - length * terms[RIGHT]);
-    const slideY = gain * deviation * (y * terms[AHEAD] - length * terms[DOWN]);
-    to.slideX = xx * slideX + xy * slideY;
-    to.slideY = yx * slideX + yy * slideY;
-    return to;
-  };
-  const matrixAt = (terms, patch) => {
-    const { nearness } = depths.get(patch);
-    const shift = (term) => -nearness * length * terms[term];
-    return compose(
-      translation(shift(RIGHT) - centre.x, shift(DOWN) - centre.y),
-      scaling(1 / Math.max(0.2, 1 - nearness * terms[AHEAD])),
-      translation(centre.x, centre.y),
-      plane.matrixOf(terms),
-    );
-  };
-  const spreads = plane.spreads.concat(wayspreads);
-  spreads[2] = WAY.size;
-  return {
-    ...plane,
-    locate,
-    matrixAt,
-    spreads,
-    stiffnessOf: (terms) =>
-      plane.stiffnessOf(terms).concat(wayspreads.map((spread) => spread ** -2)),
+    return near.length >= 2 ? onWall : frame.start;
   };
 }
 
-function deviationOf({ normal }, term) {
+/** The best `count` fits that differ in their way. Each gets its `merit`. */
+function bestOf(fits, count) {
+  const differs = (one, other) =>
+    Math.hypot(
+      ...WAY_TERMS.map((term) => one.terms[term] - other.terms[term]),
+    ) >
+    WAY.distinct * one.model.spreads[WAY_TERMS[0]];
+  return fits
+    .map((fit) => ({
+      ...fit,
+      merit: fit.evidence - fit.model.rarityOf(fit.terms),
+    }))
+    .sort((a, b) => b.merit - a.merit)
+    .filter((fit, at, all) =>
+      all.slice(0, at).every((better) => differs(fit, better)),
+    )
+    .slice(0, count);
+}
+
+function varianceOf({ normal }, term) {
   const rows = normal.map((row, at) => {
     const copy = row.slice();
     copy[normal.length] = at === term ? 1 : 0;
     return copy;
   });
-  return WAY.doubt * Math.sqrt(solve(rows)?.[term] ?? Infinity);
+  return solve(rows)?.[term] ?? Infinity;
 }
 
-function quantileOf(values, share) {
-  return new Float64Array(values).sort()[Math.floor(share * values.length)];
-}
-
-/** How far patches stand out from the plane that fits them best, in their own deviations. */
-function reliefOf(patches, depths) {
-  const rowOf = (patch) => [patch.x, patch.y, 1, depths.get(patch).nearness];
-  const normal = [0, 1, 2].map(() => [0, 0, 0, 0]);
-  patches.forEach((patch) => {
-    const row = rowOf(patch);
-    const weight = depths.get(patch).deviation ** -2;
-    normal.forEach((sums, at) =>
-      row.forEach(
-        (value, column) => (sums[column] += weight * row[at] * value),
+function deviationsOf(fits) {
+  const [best] = fits;
+  const { wayOf } = best.model;
+  const way = wayOf(best.terms);
+  const rivals = fits
+    .filter(({ merit }) => merit > WAY.rivalShare * best.merit)
+    .map(({ terms }) => wayOf(terms));
+  return WAY_TERMS.map((term, axis) =>
+    Math.max(
+      Math.hypot(
+        WAY.doubt * Math.sqrt(varianceOf(best, term)),
+        WAY.leak * Math.hypot(...way),
       ),
-    );
-  });
-  const plane = solve(normal);
-  if (!plane) return 0;
-  const heights = patches.map((patch) => {
-    const { nearness, deviation } = depths.get(patch);
-    return (
-      Math.abs(plane[0] * patch.x + plane[1] * patch.y + plane[2] - nearness) /
-      deviation
-    );
-  });
-  return quantileOf(heights, 0.75);
-}
-
-/** The spread of nearness, over the patches that show theirs best. */
-function spreadOf(depths) {
-  const all = Array.from(depths.values());
-  const most = quantileOf(
-    all.map(({ deviation }) => deviation),
-    0.7,
+      ...rivals.map((other) => Math.abs(other[axis] - way[axis]) / 2),
+    ),
   );
-  const values = all
-    .filter(({ deviation }) => deviation <= most)
-    .map(({ nearness }) => nearness);
-  return quantileOf(values, 0.9) - quantileOf(values, 0.1);
-}
-
-/** The nearness of the patches on which `found`, the matcher's fit, lays its inliers. */
-function matchedNearness(found, depths) {
-  const known = Array.from(depths.keys());
-  const every = Math.ceil(found.inliers.length / 20);
-  const values = found.inliers
-    .filter((inlier, at) => at % every === 0)
-    .map(({ to }) => {
-      const awayOf = (patch) =>
-        Math.abs(patch.x - to.x) + Math.abs(patch.y - to.y);
-      return depths.get(known.reduce((a, b) => (awayOf(b) < awayOf(a) ? b : a)))
-        .nearness;
-    });
-  return quantileOf(values, 0.5);
 }
 
 /**
  * `pair` seeks the look in the old photo, from the `frame` and the fit `found` that the matcher gave.
- * Gives the `way` as right, down and ahead, in lengths of the step that `depths` came of, the `deviations`
- * of those, and the `relief` of what survives. Null if no way fits.
+ * `depths` are for the look's patches at `level`. Gives the `way` as right, down and ahead, in lengths of the
+ * step that the depths came of, with its `deviations`, `merit`, `rarity` and `relief`. Null if no way fits.
  */
-export function fitWay(pair, { frame, found, levels, lens }, depths) {
+export function fitWay(pair, { frame, found, lens }, { depths, level }) {
   const { checkpoint } = pair;
-  const base = matchedNearness(found, depths);
-  const relative = new Map();
-  depths.forEach((depth, patch) =>
-    relative.set(patch, { ...depth, nearness: depth.nearness - base }),
-  );
-  const model = parallaxModel(
-    frame,
-    lens,
-    relative,
-    WAY.usualParallax / spreadOf(depths),
-  );
-  const known = { ...levels, patches: Array.from(depths.keys()) };
-  const long = 2 * frame.radius;
-  const across = WAY.wide.across * long;
-  const wide = correspond(pair, known, frame.start, {
-    ...WAY.wide,
-    across,
-    down: WAY.wide.down * long,
+  const coarse = levelsAt(pair, level, frame.enlargement);
+  const fine = levelsAt(pair, Math.max(0, level - 1), frame.enlargement);
+  const all = carryDepths(depths, pair.sought, coarse, fine);
+  const model = parallaxModel(frame, lens, all, {
+    base: matchedNearness(found, depths),
+    usualWay: WAY.usualParallax / spreadOf(depths),
   });
-  const within = WAY.close.reach * levels.pixel;
-  const check = (guess) => {
-    const search = correspond(
-      pair,
-      known,
-      (patch) => model.matrixAt(guess.terms, patch),
-      { ...WAY.close, across: within, down: within },
-    );
-    const fit = refine(search, guess, WAY.noises, checkpoint);
-    return { ...fit, merit: fit.evidence - model.rarityOf(fit.terms) };
+  const seek = (levels, layOf, within) => {
+    const patches = levels.patches.filter((patch) => all.has(patch));
+    return correspond(pair, { ...levels, patches }, layOf, within);
   };
-  const fits = propose(
+  const checkAt = (levels) => (guess) => {
+    const reach = WAY.close.reach * levels.pixel;
+    const search = seek(
+      levels,
+      (patch) => model.matrixAt(guess.terms, all.get(patch).nearness),
+      { across: reach, down: reach, peaks: WAY.close.peaks },
+    );
+    return refine(search, guess, WAY.noises, checkpoint);
+  };
+
+  const across = WAY.wide.across * 2 * frame.radius;
+  const wide = seek(coarse, firstLayOf(found, frame, coarse.pixel), {
+    across,
+    down: WAY.wide.down * 2 * frame.radius,
+    peaks: WAY.wide.peaks,
+  });
+  const proposals = propose(
     wide,
     model,
     WAY.wide.seeds,
@@ -179,46 +127,22 @@ export function fitWay(pair, { frame, found, levels, lens }, depths) {
     checkpoint,
   )
     .filter(({ polarity }) => polarity === found.polarity)
-    .slice(0, 2 * WAY.checked)
+    .slice(0, WAY.refined)
     .map((proposal) =>
-      refine(wide, proposal, WAY.noises.slice(0, 3), checkpoint),
-    )
-    .sort((a, b) => b.evidence - a.evidence)
-    .filter((fit, at, all) =>
-      all
-        .slice(0, at)
-        .every(
-          (better) =>
-            Math.hypot(
-              ...WAY_TERMS.map(
-                (term) =>
-                  (fit.terms[term] - better.terms[term]) / model.spreads[RIGHT],
-              ),
-            ) > 0.04,
-        ),
-    )
-    .slice(0, WAY.checked)
-    .map(check)
-    .sort((a, b) => b.merit - a.merit);
+      refine(wide, proposal, WAY.noises.slice(0, -1), checkpoint),
+    );
+  const checked = bestOf(proposals, WAY.checked).map(checkAt(coarse));
+  const finalists = bestOf(checked, WAY.checkedFinely).filter(
+    ({ merit }, at, [first]) => at === 0 || merit > 0.7 * first.merit,
+  );
+  const fits = bestOf(finalists.map(checkAt(fine)), WAY.checkedFinely);
   const [best] = fits;
-  const wayOf = ({ terms }) =>
-    WAY_TERMS.map((term) => terms[term] / (1 + base * terms[AHEAD]));
-  if (!(best?.merit > WAY.leastEvidence)) return null;
-  const way = wayOf(best);
-  const rivals = fits
-    .filter(({ merit }) => merit > WAY.rivalShare * best.merit)
-    .map(wayOf);
+  if (!(best?.inliers.length > 0)) return null;
   return {
-    way,
-    deviations: WAY_TERMS.map((term, axis) =>
-      Math.max(
-        deviationOf(best, term),
-        ...rivals.map((other) => Math.abs(other[axis] - way[axis]) / 2),
-      ),
-    ),
-    relief: reliefOf(
-      best.inliers.map(({ patch }) => patch),
-      depths,
-    ),
+    way: model.wayOf(best.terms),
+    deviations: deviationsOf(fits),
+    merit: best.merit,
+    rarity: model.rarityOf(best.terms),
+    relief: reliefOf(best.inliers, all),
   };
 }

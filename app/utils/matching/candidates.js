@@ -48,10 +48,9 @@ function standsOut(best, proposals) {
  * out in them is judged. The other two are for old photos of which little survives.
  *
  * A `pair` is the `sought` picture from `prepare`, the `searched` one from `describe`,
- * a `start` matrix between their pixels, and a `checkpoint`.
+ * a `start` matrix between their pixels, and a `checkpoint`. `candidates` is filled with all the fits, best first.
  */
-export function findFit(pair) {
-  const candidates = [];
+export function findFit(pair, candidates = []) {
   let judged;
   let fit = null;
   [searchRough, searchAnywhere, searchNear, searchFine].some((search, at) => {

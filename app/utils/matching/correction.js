@@ -57,8 +57,8 @@ function locatorFor(frame) {
 
 // The four terms of shape follow one Student's distribution: most retakes need
 // next to none of them, and those from another spot or lens need all at once.
-function oddnessOf(terms) {
-  return PRIOR.usualShape.reduce(
+function oddnessOf(terms, usualShape) {
+  return usualShape.reduce(
     (sum, usual, at) => sum + (terms[SHAPE_FROM + at] / usual) ** 2,
     PRIOR.tails,
   );
@@ -69,9 +69,11 @@ function oddnessOf(terms) {
  * - `locate(terms, point, across, down)` gives where the point lands, and fills the last two with the Jacobian.
  * - `spreads` are the terms' standard deviations before any patch is seen.
  * - `stiffnessOf(terms)` is how firmly the prior holds each to zero, and `rarityOf(terms)` its cost in evidence.
+ * - A model may add `constraintsOf(terms)`: sums that should be nothing, each a `residual`, its `slopes` and a `weight`.
  */
-export function perspectiveModel(frame) {
-  const power = PRIOR.tails + PRIOR.usualShape.length;
+export function perspectiveModel(frame, ownShape) {
+  const usualShape = ownShape ?? PRIOR.usualShape;
+  const power = PRIOR.tails + usualShape.length;
   return {
     frame,
     locate: locatorFor(frame),
@@ -79,8 +81,11 @@ export function perspectiveModel(frame) {
     spreads: [1, 1, PRIOR.size, PRIOR.turn].concat(PRIOR.openShape),
     stiffnessOf: (terms) =>
       [1, 1, (2 * PRIOR.size) ** -2, (2 * PRIOR.turn) ** -2].concat(
-        PRIOR.usualShape.map((usual) => power / oddnessOf(terms) / usual ** 2),
+        usualShape.map(
+          (usual) => power / oddnessOf(terms, usualShape) / usual ** 2,
+        ),
       ),
-    rarityOf: (terms) => (power / 2) * Math.log(oddnessOf(terms) / PRIOR.tails),
+    rarityOf: (terms) =>
+      (power / 2) * Math.log(oddnessOf(terms, usualShape) / PRIOR.tails),
   };
 }

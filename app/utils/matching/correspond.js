@@ -101,17 +101,23 @@ function correspondenceOf(patch, matrix, maps, pixel, range) {
   };
 }
 
-/** The levels of the two pictures at which a frame's overlap is about `side` pixels across. */
-export function levelsFor({ sought, searched }, { radius, enlargement }, side) {
-  const level = sought.levelFor((2 * radius) / side / enlargement);
+/** The sought picture's patches at `level`, and the searched one's maps to suit, were it that much larger. */
+export function levelsAt({ sought, searched }, level, enlargement) {
   const maps = searched.mapsAt(
     searched.levelFor(Math.SQRT2 ** level * enlargement),
   );
   return {
     ...sought.patchesAt(level),
+    level,
     maps,
     pixel: searched.width / maps.width,
   };
+}
+
+/** The levels at which a frame's overlap is about `side` pixels across. */
+export function levelsFor(pair, { radius, enlargement }, side) {
+  const level = pair.sought.levelFor((2 * radius) / side / enlargement);
+  return levelsAt(pair, level, enlargement);
 }
 
 /**

@@ -49,9 +49,9 @@ function wordsOf({ data, width, height }, table, checkpoint) {
   return words;
 }
 
-/** The picture's pyramid, with `mapsAt(level)`. */
-export function describe(picture, checkpoint) {
-  const pyramid = pyramidOf(picture, checkpoint);
+/** The picture's pyramid, with `mapsAt(level)`. One that is `made` already saves time. */
+export function describe(picture, checkpoint, made) {
+  const pyramid = made ?? pyramidOf(picture, checkpoint);
   const { bits, signs } = agreementTables();
   return {
     ...pyramid,

@@ -31,6 +31,13 @@ function observeAll(search, { model, terms, polarity }, noise, survivors) {
     sums[count] = -stiffness * terms[at];
     return sums;
   });
+  model.constraintsOf?.(terms).forEach(({ residual, slopes, weight }) =>
+    normal.forEach((sums, row) => {
+      for (let at = row; at < count; at++)
+        sums[at] += weight * slopes[row] * slopes[at];
+      sums[count] -= weight * slopes[row] * residual;
+    }),
+  );
   const inliers = [];
   let evidence = 0;
   search.correspondences.forEach((correspondence) => {

@@ -47,8 +47,18 @@ export function searchNear(pair) {
   return searchAboutStart(pair, SEARCHES.near);
 }
 
+/** About the start, unless that is small or far aside. People aim so that the scene about fills the view, so then it is sought there. */
 export function searchFine(pair) {
-  return searchAboutStart(pair, SEARCHES.fine);
+  const plan = SEARCHES.fine;
+  const placed = frameOf(pair, pair.start);
+  const filling = centred(pair, pair.start, plan.filling);
+  const isPlaced =
+    !filling ||
+    (placed !== null && placed.radius > plan.leastSize * filling.radius);
+  return searchAboutStart(
+    isPlaced ? pair : { ...pair, start: filling.start },
+    plan,
+  );
 }
 
 export function searchAnywhere(pair) {

@@ -94,6 +94,9 @@ export const SEARCHES = {
     peaks: 16,
     seeds: 10,
     sizes: [0.87, 1, 1.15],
+    // The size that is tried in place of a start whose overlap is less than that share of it.
+    filling: 0.87,
+    leastSize: 0.75,
   },
   mirror: { side: 265, reach: 0.16, peaks: 12, seeds: 4 },
   // Its reach is in radii.

@@ -1,6 +1,7 @@
 // Tests a proposal afresh: its patches, now in their right shape and at a finer level, are sought again.
 "worklet";
 import { distance, transformPoint } from "../geometry/matrix";
+import { quantileOf } from "../numbers";
 import { correspond, levelsFor } from "./correspond";
 import { roughly, weigh } from "./likelihood";
 import { refine } from "./refine";
@@ -39,8 +40,7 @@ export function gapBetween(fit, other, share) {
   const gaps = fit.inliers.map(({ patch }) =>
     distance(transformPoint(own, patch), transformPoint(theirs, patch)),
   );
-  const gap = new Float64Array(gaps).sort()[Math.floor(share * gaps.length)];
-  return gap / fit.model.frame.radius;
+  return quantileOf(gaps, share) / fit.model.frame.radius;
 }
 
 /** Those of `others` that lay most of what `fit` matched somewhere else. */
