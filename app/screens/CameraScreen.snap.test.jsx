@@ -130,7 +130,7 @@ describe("Snap", () => {
 
   test.each([
     ["from the right spot", streetToday, "fit-whole", /Fits throughout/],
-    ["from the wrong spot", streetFromAside, "fit-partial", /spot is wrong/],
+    ["from the wrong spot", streetFromAside, "fit-partial", /far disagree/],
     ["elsewhere", dottedScene, "fit-none", /Not found/],
   ])(
     "%s, Snap, the shot's row and Compare give one verdict",
@@ -196,7 +196,7 @@ describe("Snap", () => {
   test.each([
     ["whole", translation(-0.4, 0), /Fits, but much is outside.* Aim left/],
     ["whole", scaling(0.4), /Fits, but it is small.* zoom in/],
-    ["parallax", translation(0, 0.6), /spot is wrong.* outside: aim down/],
+    ["parallax", translation(0, 0.6), /tap Guide.* outside: aim down/],
     ["sparse", IDENTITY, /Fits in part: too little survives/],
   ])("a %s fit is no success with more to do: %#", async (fit, move, words) => {
     await openCamera();

@@ -5,18 +5,18 @@ import styles from "./AidButton.styles";
 import CameraButton from "./CameraButton";
 import ControlText from "./ControlText";
 
-/** An icon with its word. A main one is a pill, or a tile where it `isNarrow`. With `on` it is a toggle. */
+/** An icon with its word. A main one is a pill, or a tile where `isTile`. With `on` it is a toggle. */
 export default function AidButton({
   icon,
   word,
   on,
   isBusy,
   isMain,
-  isNarrow,
+  isTile,
   ...props
 }) {
   const isActive = on || isBusy;
-  const isPill = isMain && !isNarrow;
+  const isPill = isMain && !isTile;
   const toggle =
     on === undefined ? null : { role: "switch", "aria-checked": on };
   return (
@@ -41,7 +41,7 @@ export default function AidButton({
           color={isActive ? colors.accent : colors.text}
         />
         <ControlText
-          allowFontScaling={!isNarrow}
+          allowFontScaling={!isTile}
           style={[
             isPill ? styles.word : styles.caption,
             !isMain && styles.quiet,

@@ -1,11 +1,12 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
+import useGuide from "../../hooks/camera/useGuide";
 import useSnap from "../../hooks/camera/useSnap";
 import styles from "./CameraControls.styles";
 import { FineMove, FineScale, FineTurn } from "./FineAdjust";
 import ModeSwitch from "./ModeSwitch";
 import OpacityControl from "./OpacityControl";
-import OverlayAids from "./OverlayAids";
+import OverlayAids, { GuideButton } from "./OverlayAids";
 import ShutterRow from "./ShutterRow";
 import StatusLine from "./StatusLine";
 
@@ -30,6 +31,7 @@ export default function CameraControls({
   const { session } = scene;
   const { isNarrow } = panel;
   const snap = useSnap(scene, camera);
+  const guide = useGuide(scene, camera);
   const isFine = useStore(session, (state) => state.fine);
   const control = { session, disabled };
 
@@ -43,7 +45,22 @@ export default function CameraControls({
       {...scene}
     />
   );
-  const mode = <ModeSwitch zoomInfo={camera.zoomInfo} {...control} />;
+  const mode = (
+    <View style={styles.pair}>
+      <View style={styles.share}>
+        <ModeSwitch zoomInfo={camera.zoomInfo} {...control} />
+      </View>
+      {!panel.hasFiveAbreast && (
+        <GuideButton
+          isTile
+          guide={guide}
+          snap={snap}
+          slotStyle={styles.guide}
+          {...control}
+        />
+      )}
+    </View>
+  );
   const turn = <FineTurn disabled={disabled} {...scene} />;
   const scale = <FineScale disabled={disabled} {...scene} />;
   const move = <FineMove disabled={disabled} {...scene} />;
@@ -73,7 +90,7 @@ export default function CameraControls({
         </View>
       )}
       {(!isFine || panel.hasSpareRow) && (
-        <OverlayAids snap={snap} isNarrow={isNarrow} {...control} />
+        <OverlayAids snap={snap} guide={guide} panel={panel} {...control} />
       )}
       <OpacityControl isStacked={panel.stacksRuler} {...control} />
       <ShutterRow

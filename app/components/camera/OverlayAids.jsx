@@ -8,8 +8,30 @@ import styles from "./OverlayAids.styles";
 
 const PEEK_AFTER_MS = 250;
 
-/** What helps in lining up: Outline and Snap stand out, between Hide and Blink. */
-export default function OverlayAids({ snap, ...shared }) {
+/** Snap and Guide each end the other, since both move the overlay and speak in one line. */
+export function GuideButton({ guide, snap, ...shared }) {
+  function start() {
+    snap.clear();
+    guide.start();
+  }
+  return (
+    <AidButton
+      {...shared}
+      isMain
+      testID="guide"
+      icon="footsteps-outline"
+      word="Guide"
+      on={guide.isOn}
+      disabled={!guide.isAvailable}
+      repeatable={false}
+      onPress={withHaptic(guide.isOn ? guide.end : start)}
+    />
+  );
+}
+
+/** What helps in lining up: Outline, Snap and Guide stand out, between Hide and Blink. */
+export default function OverlayAids({ snap, guide, panel, ...control }) {
+  const shared = { ...control, isTile: !panel.hasPills };
   const { session } = shared;
   const hidden = useStore(session, isHidden);
   const blinking = useStore(session, isBlinking);
@@ -17,8 +39,13 @@ export default function OverlayAids({ snap, ...shared }) {
   // An eye that is gone never hears the finger lift.
   useEffect(() => () => session.changeDisplay("release"), [session]);
 
+  function startSnap() {
+    guide.end();
+    snap.start();
+  }
+
   return (
-    <View style={[styles.row, !shared.isNarrow && styles.spaced]}>
+    <View style={[styles.row, !panel.isNarrow && styles.spaced]}>
       <AidButton
         {...shared}
         icon={hidden ? "eye-off-outline" : "eye-outline"}
@@ -47,8 +74,11 @@ export default function OverlayAids({ snap, ...shared }) {
         word="Snap"
         isBusy={snap.isSearching}
         disabled={!snap.isAvailable}
-        onPress={withHaptic(snap.start)}
+        onPress={withHaptic(startSnap)}
       />
+      {panel.hasFiveAbreast && (
+        <GuideButton {...shared} guide={guide} snap={snap} />
+      )}
       <AidButton
         {...shared}
         icon="pulse-outline"

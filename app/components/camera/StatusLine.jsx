@@ -14,15 +14,17 @@ import {
 import Verdict from "../verdict/Verdict";
 import { snapVerdict } from "../verdict/verdictWords";
 import ControlText from "./ControlText";
+import GuideAdvice from "./GuideAdvice";
+import { guideWords } from "./guideWords";
 import NoteButton from "./NoteButton";
 import styles from "./StatusLine.styles";
 
 // More letters than this may take three lines, which leave no room to grow.
 const TWO_LINES = 40;
-// How long Snap's answer keeps a notice waiting.
+// How long a new answer keeps a notice waiting.
 const ANSWER_MS = 3000;
 
-/** One slot off the picture for what matters most now: Snap's answer, a notice, a warning or a hint. */
+/** One slot off the picture for what matters most now: Snap's or Guide's answer, a notice, a warning or a hint. */
 export default function StatusLine({
   projectId,
   session,
@@ -32,7 +34,11 @@ export default function StatusLine({
   ...scene
 }) {
   const verdict = snap.verdict && snapVerdict(snap.verdict);
-  const answer = snap.isSearching ? SEARCHING : verdict?.words;
+  const advice = useStore(session, (state) => state.advice);
+  const guiding = advice && guideWords(advice);
+  const said =
+    guiding && [guiding.headline, guiding.detail].filter(Boolean).join(". ");
+  const answer = said ?? (snap.isSearching ? SEARCHING : verdict?.words);
   const isAnswerNew = useIsRecent(answer, ANSWER_MS);
   const notice = useNotice({ isCovered: snap.isSearching || isAnswerNew });
   const hidden = useStore(session, isHidden);
@@ -42,7 +48,7 @@ export default function StatusLine({
     hintFor(state, { ...scene, wayToLastTake }, camera),
   );
   const feed = FEED_STATUS[camera.feed.status];
-  const isAnswerCovered = hidden && !snap.isSearching && !isAnswerNew;
+  const isAnswerCovered = hidden && verdict && !isAnswerNew;
   const alert =
     notice ?? (isAnswerCovered ? null : answer) ?? (feed ? null : warning);
   const text = alert ?? feed ?? hint;
@@ -64,7 +70,9 @@ export default function StatusLine({
   return (
     <View testID="camera-status" style={[styles.slot, !alert && styles.row]}>
       {!alert && <NoteButton session={session} projectId={projectId} />}
-      {text === verdict?.words ? (
+      {text === said ? (
+        <GuideAdvice key={said} {...guiding} />
+      ) : text === verdict?.words ? (
         <Verdict as={ControlText} {...verdict} {...line} />
       ) : (
         <ControlText {...line}>{text}</ControlText>

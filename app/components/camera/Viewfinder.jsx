@@ -12,6 +12,7 @@ import { keepTouches } from "../../services/pointer";
 import { showNotice } from "../../stores/messages";
 import CameraProblem from "./CameraProblem";
 import GridLines from "./GridLines";
+import GuideArrow from "./GuideArrow";
 import OverlayImage from "./OverlayImage";
 import styles from "./Viewfinder.styles";
 
@@ -68,6 +69,7 @@ export default function Viewfinder({
               onError={tellOverlayIsMissing}
             />
             <GridLines session={session} frame={frame} />
+            <GuideArrow session={session} frame={frame} />
             <Animated.View style={[styles.layer, styles.flash, flashStyle]} />
           </View>
         </GestureDetector>

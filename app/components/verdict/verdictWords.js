@@ -14,13 +14,13 @@ const FITS = {
   },
   parallax: {
     ...PARTIAL,
-    onSite: "Fits in part: near and far disagree, so the spot is wrong.",
-    briefly: "Fits in part: the spot is wrong.",
+    onSite: "Fits in part: near and far disagree. Wrong spot: tap Guide.",
+    briefly: "Fits in part: wrong spot, tap Guide.",
     ofShot: "Fits in part: near and far disagree, so the spot is wrong.",
   },
   sparse: {
     ...PARTIAL,
-    onSite: "Fits in part: too little survives to tell. Check it with Blink.",
+    onSite: "Fits in part: too little survives to tell. Try Guide or Blink.",
     briefly: "Fits in part: too little survives.",
     ofShot: "Fits in part: too little survives to tell.",
     inCompare: "Check it with Blink.",
@@ -44,7 +44,7 @@ const FRAMINGS = {
   aside: { ...OUTSIDE, remedy: ({ aim }) => `aim ${aim.join(" and ")}` },
   turned: { ...OUTSIDE, remedy: () => "turn the phone" },
   zoomed: { ...OUTSIDE, remedy: () => "zoom out" },
-  wide: { ...OUTSIDE, remedy: () => "the old lens was wider" },
+  wide: { ...OUTSIDE, remedy: () => "its lens was wider" },
   small: {
     long: "it is small in the frame.",
     short: "It is small:",
@@ -54,18 +54,24 @@ const FRAMINGS = {
 
 const capitalised = (words) => words[0].toUpperCase() + words.slice(1);
 
+/** What is wrong with a frame and what to do, in few words. */
+export function framingWords(framing) {
+  const { short, remedy } = FRAMINGS[framing.fault];
+  return `${short} ${remedy(framing)}.`;
+}
+
 /** Snap's verdict, as the props of a `Verdict`. A good fit in a bad frame is not shown as good. */
 export function snapVerdict({ fit, framing }) {
   const { testID, icon, isGood, onSite, briefly } = FITS[fit];
   if (!framing) return { testID, icon, isGood, words: onSite };
-  const { long, short, remedy } = FRAMINGS[framing.fault];
+  const { long, remedy } = FRAMINGS[framing.fault];
   return isGood
     ? {
         testID,
         icon: "scan-outline",
         words: `Fits, but ${long} ${capitalised(remedy(framing))}.`,
       }
-    : { testID, icon, words: `${briefly} ${short} ${remedy(framing)}.` };
+    : { testID, icon, words: `${briefly} ${framingWords(framing)}` };
 }
 
 /** A shot's verdict, as the props of a `Verdict`. */

@@ -56,5 +56,12 @@ export default function useSnap({ session, frame, overlay }, camera) {
     );
   }
 
-  return { isSearching, verdict, isAvailable: canGrabGrey, start, cancel };
+  return {
+    isSearching,
+    verdict,
+    isAvailable: canGrabGrey,
+    start,
+    cancel,
+    clear,
+  };
 }

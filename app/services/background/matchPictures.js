@@ -5,7 +5,8 @@ import { runInBackground } from "./runInBackground";
 // The last old photo, since taps and shots come in runs. A path never gets another picture.
 let lastRead;
 
-async function readReference(path, options) {
+/** The old photo at that stored path, in grey, as the matcher takes it. */
+export async function readReference(path, options) {
   if (lastRead?.path !== path)
     lastRead = {
       path,

@@ -34,6 +34,8 @@ export function createAlignSession(alignment) {
       mode: "overlay",
       fine: false,
       display: "shown",
+      // What Guide says, or null while it is off.
+      advice: null,
     },
     READOUT_MS,
   );
@@ -44,8 +46,8 @@ export function createAlignSession(alignment) {
   const shownAfter = (event) => ({
     display: displayAfter(get().display, event),
   });
-  const edited = (glides = false) => ({
-    lastEdit: { glides },
+  const edited = (lastEdit = {}) => ({
+    lastEdit,
     ...shownAfter("reveal"),
   });
 
@@ -71,14 +73,32 @@ export function createAlignSession(alignment) {
     },
     edit: (change, isNewStep) =>
       place(change(get().alignment), isNewStep, {
-        lastEdit: { glides: false },
+        lastEdit: {},
       }),
-    glideTo: (next) => place(next, true, edited(true)),
+    glideTo: (next) => place(next, true, edited({ glides: true })),
+    /** Gives a glide whose moves are all one step of Undo, with whatever came between them. A hidden overlay stays hidden. */
+    glidesAsOneStep() {
+      let step;
+      return (next) => {
+        const { alignment, history } = get();
+        const at = history.indexOf(step);
+        if (at < 0) step = placementOf(alignment);
+        const earlier =
+          at < 0 ? history.slice(1 - UNDO_STEPS) : history.slice(0, at);
+        place(next, false, {
+          history: [...earlier, step],
+          lastEdit: { glides: true },
+        });
+      };
+    },
     flip: (axis) => place(flipOverlay(get().alignment, axis), true, edited()),
     reset: () => place(DEFAULT_PLACEMENT, true, edited()),
     undo() {
       const { history } = get();
-      align(history.at(-1), { history: history.slice(0, -1), ...edited() });
+      align(history.at(-1), {
+        history: history.slice(0, -1),
+        ...edited({ isUndo: true }),
+      });
     },
 
     changeDisplay: (event) => set(shownAfter(event)),
@@ -93,6 +113,7 @@ export function createAlignSession(alignment) {
       align({
         grid: GRIDS[(GRIDS.indexOf(get().alignment.grid) + 1) % GRIDS.length],
       }),
+    setAdvice: (advice) => set({ advice }),
     setMode: (mode) => set({ mode }),
     toggleFine: () =>
       set({ fine: !get().fine, mode: "overlay", ...shownAfter("reveal") }),

@@ -6,7 +6,14 @@ export const CAMERA_CONTROLS = { tools: 44, below: 224, beside: 188 };
 const FRAME_MARGIN = 6;
 const TOOL_COUNT = 7;
 // The panel holds every control but the tools. Four buttons stand abreast in the narrowest.
-const PANEL_WIDTH = { least: 176, roomy: 204, narrow: 320, most: 440 };
+const PANEL_WIDTH = {
+  least: 176,
+  roomy: 204,
+  fiveAbreast: 250,
+  narrow: 320,
+  pills: 410,
+  most: 440,
+};
 // A narrow panel needs this height to give − and + a row of their own.
 const STACKED_HEIGHT = 284;
 const FINE_ROW_HEIGHT = 52;
@@ -65,6 +72,8 @@ export function cameraLayout(area, orientation) {
       width,
       margin: clamp(Math.floor((width - PANEL_WIDTH.least) / 6), 0, 8),
       isNarrow,
+      hasFiveAbreast: width >= PANEL_WIDTH.fiveAbreast,
+      hasPills: width >= PANEL_WIDTH.pills,
       stacksRuler: isNarrow && spareHeight >= 0,
       hasSpareRow: spareHeight >= FINE_ROW_HEIGHT,
       isCramped: spareHeight < ROOMY_SPARE_HEIGHT || width < PANEL_WIDTH.roomy,
