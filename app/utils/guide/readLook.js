@@ -60,7 +60,7 @@ function read({ reference, here, earlier, start, focal }, checkpoint) {
   };
   // From the wrong spot no one wall may convince the matcher, though all of them together do.
   const candidates = [];
-  const sure = findFit(pair, candidates);
+  const sure = findFit(pair, { candidates });
   const found = sure ?? candidates[0];
   const laid = found && nearestPlacement(pair.start, matrixOf(found), found);
   const back = {

@@ -19,7 +19,7 @@ function candidateOf(pair, proposal) {
   return { ...fit, grown: proposal.evidence, cost, score };
 }
 
-/** Checks the best few proposals that are not among the `candidates` already, and adds them. */
+/** Checks the best few proposals that are not among the `candidates` already, and adds them. Gives the proposals. */
 function addBest(pair, proposals, candidates) {
   proposals.sort((a, b) => b.evidence - a.evidence);
   let checked = 0;
@@ -35,29 +35,39 @@ function addBest(pair, proposals, candidates) {
     if (candidate) candidates.push(candidate);
   });
   candidates.sort((a, b) => b.score - a.score);
+  return proposals;
 }
 
 function standsOut(best, proposals) {
-  const rival = rivalsOf(best, proposals)[0]?.evidence ?? 0;
+  const rival = Math.max(
+    0,
+    ...rivalsOf(best, proposals).map(({ evidence }) => evidence),
+  );
   const { clear, timesRival, decisive } = CANDIDATES;
   return best.score >= Math.min(decisive, clear + timesRival * rival);
 }
 
 /**
- * The fit that `judge` accepts, or null. The first two searches are coarse, and only what stands
- * out in them is judged. The other two are for old photos of which little survives.
+ * The fit that `judge` accepts, or null. After a coarse search, only what stands out is judged. The
+ * near and fine ones are for old photos of which little survives. If the photo `isPlaced`, the near
+ * search is always made, so that a coarse match of another depth cannot beat the one that was meant.
  *
- * A `pair` is the `sought` picture from `prepare`, the `searched` one from `describe`,
- * a `start` matrix between their pixels, and a `checkpoint`. `candidates` is filled with all the fits, best first.
+ * A `pair` is the `sought` picture from `prepare`, the `searched` one from `describe`, a `start`
+ * matrix between their pixels, and a `checkpoint`. `candidates` is filled with all the fits, best first.
  */
-export function findFit(pair, candidates = []) {
+export function findFit(pair, { isPlaced = false, candidates = [] } = {}) {
+  const stages = isPlaced
+    ? [[searchNear, searchRough], [searchAnywhere], [searchFine]]
+    : [[searchRough], [searchAnywhere], [searchNear], [searchFine]];
+  const coarse = stages.length - 2;
   let judged;
   let fit = null;
-  [searchRough, searchAnywhere, searchNear, searchFine].some((search, at) => {
-    const proposals = search(pair);
-    addBest(pair, proposals, candidates);
+  stages.some((searches, at) => {
+    const proposals = searches.flatMap((search) =>
+      addBest(pair, search(pair), candidates),
+    );
     const [best] = candidates;
-    if (best === judged || (at < 2 && !standsOut(best, proposals)))
+    if (best === judged || (at < coarse && !standsOut(best, proposals)))
       return false;
     judged = best;
     fit = judge(pair, candidates);

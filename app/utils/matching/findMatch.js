@@ -10,11 +10,12 @@ import {
   transformPoint,
 } from "../geometry/matrix";
 import { findFit } from "./candidates";
+import { betweenLayers, restrained } from "./compromise";
 import { describe } from "./describe";
 import { isUnfolded } from "./judge";
 import { prepare } from "./prepare";
-import { compromise, layersAbout } from "./survey";
-import { CHECKS } from "./tuning";
+import { layersAbout } from "./survey";
+import { CHECKS, COMPROMISE } from "./tuning";
 import { verdictOf } from "./verdict";
 import { matrixOf, verify } from "./verify";
 
@@ -41,7 +42,8 @@ export function matchOf(pair, found) {
   const survey = layersAbout(pair, found);
   const { layers } = survey;
   const [main] = layers;
-  const matrix = layers.length > 1 ? compromise(pair, layers) : matrixOf(main);
+  const matrix =
+    layers.length > 1 ? betweenLayers(pair, layers) : matrixOf(main);
   const placement = nearestPlacement(pair.start, matrix, main);
   if (!placement) return null;
   const verdict = verdictOf(pair, survey, matrix);
@@ -49,11 +51,14 @@ export function matchOf(pair, found) {
 }
 
 /** A match's homography at its most exact, or its placement if that would fold either picture. */
-function exactMatrix(pair, { layers, matrix, placement }) {
+function exactMatrix(pair, found, { layers, matrix, placement, verdict }) {
   const [main] = layers;
   const exact =
     layers.length > 1 ? matrix : matrixOf(verify(pair, main, CHECKS.fine));
-  return isUnfolded(pair, exact, main) ? exact : placement;
+  const anchor = found.cost <= COMPROMISE.carefulCost ? pair.start : placement;
+  const held =
+    verdict.fit === "whole" ? exact : restrained(exact, layers, anchor);
+  return isUnfolded(pair, held, main) ? held : placement;
 }
 
 /**
@@ -69,10 +74,11 @@ export function findMatch({ reference, scene, start, mode }, isCancelled) {
       start: inPixels(start, reference, scene),
       checkpoint,
     };
-    const found = findFit(pair);
+    const found = findFit(pair, { isPlaced: mode === "shot" });
     const match = found && matchOf(pair, found);
     if (!match) return null;
-    const matrix = mode === "shot" ? exactMatrix(pair, match) : match.placement;
+    const matrix =
+      mode === "shot" ? exactMatrix(pair, found, match) : match.placement;
     return {
       matrix: inFractions(matrix, reference, scene),
       verdict: match.verdict,

@@ -105,6 +105,21 @@ describe("after a shot", () => {
     expect(attempt({ scene }).error).toBeLessThan(6);
   });
 
+  test("does not let one slanted wall's perspective wreck the rest", () => {
+    const slant = [1, 0, 0, 0, 1, 0, 0.0005, 0, 1];
+    const wall = (picture) =>
+      mapped(picture, (level, x) => (x < 150 ? level : 200));
+    const match = attempt({
+      reference: aged(TOWN, 4),
+      scene: wall(warped(TOWN, slant)),
+      hand: EXACT,
+    });
+    const far = { x: 0.95, y: 0.5 };
+    const byWall = transformPoint(inFractions(slant, SIZE, SIZE), far);
+    expect(byWall.x).toBeLessThan(0.8);
+    expect(transformPoint(match.matrix, far).x).toBeGreaterThan(0.85);
+  });
+
   test.each([
     [
       "a negative",

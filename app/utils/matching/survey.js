@@ -1,16 +1,14 @@
 // Seeks the parts of the old photo that the best fit left out, far enough to show
 // parallax. Each part that is found somewhere else is a layer, at another depth.
 "worklet";
-import { distance, fitHomography, transformPoint } from "../geometry/matrix";
+import { transformPoint } from "../geometry/matrix";
 import { perspectiveModel } from "./correction";
 import { correspond } from "./correspond";
-import { cornersOf } from "./frames";
 import { grow, propose } from "./propose";
 import { refine } from "./refine";
-import { PATCHES, SURVEY } from "./tuning";
-import { matrixOf } from "./verify";
+import { CANDIDATES, PATCHES, SURVEY } from "./tuning";
+import { gapBetween, matrixOf } from "./verify";
 
-const ROUNDS = 5;
 const OWN_CELLS = 1.5;
 
 /**
@@ -70,12 +68,14 @@ function widened(fit, wide, checkpoint) {
     const seed = { own: correspondence, peak, odds: 1, polarity };
     return grow(search, model, seed, SURVEY.regrowthNoise);
   }).sort((a, b) => b.evidence - a.evidence);
+  const [own, other] = [fit, regrown[0]].map((each) =>
+    refine(search, each, SURVEY.widening, checkpoint),
+  );
   const meritOf = ({ evidence, terms }) => evidence - model.rarityOf(terms);
-  const loose = [fit]
-    .concat(regrown.slice(0, 1))
-    .map((each) => refine(search, each, SURVEY.widening, checkpoint))
-    .reduce((best, each) => (meritOf(each) > meritOf(best) ? each : best));
-  return refine(search, loose, SURVEY.noises, checkpoint);
+  const isWider =
+    meritOf(other) > meritOf(own) + SURVEY.widerLead &&
+    gapBetween(fit, other, SURVEY.widerKeeps) < CANDIDATES.same;
+  return refine(search, isWider ? other : own, SURVEY.noises, checkpoint);
 }
 
 /** The `layers`: `found`, widened, and a fit for each other one. The `doubtful` are too weak to count on. */
@@ -111,28 +111,4 @@ export function layersAbout(pair, found) {
       search = claims.restOf(search);
     });
   return { layers, doubtful };
-}
-
-/** The homography that leaves all the layers' inliers least far off. */
-export function compromise({ sought }, layers) {
-  const first = matrixOf(layers[0]);
-  const { radius } = layers[0].model.frame;
-  const inliers = layers.flatMap((layer) => layer.inliers);
-  const anchors = cornersOf(sought).map((from) => ({
-    from,
-    to: transformPoint(first, from),
-    weight: SURVEY.anchorWeight,
-  }));
-  const reweighted = (matrix) =>
-    inliers.map(({ patch, to, trust }) => {
-      const residual = distance(transformPoint(matrix, patch), to) / radius;
-      const damping =
-        Math.max(1, residual / SURVEY.even) *
-        (1 + (residual / SURVEY.far) ** 2);
-      return { from: patch, to, weight: trust / damping };
-    });
-  let best = first;
-  for (let round = 0; round < ROUNDS; round++)
-    best = fitHomography(reweighted(best).concat(anchors)) ?? best;
-  return best;
 }

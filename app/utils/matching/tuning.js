@@ -90,7 +90,7 @@ export const SEARCHES = {
   near: { side: 370, reach: 0.085, peaks: 16, seeds: 14, sizes: [1] },
   fine: {
     side: 370,
-    reach: 0.17,
+    reach: 0.155,
     peaks: 16,
     seeds: 10,
     sizes: [0.87, 1, 1.15],
@@ -140,7 +140,7 @@ export const JUDGING = {
   certain: 250,
   // Below it, a total must exceed `least` and so many times chance, and more for each unit of placement cost.
   least: 19,
-  timesChance: 6,
+  timesChance: 6.3,
   placementShare: 0.06,
   // Chance is the mean evidence of so many rivals and the mirror image.
   rivals: 3,
@@ -168,15 +168,27 @@ export const SURVEY = {
   // The best fit is grown again from so many of its inliers, more loosely.
   regrowths: 3,
   regrowthNoise: 1.5,
+  // That fit is taken if it leads by this much, and keeps this share of the inliers in place.
+  widerLead: 4,
+  widerKeeps: 0.8,
   widening: [2.2, 1.7, 1.5],
   noises: [1.3, 1, 0.8],
   // The evidence at which another layer withholds praise, and at which it is believed.
   doubtful: 8,
   firm: 12,
+};
+
+// Lengths are in radii.
+export const COMPROMISE = {
   // Between layers, residuals beyond `even` pull no harder, and those beyond `far` ever less.
   even: 0.012,
   far: 0.12,
-  anchorWeight: 0.03,
+  cornerWeight: 0.03,
+  // Where nothing was matched, a fit may stray this far from the placement. Beyond, it is drawn back with this share of its weight.
+  hand: 0.09,
+  restShare: 0.1,
+  // A start that costs more than this was no careful placement.
+  carefulCost: 3.5,
 };
 
 export const VERDICT = {
