@@ -79,7 +79,7 @@ for (const pointer of Object.keys(POINTERS)) {
     }
     await doubleTap(byId("capture-share"));
     await doubleTap(byLabel("Delete"));
-    await expect(byText("Delete this photo?")).toBeVisible();
+    await expect(byText("Delete take 1?")).toBeVisible();
     await doubleTap(byLabel("Cancel"));
     await expect(byId("capture-item")).toHaveCount(1);
 
