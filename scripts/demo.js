@@ -2,14 +2,22 @@
 const fs = require("node:fs/promises");
 const path = require("node:path");
 const { shootAndCompare } = require("../e2e/rig/compare");
-const { LANDSCAPE, openPhone } = require("../e2e/rig/phone");
-const { streetLongAgo, streetToday } = require("../e2e/rig/street");
-const { lineUpRoughly, snap } = require("./lineUp");
+const { LANDSCAPE } = require("../e2e/rig/phone");
+const { inDemoStreet, walkToSpot } = require("./demoWalk");
 
 const OUT = path.join(__dirname, "../build/demo");
 const hasDisplay =
   process.platform !== "linux" ||
   Boolean(process.env.DISPLAY || process.env.WAYLAND_DISPLAY);
+const READING_MS = hasDisplay ? 2000 : 0;
+
+// An icon is a character of its font's private range.
+const inOneLine = (words) =>
+  words
+    .replace(/\p{Co}/gu, "")
+    .trim()
+    .replace(/,\n/g, ", ")
+    .replace(/\n+/g, ". ");
 
 async function keep(what, name, bytes) {
   await fs.mkdir(OUT, { recursive: true });
@@ -17,28 +25,16 @@ async function keep(what, name, bytes) {
   console.log(`${what}: ${path.join(OUT, name)}`);
 }
 
-async function handOver({ page }) {
-  console.log("Click Snap. Press the shutter, then click Saved.");
-  console.log("Close the window to end.");
-  page.on("download", async (file) =>
-    keep(
-      "Shared",
-      file.suggestedFilename(),
-      await fs.readFile(await file.path()),
-    ),
-  );
-  await page.waitForEvent("close", { timeout: 0 });
-}
-
-async function retake(phone) {
-  await lineUpRoughly(phone);
-  await snap(phone);
-  await keep(
-    "The lined-up viewfinder",
-    "camera.png",
-    await phone.page.screenshot(),
-  );
+async function retake(phone, street) {
+  await walkToSpot(phone, street, async ({ words }) => {
+    const metres = street.walker.distance().toFixed(1);
+    console.log(`${metres} m from the spot: ${inOneLine(words)}`);
+    await phone.page.waitForTimeout(READING_MS);
+  });
+  await keep("The Camera there", "camera.png", await phone.page.screenshot());
   await shootAndCompare(phone);
+  const verdict = await phone.byId(/^fit-/).innerText();
+  console.log(`Compare says: ${inOneLine(verdict)}`);
   for (const [what, name, button] of [
     ["Then", "then.jpg", "share-then"],
     ["Now", "now.jpg", "share-now"],
@@ -50,20 +46,23 @@ async function retake(phone) {
   await keep("The shot", "shot.jpg", (await phone.sharedFile()).bytes);
 }
 
-async function demo() {
-  const phone = await openPhone({
-    scene: await streetToday(),
-    viewport: LANDSCAPE,
-    headless: !hasDisplay,
-    isMobile: !hasDisplay,
-  });
-  try {
-    await phone.createProject("Church Street, 1924", await streetLongAgo());
-    await phone.openCamera();
-    await (hasDisplay ? handOver(phone) : retake(phone));
-  } finally {
-    await phone.close();
-  }
+async function handOver({ page, byId }) {
+  await byId("capture-compare").tap();
+  console.log("The app is yours now. Close the window to end.");
+  page.on("download", async (file) =>
+    keep(
+      "Shared",
+      file.suggestedFilename(),
+      await fs.readFile(await file.path()),
+    ),
+  );
+  await page.waitForEvent("close", { timeout: 0 });
 }
 
-demo();
+inDemoStreet(
+  { viewport: LANDSCAPE, headless: !hasDisplay, isMobile: !hasDisplay },
+  async (phone, street) => {
+    await retake(phone, street);
+    if (hasDisplay) await handOver(phone);
+  },
+);

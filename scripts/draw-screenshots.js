@@ -1,51 +1,32 @@
-// The README's picture: the built app on the demo street.
+// The README's picture: the built app on the demo's walk.
 const path = require("node:path");
 const sharp = require("sharp");
-const { shootAndCompare } = require("../e2e/rig/compare");
-const { openPhone, PORTRAIT } = require("../e2e/rig/phone");
-const { streetLongAgo, streetToday } = require("../e2e/rig/street");
-const { lineUpRoughly, snap } = require("./lineUp");
+const { dragDivider, shootAndCompare } = require("../e2e/rig/compare");
+const { PORTRAIT } = require("../e2e/rig/phone");
+const { inDemoStreet, walkToSpot } = require("./demoWalk");
 
 const GAP = 16;
+const SETTLE_MS = 600;
 
-async function draw() {
-  const phone = await openPhone({ scene: await streetToday() });
-  const screens = [];
-  async function keep() {
-    await phone.page.waitForTimeout(500);
-    screens.push({
-      input: await phone.page.screenshot(),
-      top: 0,
-      left: screens.length * (PORTRAIT.width + GAP),
-    });
+inDemoStreet({ viewport: PORTRAIT }, async (phone, street) => {
+  const screens = new Map();
+  async function keepFirst(name) {
+    if (screens.has(name)) return;
+    await phone.page.waitForTimeout(SETTLE_MS);
+    screens.set(name, await phone.page.screenshot());
   }
-  await phone.createProject("Church Street, 1924", await streetLongAgo());
-  await phone.openCamera();
-  await lineUpRoughly(phone);
-  await keep();
-  await phone.byId("overlay-outline").tap();
-  await phone.slideOpacity(1);
-  await phone.byText("Drawing the outline").waitFor({ state: "hidden" });
-  await snap(phone);
-  await keep();
+  await walkToSpot(phone, street, ({ id }) => keepFirst(id));
   await shootAndCompare(phone);
-  await keep();
+  await dragDivider(phone, 0.35);
+  await keepFirst("pair");
   await phone.byId("back").tap();
   await phone.byId("back").tap();
-  await keep();
-  await phone.close();
-  const width = screens.at(-1).left + PORTRAIT.width;
-  await sharp({
-    create: {
-      width,
-      height: PORTRAIT.height,
-      channels: 4,
-      background: "#0000",
-    },
-  })
-    .composite(screens)
-    .png({ compressionLevel: 9 })
-    .toFile(path.join(__dirname, "../docs/screens.png"));
-}
-
-draw();
+  await keepFirst("project");
+  const shown = ["guide-way", "guide-here", "pair", "project"];
+  await sharp(
+    shown.map((name) => screens.get(name)),
+    { join: { across: shown.length, shim: GAP, background: "#0000" } },
+  )
+    .webp({ quality: 88, smartSubsample: true })
+    .toFile(path.join(__dirname, "../docs/screens.webp"));
+});

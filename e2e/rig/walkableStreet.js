@@ -3,6 +3,10 @@ const sharp = require("sharp");
 const { loadModule } = require("../../bench/engines");
 const { stepsIn } = require("./guideWords");
 
+const { lookAt, oldPhotoOf, streetOf, walkerOf } = loadModule(
+  require.resolve("../../test/street"),
+);
+
 // Square, so that it acts as a sensor does when the window is turned.
 const SENSOR_SIDE = 1280;
 const FRAME_MS = 100;
@@ -30,23 +34,26 @@ const jpegOf = ({ data, width, height }) =>
     .jpeg({ quality: 92 })
     .toBuffer();
 
+async function greyScenery(seed) {
+  const street = streetOf(seed);
+  return {
+    oldPhoto: await jpegOf(oldPhotoOf(street)),
+    seenBy: (camera) => jpegOf(lookAt(street.walls, camera, seed)),
+  };
+}
+
 /**
- * Puts `phone` in the street of that `seed`, in the hands of a `walker` who is `distance` metres
+ * Puts `phone` in the street of that `seed`, or in other `scenery`, with a `walker` who is `distance` metres
  * from the old camera. Call it before the Camera opens; it lasts until the page is reloaded.
  * `oldPhoto` is a JPEG, and `walk(steps)` moves the walker and the camera with them.
  */
-async function enterStreet(phone, { seed, distance }) {
-  const { lookAt, oldPhotoOf, streetOf, walkerOf } = loadModule(
-    require.resolve("../../test/street"),
-  );
-  const street = streetOf(seed);
+async function enterStreet(phone, { seed, distance, scenery }) {
+  const { oldPhoto, seenBy } = scenery ?? (await greyScenery(seed));
   const walker = walkerOf(seed, distance);
   const sensor = { width: SENSOR_SIDE, height: SENSOR_SIDE };
 
   async function lookFrom(spot) {
-    const view = await jpegOf(
-      lookAt(street.walls, { ...sensor, ...spot }, seed),
-    );
+    const view = await seenBy({ ...sensor, ...spot });
     await phone.page.evaluate(
       (url) => window.showCamera(url),
       `data:image/jpeg;base64,${view.toString("base64")}`,
@@ -57,7 +64,7 @@ async function enterStreet(phone, { seed, distance }) {
   await lookFrom(walker.spot);
   return {
     walker,
-    oldPhoto: await jpegOf(oldPhotoOf(street)),
+    oldPhoto,
     lookFrom,
     walk(steps) {
       walker.walk(steps);
