@@ -39,6 +39,9 @@ export function indexParts({ project, alignment, captures = [] } = {}) {
   return project ? { project, alignment, ...pages } : {};
 }
 
+// The keys whose last write failed.
+const missed = new Set();
+
 const isSame = (one, other) =>
   shallow(one, other) || JSON.stringify(one) === JSON.stringify(other);
 
@@ -48,7 +51,10 @@ export async function updateIndex(projectId, parts, before) {
     const [key, value] = [keyOf(projectId, name), parts[name]];
     const remove = () => removeRecord(key).catch(() => {});
     if (!value) await remove();
-    else if (!isSame(value, before[name]))
-      await writeRecord(key, { value }, "library").catch(remove);
+    else if (missed.delete(key) || !isSame(value, before[name]))
+      await writeRecord(key, { value }, "library").catch(() => {
+        missed.add(key);
+        return remove();
+      });
   }
 }
