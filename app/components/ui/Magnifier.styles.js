@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 import { colors, layout, radius } from "../../theme";
-import { PAPER } from "../../utils/compare/pair";
 
 export const SIDE = 112;
 
@@ -12,7 +11,7 @@ export default StyleSheet.create({
     height: SIDE,
     borderRadius: radius.thumbnail,
     overflow: "hidden",
-    backgroundColor: PAPER,
+    backgroundColor: colors.ground,
     pointerEvents: "none",
   },
   rim: {
