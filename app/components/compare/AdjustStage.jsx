@@ -13,7 +13,7 @@ import Stage from "./Stage";
 
 /** The whole old photo holds still, and the shot is pinned onto it. */
 export default function AdjustStage({ capture, pictures, room }) {
-  const then = wholeThen(capture.alignmentSnapshot);
+  const then = wholeThen(capture);
   const panes = layOutPanes({ then, now: then }, room);
   const { size } = panes;
   const zoom = useSharedValue(IDENTITY);

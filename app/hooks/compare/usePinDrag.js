@@ -5,7 +5,11 @@ import { savePins } from "../../stores/library/matching";
 import { showError, showNotice } from "../../stores/messages";
 import { TOUCH } from "../../theme";
 import { fitPins, MAX_PINS } from "../../utils/compare/pins";
-import { matrixBeforePins, pinnedOf } from "../../utils/compare/registration";
+import {
+  matrixBeforePins,
+  pinnedOf,
+  pinnedPhotoOf,
+} from "../../utils/compare/registration";
 import { distance, invert, transformPoint } from "../../utils/geometry/matrix";
 import { clamp } from "../../utils/numbers";
 
@@ -13,7 +17,7 @@ const FOLDS = "That would fold the picture, so the pin went back.";
 
 function pinDrag({ pinned, hold, toStage }, capture) {
   const base = matrixBeforePins(capture);
-  const { overlay } = capture.alignmentSnapshot;
+  const photo = pinnedPhotoOf(capture);
 
   const keep = (pins) =>
     savePins(capture, pins).catch((error) => {
@@ -30,7 +34,7 @@ function pinDrag({ pinned, hold, toStage }, capture) {
     });
     const from = { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
     const pins = others.concat({ from, to: pin.to });
-    const matrix = fitPins(base, overlay, pins);
+    const matrix = fitPins(base, photo, pins);
     pinned.set({ pins, matrix: matrix ?? pinned.get().matrix, folds: !matrix });
   }
 

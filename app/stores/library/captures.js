@@ -27,6 +27,7 @@ import {
   captureIn,
   lastTakeOf,
   overlayOf,
+  trimOf,
   withCapture,
   withNewCapture,
 } from "../../utils/library/projectRecord";
@@ -38,13 +39,15 @@ export const captureOf = (projectId, captureId) =>
 
 /** What is known of a capture at the moment of the press. */
 export function createPendingCapture({ projectId, ...alignment }, orientation) {
+  const { project } = recordOf(projectId);
   return {
     id: uuid(),
     projectId,
     takenAt: new Date().toISOString(),
     alignmentSnapshot: {
       ...inOrientation(alignment, orientation),
-      overlay: overlayOf(recordOf(projectId).project),
+      overlay: overlayOf(project),
+      trim: trimOf(project),
     },
   };
 }

@@ -1,4 +1,4 @@
-// A pin is `{ from, to }`: one spot, in fractions of the old photo and of the shot.
+// A pin is `{ from, to }`: one spot, in fractions of the whole old photo and of the shot.
 import {
   areaScaleAt,
   compose,
@@ -6,6 +6,7 @@ import {
   fitHomography,
   fitSimilarity,
   fitTranslation,
+  IDENTITY,
   invert,
   scaling,
   transformPoint,
@@ -32,8 +33,11 @@ function folds(correction, { width, height }) {
 /** `base`, corrected so that every pin holds. Null if that would fold or mirror the picture. */
 export function fitPins(base, photo, pins) {
   "worklet";
-  // In pixels, where a turn keeps right angles.
-  const toPixels = scaling(photo.width, photo.height);
+  // In the trimmed picture's pixels, where a turn keeps right angles.
+  const toPixels = compose(
+    photo.fromWhole ?? IDENTITY,
+    scaling(photo.width, photo.height),
+  );
   const shotToPixels = compose(invert(base), toPixels);
   const correction = FITS[pins.length - 1](
     pins.map(({ from, to }) => ({

@@ -1,18 +1,31 @@
 // Where a capture's old photo lies on its shot. Each matrix here carries
-// fractions of the old photo to fractions of the shot.
+// fractions of the whole old photo to fractions of the shot, so it outlives any trim.
 import { orientationOf, overlayMatrix } from "../geometry/alignment";
+import { compose } from "../geometry/matrix";
+import { trimmedSize, trimming } from "../geometry/trim";
 import { fitPins } from "./pins";
 
 /** Raise it when the matcher's answers change. */
 export const MATCHER_VERSION = 2;
 
 /** As it lay in the viewfinder at the press. */
-export const snapshotMatrix = (capture) =>
-  overlayMatrix(
-    capture.alignmentSnapshot,
-    capture.alignmentSnapshot.overlay,
-    orientationOf(capture),
+export function snapshotMatrix(capture) {
+  const { overlay, trim, ...alignment } = capture.alignmentSnapshot;
+  return compose(
+    trimming(trim),
+    overlayMatrix(
+      alignment,
+      trimmedSize(overlay, trim),
+      orientationOf(capture),
+    ),
   );
+}
+
+/** The old photo as `fitPins` takes it, under the `trim` that it has now. */
+export const pinnedPhotoOf = ({ alignmentSnapshot, trim }) => ({
+  ...trimmedSize(alignmentSnapshot.overlay, trim),
+  fromWhole: trimming(trim),
+});
 
 export const matrixInUse = (capture, registration = capture.registration) =>
   (registration?.inUse && registration.matrix) || snapshotMatrix(capture);
@@ -52,10 +65,10 @@ export const matrixBeforePins = (capture) =>
 export function registrationWithPins(capture, pins) {
   const beforePins = withoutPins(capture.registration);
   if (pins.length === 0) return beforePins;
-  const { overlay } = capture.alignmentSnapshot;
   // If the pins that are left settle no fit, the old one still holds them.
   const matrix =
-    fitPins(matrixBeforePins(capture), overlay, pins) ?? matrixInUse(capture);
+    fitPins(matrixBeforePins(capture), pinnedPhotoOf(capture), pins) ??
+    matrixInUse(capture);
   return {
     matrix,
     origin: "pins",

@@ -69,3 +69,7 @@ export function commonRectangle(matrices) {
   }
   return largestOfShape(edges, best);
 }
+
+/** The same, but as wide as it is high. */
+export const commonSquare = (matrices) =>
+  largestOfShape(matrices.flatMap(edgesOf), 0);

@@ -5,6 +5,13 @@
 export const IDENTITY = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 /** Of a picture, in its fractions. */
 export const CENTRE = { x: 0.5, y: 0.5 };
+/** Likewise, clockwise from the top left. */
+export const UNIT_CORNERS = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
 
 // A pivot this small, among normalised points, means that they lie on a line.
 const SINGULAR = 1e-10;
@@ -47,6 +54,21 @@ export function compose(...steps) {
     a[6] * b[2] + a[7] * b[5] + a[8] * b[8],
   ]);
 }
+
+/** The same about a picture's centre, in its fractions. */
+export const aboutCentre = (matrix) =>
+  compose(
+    translation(-CENTRE.x, -CENTRE.y),
+    matrix,
+    translation(CENTRE.x, CENTRE.y),
+  );
+
+/** Turns a picture clockwise, in its fractions. */
+export const quarterTurns = (count) =>
+  aboutCentre(rotation(count * 90).map(Math.round));
+
+export const turnedSize = ({ width, height }, quarters) =>
+  quarters % 2 ? { width: height, height: width } : { width, height };
 
 /** A matrix between the fractions of two pictures, as one between their pixels. */
 export function inPixels(matrix, from, to) {

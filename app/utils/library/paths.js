@@ -1,6 +1,8 @@
 // Where things lie in app storage. Paths are relative, because iOS moves the
 // app's container, and hold no text of the user's.
 
+import { str as crc32 } from "crc-32";
+
 export const PROJECTS_FOLDER = "projects";
 
 export const projectFolder = (projectId) => `${PROJECTS_FOLDER}/${projectId}`;
@@ -26,6 +28,15 @@ export const overlayThumbnail = (overlayUri) =>
 
 export const overlayOutline = (overlayUri) =>
   `${folderOf(overlayUri)}/outline.png`;
+
+export const TRIM_FOLDER_PREFIX = "trim-";
+
+/** A cache, in a folder named after its trim, so that no path ever gets another picture. */
+export function trimmedPicture(overlayUri, { corners, aspect }) {
+  const numbers = [aspect, ...corners.flatMap(({ x, y }) => [x, y])];
+  const name = TRIM_FOLDER_PREFIX + (crc32(numbers.join()) >>> 0).toString(16);
+  return `${folderOf(overlayUri)}/${name}/picture.${extensionOf(overlayUri)}`;
+}
 
 const MIME_TYPES = {
   jpg: "image/jpeg",

@@ -1,6 +1,7 @@
 // What can be read off a project's record, and how it changes.
-import { folderOf, overlayThumbnail } from "./paths";
+import { folderOf, idInName, overlayThumbnail } from "./paths";
 
+/** The whole old photo, whatever its trim. */
 export function overlayOf(project) {
   return {
     uri: project.overlayUri,
@@ -8,6 +9,12 @@ export function overlayOf(project) {
     height: project.overlayHeight,
   };
 }
+
+export const overlayIdOf = (overlayUri) => idInName(folderOf(overlayUri));
+
+/** The trim that the project's old photo has now, or one of its earlier old photos. */
+export const trimOf = (project, overlayUri = project.overlayUri) =>
+  project.trims[overlayIdOf(overlayUri)] ?? null;
 
 /** The pictures that can stand for a capture in lists, the best first. A video may have none. */
 export const previewsOf = ({ thumbUri, kind, fileUri }) =>

@@ -6,7 +6,7 @@ import {
   orientationOf,
 } from "../geometry/alignment";
 import { capturePath, projectFolder } from "./paths";
-import { datedBy, overlayOf } from "./projectRecord";
+import { datedBy, overlayOf, trimOf } from "./projectRecord";
 import {
   ALIGNMENT,
   captureSchema,
@@ -72,8 +72,13 @@ export function rebuildCapture(files, sources, project, alignment) {
       ...(kind !== "video" && UNKNOWN_SIZE),
     },
   ]);
+  // The project's alignment was made against the project's trim.
+  const isGuessed = capture.alignmentSnapshot.scale === null;
   const alignmentSnapshot = mergeValid(schema.alignmentSnapshot, [
-    capture.alignmentSnapshot,
+    {
+      ...capture.alignmentSnapshot,
+      ...(isGuessed && { trim: trimOf(project) }),
+    },
     inOrientation(alignment, orientationOf(capture)),
     { overlay: overlayOf(project) },
   ]);

@@ -1,5 +1,6 @@
 // What each field of a project's record may hold. A schema maps a field to its test, or to a schema.
 import { GRIDS } from "../geometry/alignment";
+import { cornerSines } from "../geometry/trim";
 
 const isText = (value) => typeof value === "string" && value !== "";
 const isBoolean = (value) => typeof value === "boolean";
@@ -11,6 +12,7 @@ const between = (low, high) => (value) =>
   isNumber(value) && value >= low && value <= high;
 const oneOf = (values) => (value) => values.includes(value);
 const orNull = (schema) => (value) => value === null || fits(schema, value);
+const optional = (schema) => (value) => orNull(schema)(value ?? null);
 const listOf = (schema) => (value) =>
   Array.isArray(value) && value.every((each) => fits(schema, each));
 const mapOf = (schema) => (value) =>
@@ -21,7 +23,11 @@ const countFrom = (low) => (value) => Number.isInteger(value) && value >= low;
 
 const POINT = { x: isNumber, y: isNumber };
 
-const TRIM = { corners: rowOf(4, POINT), aspect: isPositive };
+const TRIM = {
+  corners: (value) =>
+    rowOf(4, POINT)(value) && cornerSines(value).every(isPositive),
+  aspect: isPositive,
+};
 
 export const MATCHER = {
   matcherVersion: countFrom(1),
@@ -38,7 +44,7 @@ const REGISTRATION = {
   inUse: isBoolean,
   pins: listOf({ from: POINT, to: POINT }),
   ...MATCHER,
-  beforePins: (value = null) => orNull(REGISTRATION)(value),
+  beforePins: (value) => optional(REGISTRATION)(value),
 };
 
 const VIEW = {
@@ -91,7 +97,7 @@ const PHOTO = {
   thumbUri: orNull(isPath),
   ...EXIF_FIELDS,
   durationMs: orNull(isNumber),
-  alignmentSnapshot: { ...VIEW, overlay: OVERLAY },
+  alignmentSnapshot: { ...VIEW, overlay: OVERLAY, trim: optional(TRIM) },
   registration: orNull(REGISTRATION),
 };
 
