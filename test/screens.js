@@ -8,6 +8,7 @@ import { useCaptureQueue } from "../app/stores/library/captureQueue";
 import { recordOf } from "../app/stores/library/records";
 import phone from "./fakes/phone";
 import { addProject, relaunch } from "./library";
+import { trembles } from "./tremble";
 
 const realTimeout = setTimeout;
 
@@ -109,17 +110,36 @@ const manager = { activate() {}, fail() {}, end() {} };
 const touchesOf = (points) =>
   points.map(([x, y, id], at) => ({ id: id ?? at, x, y }));
 
-/** Sends one touch event to the viewfinder. Points are `[x, y, id?]`. */
-export const touch = (kind, all, changed = all) =>
-  act(async () =>
-    getByGestureTestId("viewfinder").handlers[`onTouches${kind}`](
-      { allTouches: touchesOf(all), changedTouches: touchesOf(changed) },
-      manager,
-    ),
+let shake;
+beforeEach(() => {
+  shake = trembles();
+});
+
+const send = (kind, allTouches, changedTouches = allTouches) =>
+  getByGestureTestId("viewfinder").handlers[`onTouches${kind}`](
+    { allTouches, changedTouches },
+    manager,
   );
+
+/** Fingers on the viewfinder tremble about those points. */
+export const rest = (points, frames = 12) =>
+  act(async () => {
+    for (let frame = 0; frame < frames; frame++)
+      send("Move", touchesOf(points).map(shake));
+  });
+
+/** Sends one touch event to the viewfinder. Points are `[x, y, id?]`. Fingers tremble as they land. */
+export async function touch(kind, all, changed = all) {
+  await act(async () => send(kind, touchesOf(all), touchesOf(changed)));
+  if (kind !== "Down") return;
+  await rest(all, 3);
+  await act(async () => send("Move", touchesOf(all)));
+}
 
 export async function gesture(from, to) {
   await touch("Down", from);
+  await touch("Move", to);
+  await rest(to, 3);
   await touch("Move", to);
   await touch("Up", to);
 }

@@ -178,14 +178,19 @@ describe("on the screen", () => {
     expect(screen.getByLabelText("Undo")).toBeEnabled();
   });
 
-  test("it neither pulls the overlay from under a finger nor shows a hidden one", async () => {
+  test("it lays the overlay under a resting finger, but neither pulls it from a dragging one nor shows a hidden one", async () => {
     await startGuide();
     const home = await overlayStyle();
     await touch("Down", [[100, 100]]);
     await say(WAY, 0.1);
-    await touch("Up", [[100, 100]]);
     await pass(300);
-    expect(await overlayStyle()).toEqual(home);
+    expect(await overlayStyle()).not.toEqual(home);
+    await touch("Move", [[110, 100]]);
+    const dragged = await overlayStyle();
+    await say(WAY, 0.2);
+    await touch("Up", [[110, 100]]);
+    await pass(300);
+    expect(await overlayStyle()).toEqual(dragged);
     await tapLabel("Hide overlay");
     await say(WAY, 0.1);
     expect(screen.getByLabelText("Hide overlay")).toBeChecked();

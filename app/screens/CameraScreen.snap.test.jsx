@@ -17,6 +17,7 @@ import {
   openCamera,
   overlayStyle,
   pass,
+  rest,
   seeId,
   seeText,
   showStage,
@@ -246,7 +247,6 @@ describe("Snap", () => {
   });
 
   test.each([
-    ["a touch", () => touch("Down", [[100, 100]])],
     ["the shutter", (id) => tapId("shutter").then(() => storedCaptures(id, 1))],
     ["Reset", () => tapId("reset-alignment")],
     ["turning the phone", () => turnScreen(90)],
@@ -276,12 +276,45 @@ describe("Snap", () => {
     await openCamera();
     const home = await overlayStyle();
     await touch("Down", [[100, 100]]);
-    await touch("Move", [[101, 100]]);
+    await touch("Move", [[102, 100]]);
     const search = await startSnap();
     await touch("Move", [[105, 100]]);
     await search.find();
     await pass(500);
     expect((await overlayStyle()).translateX).toBeCloseTo(home.translateX + 5);
+  });
+
+  test.each([
+    ["lands", 0],
+    ["has dragged", 20],
+  ])(
+    "a finger that %s and then rests neither cancels it nor clears its verdict",
+    async (_, way) => {
+      await openCamera();
+      const finger = [[100 + way, 100]];
+      await touch("Down", [[100, 100]]);
+      await touch("Move", finger);
+      const search = await startSnap();
+      await rest(finger);
+      await search.find();
+      await rest(finger);
+      await touch("Up", finger);
+      await gesture(finger, finger);
+      expect(screen.getByTestId("fit-whole")).toBeOnTheScreen();
+      for (let step = way ? 2 : 1; step > 0; step--) await tapLabel("Undo");
+      expect(screen.getByLabelText("Undo")).toBeDisabled();
+    },
+  );
+
+  test("a second Snap that changes nothing to be seen is no step of Undo", async () => {
+    await openCamera();
+    const home = await overlayStyle();
+    await (await startSnap()).find();
+    await pass(500);
+    await (await startSnap()).find({ move: translation(0.001, 0) });
+    await tapLabel("Undo");
+    expect(await overlayStyle()).toEqual(home);
+    expect(screen.getByLabelText("Undo")).toBeDisabled();
   });
 
   test("the old photo is read once, however often it is tapped", async () => {

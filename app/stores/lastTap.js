@@ -6,8 +6,6 @@ import { create } from "zustand";
 export const DOUBLE_TAP_MS = 350;
 /** How far a second tap strays. The middle of a neighbouring control lies beyond it. */
 export const DOUBLE_TAP_SLOP = 40;
-/** A finger that moves less than this only trembles. */
-export const DRAG_SLOP = 10;
 
 /**
  * `tap` is `{ x, y, repeatable }` while a second one may follow, else null.

@@ -18,7 +18,10 @@ export default function useGuide({ session, frame, overlay }, camera) {
   return {
     isOn: walk !== null,
     isAvailable: canGrabGrey,
-    start: () => setWalk({ glideTo: session.glidesAsOneStep() }),
+    start() {
+      session.settle();
+      setWalk({ glideTo: session.glidesAsOneStep() });
+    },
     end: () => setWalk(null),
   };
 }

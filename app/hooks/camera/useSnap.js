@@ -3,9 +3,10 @@ import { firmTap } from "../../services/haptics";
 import { isRearranged } from "../../stores/camera/alignSession";
 import { findSnap } from "../../stores/camera/snap";
 import { showError } from "../../stores/messages";
+import { isVisibleMove } from "../../utils/geometry/snap";
 
 /**
- * Snap. A touch, or whatever changes the overlay or the camera's view, cancels its search.
+ * Snap. Whatever changes the overlay or the camera's view, cancels its search.
  * Its `verdict`, `{ fit, framing }`, stays until such a change.
  */
 export default function useSnap({ session, frame, overlay }, camera) {
@@ -28,13 +29,13 @@ export default function useSnap({ session, frame, overlay }, camera) {
     if (!isSearching && !verdict) return undefined;
     return session.live.subscribe((now, before) => {
       if (isRearranged(now, before)) clear();
-      else if (now.isTouched && !before.isTouched) cancel();
     });
-  }, [session, isSearching, verdict, cancel, clear]);
+  }, [session, isSearching, verdict, clear]);
   useEffect(() => clear, [frame, canGrabGrey, clear]);
 
   function start() {
     if (search.current) return;
+    session.settle();
     search.current = new AbortController();
     const { signal } = search.current;
     const { alignment } = session.getState();
@@ -43,7 +44,11 @@ export default function useSnap({ session, frame, overlay }, camera) {
     findSnap({ alignment, overlay, frame, grabGrey }, signal).then(
       ({ snapped, fit, framing }) => {
         if (signal.aborted) return;
-        if (snapped) session.glideTo(snapped);
+        if (snapped)
+          session.glideTo(
+            snapped,
+            isVisibleMove(alignment, snapped, frame, overlay),
+          );
         if (fit === "whole" && !framing) firmTap();
         cancel();
         setVerdict({ fit, framing });

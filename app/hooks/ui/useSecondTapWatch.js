@@ -1,5 +1,6 @@
 import { useRef } from "react";
-import { DRAG_SLOP, isSecondTap } from "../../stores/lastTap";
+import { isSecondTap } from "../../stores/lastTap";
+import { DRAG_SLOP } from "../../utils/touchSlop";
 
 /**
  * For a control that takes both taps and drags. Put `props` on a view around it;

@@ -31,6 +31,8 @@ export function createAlignSession(alignment) {
       // The gesture owns the placement while fingers move. Any other change makes a new `lastEdit`.
       lastEdit: null,
       isTouched: false,
+      // Whether the fingers have moved since they landed, or since `lastEdit`.
+      isDragged: false,
       mode: "overlay",
       fine: false,
       display: "shown",
@@ -57,6 +59,7 @@ export function createAlignSession(alignment) {
     const after = { ...before, ...placementOf(next) };
     const remembers = isNewStep && !shallow(before, after);
     align(after, {
+      isDragged: false,
       history: remembers ? [...history.slice(1 - UNDO_STEPS), before] : history,
       ...more,
     });
@@ -65,30 +68,36 @@ export function createAlignSession(alignment) {
   return {
     ...store,
 
-    setTouched: (isTouched) => set({ isTouched }),
+    setTouched: (isTouched) => set({ isTouched, isDragged: false }),
     followTouch(next, isNewStep) {
-      if (isNewStep) return place(next, true);
+      if (isNewStep) return place(next, true, { isDragged: true });
+      // A move that the UI thread sent before it heard of an edit.
+      if (!get().isDragged) return;
       const { opacity, grid, outline } = get().alignment;
       setLive({ alignment: { ...next, opacity, grid, outline } });
     },
+    /** Fingers that have been dragging count as resting again. */
+    settle: () => set({ lastEdit: {}, isDragged: false }),
     edit: (change, isNewStep) =>
       place(change(get().alignment), isNewStep, {
         lastEdit: {},
       }),
-    glideTo: (next) => place(next, true, edited({ glides: true })),
+    glideTo: (next, isNewStep) =>
+      place(next, isNewStep, edited({ glides: true })),
     /** Gives a glide whose moves are all one step of Undo, with whatever came between them. A hidden overlay stays hidden. */
     glidesAsOneStep() {
       let step;
-      return (next) => {
-        const { alignment, history } = get();
+      return (next, isNewStep) => {
+        const { history } = get();
+        const glide = { lastEdit: { glides: true } };
         const at = history.indexOf(step);
-        if (at < 0) step = placementOf(alignment);
-        const earlier =
-          at < 0 ? history.slice(1 - UNDO_STEPS) : history.slice(0, at);
-        place(next, false, {
-          history: [...earlier, step],
-          lastEdit: { glides: true },
-        });
+        if (at >= 0)
+          return place(next, false, {
+            history: history.slice(0, at + 1),
+            ...glide,
+          });
+        place(next, isNewStep, glide);
+        if (get().history !== history) step = get().history.at(-1);
       };
     },
     flip: (axis) => place(flipOverlay(get().alignment, axis), true, edited()),
@@ -97,6 +106,7 @@ export function createAlignSession(alignment) {
       const { history } = get();
       align(history.at(-1), {
         history: history.slice(0, -1),
+        isDragged: false,
         ...edited({ isUndo: true }),
       });
     },

@@ -5,7 +5,7 @@ import { ZOOM_CURVE } from "../../services/camera/capabilities";
 import { firmTap } from "../../services/haptics";
 import { orientationOf, overlayMatrix } from "../../utils/geometry/alignment";
 import { magnificationAt } from "../../utils/geometry/cameraZoom";
-import { snapOverlay } from "../../utils/geometry/snap";
+import { isVisibleMove, snapOverlay } from "../../utils/geometry/snap";
 import { framingOf } from "../../utils/geometry/snapFraming";
 import { createGuide } from "../../utils/guide/guide";
 import { MATCH_SIDE } from "../../utils/matching/findMatch";
@@ -82,10 +82,11 @@ export function startGuide(view, { glideTo, onEnd }) {
   }
 
   function lay(placement) {
-    const { alignment, isTouched } = session.getState();
+    const { alignment, isDragged } = session.getState();
     const laid = snapOverlay(alignment, placement, frame, overlay);
     framing = framingOf(laid, overlay);
-    if (!isTouched) glideTo(laid);
+    if (!isDragged)
+      glideTo(laid, isVisibleMove(alignment, laid, frame, overlay));
   }
 
   function onAdvice({ placement, ...advice }) {

@@ -1,5 +1,6 @@
 // A grip is where the fingers were, and the `start` of what they move, when the set
 // of fingers last changed. Every move is solved from it, so no error builds up.
+import { extendTrail, isDeliberate, startTrail } from "../touchSlop";
 
 // Closer fingers than this give no trustworthy angle or distance.
 const MIN_SPAN = 4;
@@ -12,7 +13,7 @@ export function takeGrip(previous, touches, start) {
     .filter((touch) => steering.includes(touch.id))
     .concat(touches.filter((touch) => !steering.includes(touch.id)))
     .slice(0, 2)
-    .map((touch) => ({ id: touch.id, x: touch.x, y: touch.y }));
+    .map((touch) => ({ id: touch.id, ...startTrail(touch) }));
   return fingers.length > 0 ? { fingers, start } : null;
 }
 
@@ -43,4 +44,22 @@ export function motionSince(grip, touches) {
     factor: spread ? now.length / before.length : 1,
     turnDeg: spread ? now.degrees - before.degrees : 0,
   };
+}
+
+/** The grip, with each finger's trail brought up to `touches`, which hold them all. */
+export function trailGrip(grip, touches) {
+  "worklet";
+  const fingers = grip.fingers.map((finger) =>
+    extendTrail(
+      finger,
+      touches.find((touch) => touch.id === finger.id),
+    ),
+  );
+  return { ...grip, fingers };
+}
+
+/** Whether a finger's trail is more than a tremble. */
+export function isGripMoved({ fingers }, isLifted) {
+  "worklet";
+  return fingers.some((finger) => isDeliberate(finger, isLifted));
 }

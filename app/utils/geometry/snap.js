@@ -1,7 +1,7 @@
-import { wrapDegrees } from "../numbers";
+import { clamp, wrapDegrees } from "../numbers";
 import { carryOverlay, orientationOf, overlayMatrix } from "./alignment";
 import { motionSince, takeGrip } from "./grip";
-import { compose, scaling, transformPoint } from "./matrix";
+import { compose, distance, invert, scaling, transformPoint } from "./matrix";
 
 /** Puts the overlay where `matrix` says, as two fingers on opposite corners would. */
 export function snapOverlay(alignment, matrix, frame, photo) {
@@ -19,6 +19,22 @@ export function snapOverlay(alignment, matrix, frame, photo) {
     cornersUnder(matrix),
   );
   return carryOverlay(alignment, motion, frame, photo);
+}
+
+/** Whether any of the overlay that is in the frame lies a pixel or more apart in two alignments. */
+export function isVisibleMove(from, to, frame, photo) {
+  const [before, after] = [from, to].map((alignment) =>
+    compose(
+      overlayMatrix(alignment, photo, orientationOf(frame)),
+      scaling(frame.width, frame.height),
+    ),
+  );
+  const move = compose(invert(before), after);
+  return [0, 1, 2, 3].some((at) => {
+    const { x, y } = transformPoint(before, { x: at % 2, y: at >> 1 });
+    const seen = { x: clamp(x, 0, frame.width), y: clamp(y, 0, frame.height) };
+    return distance(seen, transformPoint(move, seen)) >= 1;
+  });
 }
 
 /** The alignment at `progress`, 0 to 1, of a glide. Both ends have the same orientation. */
