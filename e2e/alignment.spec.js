@@ -17,10 +17,10 @@ test("acceptance 4: pinch, rotate and drag transform the overlay, and the same a
 }) => {
   const phone = await launchCamera();
   await expectDotsAt(phone, await carryDots(phone, ASKEW));
-  await phone.byLabel("Flip horizontal").tap();
-  await phone.byLabel("Grid: off").tap();
+  await phone.tapTool("Flip horizontal");
+  await phone.tapTool("Grid: off");
   await phone.slideOpacity(0.8);
-  await phone.byId("mode-camera").tap();
+  await phone.tapTool("mode-camera");
   await phone.fingers.gesture(
     [
       { x: 150, y: 300 },
@@ -45,7 +45,7 @@ test("acceptance 5: in Camera mode a pinch zooms the camera and the overlay stay
   launchCamera,
 }) => {
   const phone = await launchCamera();
-  await phone.byId("mode-camera").tap();
+  await phone.tapTool("mode-camera");
   const before = await dotsIn(phone);
   await carryDots(phone, motion({ factor: 2, degrees: 20, dx: 10 }));
   await expectDotsAt(
@@ -88,9 +88,9 @@ test("acceptance 6: thirds shows 2 + 2 lines, and fine a denser grid, on white a
       ];
     };
     expect(await lines()).toEqual([0, 0]);
-    await phone.byLabel("Grid: off").tap();
+    await phone.tapTool("Grid: off");
     expect(await lines()).toEqual([2, 2]);
-    await phone.byLabel("Grid: thirds").tap();
+    await phone.tapTool("Grid: thirds");
     expect(await lines()).toEqual([8, 11]);
   }
 });
@@ -174,7 +174,7 @@ test("scale stops at 0.1 and 10 with no jump, and the overlay cannot be dragged 
   launchCamera,
 }) => {
   const phone = await launchCamera();
-  await phone.byLabel("Fine adjust").tap();
+  await phone.tapTool("Fine adjust");
   const span = (half) => [
     { x: 195 - half, y: 300 },
     { x: 195 + half, y: 300 },
@@ -199,14 +199,14 @@ test("fine adjust moves by a pixel, turns and scales by tenths; flips mirror; Un
 }) => {
   const phone = await launchCamera();
   const { red, width, height } = await dotsIn(phone);
-  await phone.byLabel("Flip horizontal").tap();
-  await phone.byLabel("Flip vertical").tap();
-  await phone.byLabel("Fine adjust").tap();
+  await phone.tapTool("Flip horizontal");
+  await phone.tapTool("Flip vertical");
+  await phone.tapTool("Fine adjust");
   for (const label of ["Move right", "Move right", "Move up"])
     await phone.byLabel(label).tap();
   const placed = [{ x: width - red.x + 2, y: height - red.y - 1 }];
   await expectDotsAt(phone, placed, "fine step error");
-  await phone.byId("reset-alignment").tap();
+  await phone.tapTool("reset-alignment");
   await expectDotsAt(phone, [red], "reset error");
   await phone.byLabel("Undo").tap();
   await expectDotsAt(phone, placed, "undo error");
@@ -231,6 +231,7 @@ test("a mouse drags, and its wheel scales, turns and zooms about the pointer", a
   await keyboard.down("Shift");
   await mouse.wheel(0, 500);
   await keyboard.up("Shift");
+  await phone.byId("camera-tools").click();
   await phone.byLabel("Fine adjust").click();
   await expect(phone.byText(/^(5\.0°|122\.1%)$/)).toHaveCount(2);
   await expectDotsAt(phone, [red], "mouse slip");
@@ -250,6 +251,7 @@ test("while a finger holds the overlay, another works the buttons, the ruler and
   const { fingers } = phone;
   const home = await phone.pointOn("overlay");
   const resting = [{ x: 120, y: 300 }];
+  await phone.openTools();
   await fingers.down([{ x: 100, y: 300 }]);
   await fingers.glide([{ x: 100, y: 300 }], resting);
   await fingers.tapBeside(resting, await phone.pointOn("opacity-up"));
@@ -293,13 +295,13 @@ test("zoom is shown, with a warning in either mode while it leaves a small photo
   launchCamera,
 }) => {
   const phone = await launchCamera();
-  await phone.byId("mode-camera").tap();
+  await phone.tapTool("mode-camera");
   await phone.byId("viewfinder").hover();
   await phone.page.mouse.wheel(0, -9000);
   await expect(phone.byId("mode-camera")).toContainText("8.0×");
-  await phone.byId("mode-overlay").tap();
+  await phone.tapTool("mode-overlay");
   await expect(phone.byId("camera-status")).toContainText("only 111×148 px");
-  await phone.byId("reset-alignment").tap();
+  await phone.tapTool("reset-alignment");
   await expect(phone.byText(/×/)).toHaveCount(0);
 });
 

@@ -75,7 +75,7 @@ test("the shot lies where the snapshot says, after the old photo was moved and r
   const phone = await launchCamera();
   await layRedOnGreen(phone);
   await phone.shoot();
-  await phone.byId("reset-alignment").tap();
+  await phone.tapTool("reset-alignment");
   await phone.byId("back").tap();
   await phone.byLabel("Replace overlay").tap();
   await phone.pick(await plain("#fff"));

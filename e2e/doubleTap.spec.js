@@ -113,6 +113,7 @@ for (const pointer of Object.keys(POINTERS)) {
     }
     await tapTimes(byId("opacity-up"), 4);
     await expect(byId("opacity-value")).toContainText("54");
+    await phone.openTools();
     await tapTimes(byLabel("Grid: off"), 2);
     await expect(byLabel("Grid: fine")).toBeVisible();
     await tapTimes(byLabel("Flip horizontal"), 2);

@@ -73,7 +73,7 @@ test("Snap points to Guide; opacity works while it guides, a zoom and a turn res
   );
   await expect(phone.byId("guide-way")).toBeVisible();
 
-  await phone.byId("mode-camera").tap();
+  await phone.tapTool("mode-camera");
   const fingers = [
     await phone.pointOn("viewfinder", 0.4),
     await phone.pointOn("viewfinder", 0.6),

@@ -89,8 +89,10 @@ for (const [width, height, insets] of SCREENS)
       await streetLongAgo(),
     );
     await phone.openCamera();
+    await expectTidy("snap", true);
+    await phone.openTools();
     await expectTidy("mode-overlay", true);
-    await phone.byLabel("Fine adjust").tap();
+    await phone.tapTool("Fine adjust");
     await phone.shoot();
     await expectTidy("shutter", true);
     await phone.byId("mode-video").tap();
@@ -133,7 +135,9 @@ for (const textScale of [1, 2])
       }
     }
     await expectWhole();
-    await phone.byLabel("Fine adjust").tap();
+    await phone.openTools();
+    await expectWhole();
+    await phone.tapTool("Fine adjust");
     await phone.shoot();
     await expect(phone.byText("Saved without location")).toBeVisible();
     await expect(phone.byLabel("Make larger")).toBeVisible();
@@ -149,7 +153,10 @@ test("the Camera names its less usual controls, in text of 11 px or more with ro
   launchCamera,
 }) => {
   const phone = await launchCamera();
+  await phone.openTools();
   for (const word of [
+    /^Flip horizontal$/,
+    /^Flip vertical$/,
     /^Reset$/,
     /^Hide$/,
     /^Blink$/,

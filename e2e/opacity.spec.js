@@ -172,6 +172,7 @@ test("hiding keeps the value, a hold hides only while held, a slow tap shows, an
       [await phone.pointOn("viewfinder")],
       [await phone.pointOn("viewfinder", 0.8)],
     );
+  await phone.openTools();
   const eye = await phone.byLabel("Hide overlay").boundingBox();
   await phone.fingers.down([{ x: eye.x + 22, y: eye.y + 22 }]);
   await expect(overlay).toHaveCSS("opacity", "0");
@@ -179,14 +180,14 @@ test("hiding keeps the value, a hold hides only while held, a slow tap shows, an
   await phone.page.waitForTimeout(200);
   await expect(overlay).toHaveCSS("opacity", "0.5");
 
-  await phone.byLabel("Hide overlay").tap();
+  await phone.tapTool("Hide overlay");
   await phone.fingers.down([{ x: eye.x + 22, y: eye.y + 22 }]);
   await phone.page.waitForTimeout(380);
   await phone.fingers.up();
   await phone.painted();
   await expect(overlay).toHaveCSS("opacity", "0.5");
 
-  await phone.byLabel("Hide overlay").tap();
+  await phone.tapTool("Hide overlay");
   await expect(phone.byText("Overlay hidden")).toBeVisible();
   await drag();
   await phone.slideOpacity(0);
@@ -201,7 +202,7 @@ test("Blink swings the overlay while gestures and the shutter work, until the sl
 }) => {
   const phone = await launchCamera();
   await carryDots(phone, motion({ dx: 5 }));
-  await phone.byLabel("Blink").tap();
+  await phone.tapTool("Blink");
   for (const isHigh of [false, true, false, true])
     await phone.page.waitForFunction(
       (high) =>

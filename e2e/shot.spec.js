@@ -31,7 +31,7 @@ for (const [name, sensor, viewport, pinch, size] of [
       scene: await dottedScene(...sensor),
       viewport,
     });
-    await phone.byId("mode-camera").tap();
+    await phone.tapTool("mode-camera");
     const { x, y } = await phone.pointOn("viewfinder");
     await phone.fingers.gesture(
       ...[50, 50 * pinch].map((half) => [
@@ -39,10 +39,10 @@ for (const [name, sensor, viewport, pinch, size] of [
         { x: x + half, y },
       ]),
     );
-    await phone.byLabel("Hide overlay").tap();
+    await phone.tapTool("Hide overlay");
     const seen = await dotsIn(phone);
-    await phone.byLabel("Hide overlay").tap();
-    await phone.byLabel("Grid: off").tap();
+    await phone.tapTool("Hide overlay");
+    await phone.tapTool("Grid: off");
     const jpeg = await shootAndShare(phone);
     const shot = await pixelsOf(jpeg);
     expect([shot.width, shot.height]).toEqual(size);

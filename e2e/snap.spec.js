@@ -44,12 +44,12 @@ for (const [name, viewport, isMirrored, zoom] of [
       photo,
       viewport,
     });
-    if (isMirrored) await phone.byLabel("Flip horizontal").tap();
+    if (isMirrored) await phone.tapTool("Flip horizontal");
     await phone.fingers.gesture(
       ...liningUp(await phone.byId("viewfinder").boundingBox()),
     );
     for (const mode of ["mode-camera", "mode-overlay"]) {
-      await phone.byId(mode).tap();
+      await phone.tapTool(mode);
       await pinch(phone, motion({ factor: zoom }));
     }
     const right = await overlayEdges(phone);
@@ -138,7 +138,7 @@ test("Snap says when to zoom in, finds the photo again after it, and says when t
     photo,
     viewport,
   });
-  await phone.byId("mode-camera").tap();
+  await phone.tapTool("mode-camera");
   for (const [factor, words] of [
     [1, /Fits, but it is small.*zoom in/],
     [2, /Fits throughout/],

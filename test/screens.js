@@ -48,6 +48,14 @@ export const tapLabel = async (label) =>
 export const seeId = (id) => until(() => screen.getByTestId(id));
 export const seeText = (text) => until(() => screen.getByText(text));
 
+/** Taps one of the Camera's tools, by its label or test ID, and leaves them open. */
+export async function tapTool(name) {
+  const find = () =>
+    screen.queryByTestId(name) ?? screen.queryByLabelText(name);
+  if (!find()) await tapId("camera-tools");
+  await tap(find());
+}
+
 export function turnScreen(screenDeg) {
   phone.screenDeg = screenDeg;
   const [width, height] = screenDeg % 180 ? [844, 390] : [390, 844];

@@ -14,6 +14,7 @@ import {
   storedCaptures,
   tapId,
   tapLabel,
+  tapTool,
   touch,
   turnScreen,
   until,
@@ -90,7 +91,7 @@ describe("opacity", () => {
   test("a hidden overlay keeps its value, says where it is, ignores touches, and returns with the slider", async () => {
     await openCamera();
     const before = await overlayStyle();
-    await tapLabel("Hide overlay");
+    await tapTool("Hide overlay");
     await gesture(...PINCH);
     expect(await overlayStyle()).toEqual({ ...before, opacity: 0 });
     await seeText(/Overlay hidden/);
@@ -101,12 +102,12 @@ describe("opacity", () => {
   test("a hold on the eye peeks and goes back to how it was, but shows a hidden overlay", async () => {
     await openCamera();
     const eye = () => screen.getByLabelText("Hide overlay");
-    await tapLabel("Blink");
+    await tapTool("Blink");
     fireEvent(eye(), "longPress");
     expect((await overlayStyle()).opacity).toBe(0);
     fireEvent(eye(), "pressOut");
     expect(screen.getByLabelText("Blink")).toBeChecked();
-    await tapLabel("Hide overlay");
+    await tapTool("Hide overlay");
     fireEvent(eye(), "longPress");
     fireEvent(eye(), "pressOut");
     expect((await overlayStyle()).opacity).toBe(0.5);
@@ -114,7 +115,7 @@ describe("opacity", () => {
 
   test("Blink swings between 0 and 100, leaves the stored value alone, and stops at the slider", async () => {
     const id = await openCamera();
-    await tapLabel("Blink");
+    await tapTool("Blink");
     const seen = [];
     for (let frame = 0; frame < 130; frame++)
       seen.push((await overlayStyle()).opacity);
@@ -155,7 +156,7 @@ describe("alignment", () => {
   test("acceptance 5: in Camera mode a pinch zooms on the platform's curve, and the overlay stays", async () => {
     await openCamera();
     const before = await overlayStyle();
-    await tapId("mode-camera");
+    await tapTool("mode-camera");
     for (const magnification of [2, 4]) {
       await gesture(...PINCH);
       const { zoom } = nativeCamera().props;
@@ -175,9 +176,9 @@ describe("alignment", () => {
         .map(({ props }) => (props.x1 === props.x2 ? "|" : "-"))
         .join("");
     expect(directions()).toBe("");
-    await tapLabel("Grid: off");
+    await tapTool("Grid: off");
     expect(directions()).toBe("||--");
-    await tapLabel("Grid: thirds");
+    await tapTool("Grid: thirds");
     expect(directions()).toBe("|".repeat(8) + "-".repeat(11));
   });
 
@@ -265,8 +266,8 @@ describe("alignment", () => {
     const steps = [await overlayStyle()];
     for (const act of [
       () => gesture(...PINCH),
-      () => tapLabel("Flip horizontal"),
-      () => tapLabel("Flip vertical"),
+      () => tapTool("Flip horizontal"),
+      () => tapTool("Flip vertical"),
     ]) {
       await act();
       steps.push(await overlayStyle());
@@ -276,7 +277,7 @@ describe("alignment", () => {
       scaleX: -steps[1].scaleX,
       scaleY: -steps[1].scaleY,
     });
-    await tapId("reset-alignment");
+    await tapTool("reset-alignment");
     expect(await overlayStyle()).toEqual(steps[0]);
     await tapId("opacity-up");
     for (const step of steps.reverse()) {
@@ -300,7 +301,7 @@ describe("alignment", () => {
     const id = await openCamera();
     const { freeBytes } = phone;
     phone.freeBytes = 0;
-    await tapLabel("Fine adjust");
+    await tapTool("Fine adjust");
     await tapLabel("Make larger");
     await pass(1000);
     await seeText(/Alignment not saved/);

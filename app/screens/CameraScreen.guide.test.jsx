@@ -16,6 +16,7 @@ import {
   storedCaptures,
   tapId,
   tapLabel,
+  tapTool,
   touch,
   turnScreen,
   until,
@@ -129,7 +130,7 @@ describe("on the screen", () => {
     }
   }
   async function zoom() {
-    await tapId("mode-camera");
+    await tapTool("mode-camera");
     await gesture(
       [
         [150, 100],
@@ -191,7 +192,7 @@ describe("on the screen", () => {
     await touch("Up", [[110, 100]]);
     await pass(300);
     expect(await overlayStyle()).toEqual(dragged);
-    await tapLabel("Hide overlay");
+    await tapTool("Hide overlay");
     await say(WAY, 0.1);
     expect(screen.getByLabelText("Hide overlay")).toBeChecked();
   });
@@ -199,7 +200,7 @@ describe("on the screen", () => {
   test.each([
     ["zooming", zoom],
     ["turning the phone", () => turnScreen(90)],
-    ["a flip", () => tapLabel("Flip horizontal")],
+    ["a flip", () => tapTool("Flip horizontal")],
   ])(
     "%s starts it afresh, and the old look's answer is dropped",
     async (_, change) => {

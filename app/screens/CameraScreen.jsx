@@ -44,13 +44,23 @@ export default function CameraScreen({ route }) {
     paddingLeft: left,
   };
 
+  const [showsTools, setShowsTools] = useState(false);
+  function toggleTools() {
+    if (session.getState().fine) session.toggleFine();
+    setShowsTools((shows) => !shows);
+  }
+
   // One tree for both orientations, so that turning the phone keeps the camera running.
   return (
     <View style={[styles.screen, safeArea, isBeside && styles.wide]}>
       {camera.feed.status === "ready" && <StayAwake />}
       <ToolStrip
+        projectId={projectId}
         session={session}
         columns={columns}
+        zoomInfo={camera.zoomInfo}
+        isOpen={showsTools}
+        onToggle={toggleTools}
         disabled={camera.feed.isStopped}
       />
       <View style={styles.centred}>
@@ -61,6 +71,7 @@ export default function CameraScreen({ route }) {
           projectId={projectId}
           camera={camera}
           panel={panel}
+          showsTools={showsTools}
           disabled={camera.feed.isStopped}
           isDrawingOutline={picture.isDrawingOutline}
           {...scene}

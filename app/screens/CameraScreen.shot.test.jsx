@@ -14,6 +14,7 @@ import {
   storedCaptures,
   tapId,
   tapLabel,
+  tapTool,
   turnScreen,
   until,
 } from "../../test/screens";
@@ -120,7 +121,7 @@ describe("the shot is what the viewfinder showed", () => {
   test("a wide sensor is cropped to the frame, zoom is not applied twice, and the photo is encoded once", async () => {
     phone.sensor = { width: 1600, height: 900 };
     const id = await openCamera();
-    await tapId("mode-camera");
+    await tapTool("mode-camera");
     await gesture(
       [
         [100, 100],

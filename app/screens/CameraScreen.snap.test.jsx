@@ -24,6 +24,7 @@ import {
   storedCaptures,
   tapId,
   tapLabel,
+  tapTool,
   touch,
   turnScreen,
   until,
@@ -109,7 +110,7 @@ describe("Snap", () => {
     const fingers = liningUp({ x: 0, y: 0, width: 520, height: 390 });
     await gesture(...fingers.map((pair) => pair.map(({ x, y }) => [x, y])));
     const right = await overlayStyle();
-    await tapId("reset-alignment");
+    await tapTool("reset-alignment");
     await gesture(
       [
         [200, 200],
@@ -163,7 +164,7 @@ describe("Snap", () => {
     [
       "zooming",
       async () => {
-        await tapId("mode-camera");
+        await tapTool("mode-camera");
         await gesture(
           [
             [100, 100],
@@ -248,7 +249,7 @@ describe("Snap", () => {
 
   test.each([
     ["the shutter", (id) => tapId("shutter").then(() => storedCaptures(id, 1))],
-    ["Reset", () => tapId("reset-alignment")],
+    ["Reset", () => tapTool("reset-alignment")],
     ["turning the phone", () => turnScreen(90)],
     ["Video mode", switchToVideo],
     [
@@ -352,8 +353,8 @@ describe("Outline", () => {
     const id = await openCamera();
     const photo = shownFile();
     const home = await overlayStyle();
-    await tapLabel("Flip vertical");
-    await tapLabel("Hide overlay");
+    await tapTool("Flip vertical");
+    await tapTool("Hide overlay");
     await tapId("overlay-outline");
     await until(() => expect(shownFile()).toMatch(/outline.*png$/));
     expect((await overlayStyle()).opacity).toBe(0.5);

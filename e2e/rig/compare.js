@@ -17,7 +17,7 @@ async function shootAndCompare(phone) {
 
 /** Flips, shrinks and turns the old photo, with its red dot on the scene's green one. */
 async function layRedOnGreen(phone) {
-  await phone.byLabel("Flip horizontal").tap();
+  await phone.tapTool("Flip horizontal");
   const { green } = await dotsIn(phone);
   await carryDots(phone, (red, blue) => {
     const [a, b] = motion({ factor: 0.7, degrees: 20 })(red, blue);

@@ -71,6 +71,12 @@ function controlsOf(page, fingers) {
     await painted();
   }
 
+  async function openTools() {
+    const button = byId("camera-tools");
+    if ((await button.getAttribute("aria-expanded")) !== "true")
+      await button.tap();
+  }
+
   async function download(button) {
     const starting = page.waitForEvent("download");
     await button.tap();
@@ -91,6 +97,12 @@ function controlsOf(page, fingers) {
     createProject,
     cameraReady,
     download,
+    openTools,
+    /** Taps one of the Camera's tools, by its label or test ID, and leaves them open. */
+    async tapTool(name) {
+      await openTools();
+      await byLabel(name).or(byId(name)).tap();
+    },
     async openCamera() {
       await byId("open-camera").tap();
       await cameraReady();

@@ -5,51 +5,59 @@ import styles from "./AidButton.styles";
 import CameraButton from "./CameraButton";
 import ControlText from "./ControlText";
 
-/** An icon with its word. A main one is a pill, or a tile where `isTile`. With `on` it is a toggle. */
+/**
+ * An icon over its word. A main one is outlined: a pill, or a tile where `isTile`.
+ * With `on` it is a toggle. `children` lie over the icon, as a badge does.
+ */
 export default function AidButton({
   icon,
+  iconAs: Glyph = Icon,
   word,
   on,
-  isBusy,
+  isLit = on,
   isMain,
   isTile,
+  style,
+  children,
   ...props
 }) {
-  const isActive = on || isBusy;
   const isPill = isMain && !isTile;
   const toggle =
     on === undefined ? null : { role: "switch", "aria-checked": on };
   return (
     <CameraButton
       label={word}
-      aria-busy={isBusy}
       slotStyle={isMain && styles.mainSlot}
-      style={styles.target}
+      style={[styles.target, style]}
       {...toggle}
       {...props}
     >
       <View
         style={[
-          isPill ? styles.pill : styles.tile,
+          isPill ? styles.pill : styles.stack,
           isMain && styles.main,
-          isMain && isActive && styles.active,
+          isMain && isTile && styles.tile,
+          isMain && isLit && styles.active,
         ]}
       >
-        <Icon
-          name={icon}
-          size={isMain ? 18 : 20}
-          color={isActive ? colors.accent : colors.text}
-        />
+        <View style={styles.icon}>
+          <Glyph
+            name={icon}
+            size={isMain ? 18 : 20}
+            color={isLit ? colors.accent : colors.text}
+          />
+        </View>
         <ControlText
-          allowFontScaling={!isTile}
+          allowFontScaling={Boolean(isPill)}
           style={[
             isPill ? styles.word : styles.caption,
             !isMain && styles.quiet,
-            isActive && styles.activeText,
+            isLit && styles.activeText,
           ]}
         >
           {word}
         </ControlText>
+        {children}
       </View>
     </CameraButton>
   );

@@ -4,18 +4,14 @@ import { colors, layout, radius, TOUCH, type } from "../../theme";
 export default StyleSheet.create({
   mainSlot: { flex: 1 },
   target: { justifyContent: "center" },
-  tile: {
-    ...layout.centred,
-    height: TOUCH,
-    marginHorizontal: "2%",
-    borderRadius: radius.row,
-  },
+  stack: layout.centred,
+  icon: { ...layout.centred, height: 21 },
+  tile: { height: TOUCH, borderRadius: radius.row },
   pill: {
     ...layout.row,
     justifyContent: "center",
     gap: 6,
-    height: 38,
-    marginHorizontal: 2,
+    height: 40,
     borderRadius: radius.pill,
   },
   main: {
@@ -25,7 +21,7 @@ export default StyleSheet.create({
   },
   active: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   word: type.strong,
-  caption: { ...type.small, letterSpacing: -0.2 },
+  caption: { ...type.small, lineHeight: 14, letterSpacing: -0.2 },
   quiet: { color: colors.secondary },
   activeText: { color: colors.accent },
 });

@@ -6,7 +6,8 @@ import styles from "./CameraControls.styles";
 import { FineMove, FineScale, FineTurn } from "./FineAdjust";
 import ModeSwitch from "./ModeSwitch";
 import OpacityControl from "./OpacityControl";
-import OverlayAids, { GuideButton } from "./OverlayAids";
+import OverlayAids from "./OverlayAids";
+import OverlayTools from "./OverlayTools";
 import ShutterRow from "./ShutterRow";
 import StatusLine from "./StatusLine";
 
@@ -14,16 +15,22 @@ function Pair({ left, right, isEven }) {
   return (
     <View style={styles.pair}>
       <View style={styles.share}>{left}</View>
-      <View style={isEven ? styles.share : styles.aside}>{right}</View>
+      {right && (
+        <View style={isEven ? styles.share : styles.aside}>{right}</View>
+      )}
     </View>
   );
 }
 
-/** The panel below or beside the viewfinder. Its room is fixed, so the frame never shifts. */
+/**
+ * The panel below or beside the viewfinder. The tools and Fine adjust take turns in
+ * its deck, whose room is fixed, so that the frame, the opacity and the shutter never shift.
+ */
 export default function CameraControls({
   projectId,
   camera,
   panel,
+  showsTools,
   disabled,
   isDrawingOutline,
   ...scene
@@ -34,6 +41,7 @@ export default function CameraControls({
   const guide = useGuide(scene, camera);
   const isFine = useStore(session, (state) => state.fine);
   const control = { session, disabled };
+  const isStatusShared = showsTools && !isNarrow;
 
   const status = (
     <StatusLine
@@ -41,26 +49,13 @@ export default function CameraControls({
       camera={camera}
       snap={snap}
       isDrawingOutline={isDrawingOutline}
-      isCentred={isNarrow}
+      showsTools={showsTools}
+      isCentred={!isStatusShared}
       {...scene}
     />
   );
-  const mode = (
-    <View style={styles.pair}>
-      <View style={styles.share}>
-        <ModeSwitch zoomInfo={camera.zoomInfo} {...control} />
-      </View>
-      {!panel.hasFiveAbreast && (
-        <GuideButton
-          isTile
-          guide={guide}
-          snap={snap}
-          slotStyle={styles.guide}
-          {...control}
-        />
-      )}
-    </View>
-  );
+  const mode = <ModeSwitch zoomInfo={camera.zoomInfo} {...control} />;
+  const tools = <OverlayTools isTerse={panel.isTerse} {...control} />;
   const turn = <FineTurn disabled={disabled} {...scene} />;
   const scale = <FineScale disabled={disabled} {...scene} />;
   const move = <FineMove disabled={disabled} {...scene} />;
@@ -77,21 +72,22 @@ export default function CameraControls({
         { width: panel.width, paddingHorizontal: panel.margin },
       ]}
     >
-      {isNarrow ? (
-        <View>
-          {status}
-          {isFine ? <Pair isEven left={turn} right={scale} /> : mode}
-          {isFine && move}
+      <View style={{ height: panel.deckHeight }}>
+        <View style={styles.status}>
+          <Pair
+            left={status}
+            right={isStatusShared && (isFine ? turn : mode)}
+          />
         </View>
-      ) : (
-        <View>
-          <Pair left={status} right={isFine ? turn : mode} />
-          {isFine && <Pair left={move} right={scale} />}
-        </View>
-      )}
-      {(!isFine || panel.hasSpareRow) && (
-        <OverlayAids snap={snap} guide={guide} panel={panel} {...control} />
-      )}
+        {showsTools &&
+          isNarrow &&
+          (isFine ? <Pair isEven left={turn} right={scale} /> : mode)}
+        {showsTools && !isFine && tools}
+        {isFine && <Pair left={move} right={!isNarrow && scale} />}
+        {(!showsTools || panel.hasSpareRow) && (
+          <OverlayAids snap={snap} guide={guide} panel={panel} {...control} />
+        )}
+      </View>
       <OpacityControl isStacked={panel.stacksRuler} {...control} />
       <ShutterRow
         session={session}

@@ -1,10 +1,15 @@
 import { StyleSheet } from "react-native";
-import { layout, TOUCH } from "../../theme";
+import { layout } from "../../theme";
+import { CAMERA_CONTROLS } from "../../utils/geometry/layout";
 
 export default StyleSheet.create({
-  panel: { flex: 1, maxHeight: 460, justifyContent: "space-evenly" },
+  panel: {
+    flex: 1,
+    maxHeight: CAMERA_CONTROLS.tallest,
+    justifyContent: "space-evenly",
+  },
+  status: { flex: 1, justifyContent: "center" },
   pair: layout.row,
   share: { flex: 1 },
-  guide: { width: TOUCH + 4 },
   aside: { width: "38%", minWidth: 128 },
 });

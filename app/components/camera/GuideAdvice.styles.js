@@ -5,7 +5,7 @@ export default StyleSheet.create({
   card: {
     ...layout.centred,
     flex: 1,
-    marginHorizontal: 2,
+    marginHorizontal: 1,
     paddingHorizontal: space.xs,
     borderRadius: radius.row,
   },

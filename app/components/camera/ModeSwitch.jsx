@@ -1,19 +1,10 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { withHaptic } from "../../services/haptics";
-import { formatTenths } from "../../utils/text";
 import CameraButton from "./CameraButton";
 import ControlText from "./ControlText";
 import styles from "./ModeSwitch.styles";
-
-/** A phone does not tell its magnification, so there it is a share of the camera's range. */
-function describeZoom(zoom, zoomInfo) {
-  if (zoom === 0) return null;
-  const factor = zoomInfo(zoom)?.factor;
-  return factor
-    ? `${formatTenths(factor)}×`
-    : `+${Math.max(1, Math.round(zoom * 100))}%`;
-}
+import { describeZoom } from "./toolWords";
 
 function Segment({ mode, word, detail, ...props }) {
   const { session } = props;

@@ -1,20 +1,18 @@
 import { useRecords } from "../../stores/library/records";
 import { showDialog } from "../../stores/messages";
-import IconButton from "../ui/IconButton";
-import CameraButton from "./CameraButton";
+import AidButton from "./AidButton";
 
 /** Opens the project's note, if it has one. */
-export default function NoteButton({ session, projectId }) {
+export default function NoteButton({ projectId, ...props }) {
   const project = useRecords(({ records }) => records[projectId]?.project);
   if (!project?.note) return null;
   return (
-    <CameraButton
-      as={IconButton}
-      session={session}
+    <AidButton
+      {...props}
       testID="show-note"
       icon="document-text-outline"
       label="Show the note"
-      size={22}
+      word="Note"
       repeatable={false}
       onPress={() => showDialog({ title: project.name, message: project.note })}
     />

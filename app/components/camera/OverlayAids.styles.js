@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
-import { layout, space } from "../../theme";
+import { layout } from "../../theme";
+
+const GAP = 6;
 
 export default StyleSheet.create({
-  row: { ...layout.row, justifyContent: "space-between" },
-  spaced: { gap: space.xs },
+  row: { ...layout.row, gap: GAP },
+  apart: { marginTop: GAP },
 });

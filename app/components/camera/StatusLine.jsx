@@ -16,7 +16,6 @@ import { snapVerdict } from "../verdict/verdictWords";
 import ControlText from "./ControlText";
 import GuideAdvice from "./GuideAdvice";
 import { guideWords } from "./guideWords";
-import NoteButton from "./NoteButton";
 import styles from "./StatusLine.styles";
 
 // More letters than this may take three lines, which leave no room to grow.
@@ -61,15 +60,10 @@ export default function StatusLine({
     role: alert ? "alert" : undefined,
     numberOfLines: 3,
     allowFontScaling: text.length <= TWO_LINES,
-    style: [
-      styles.text,
-      isCentred && styles.centred,
-      alert ? styles.alert : styles.hint,
-    ],
+    style: [styles.text, isCentred && styles.centred, alert && styles.alert],
   };
   return (
-    <View testID="camera-status" style={[styles.slot, !alert && styles.row]}>
-      {!alert && <NoteButton session={session} projectId={projectId} />}
+    <View testID="camera-status" style={styles.slot}>
       {text === said ? (
         <GuideAdvice key={said} {...guiding} />
       ) : text === verdict?.words ? (

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, layout, space, type } from "../../theme";
+import { colors, space, type } from "../../theme";
 
 const LINE = 16;
 
@@ -11,8 +11,6 @@ export default StyleSheet.create({
     lineHeight: LINE,
     paddingHorizontal: space.xs,
   },
-  row: layout.row,
-  hint: { flex: 1 },
   centred: { textAlign: "center" },
   alert: { color: colors.accent },
 });

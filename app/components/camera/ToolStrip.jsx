@@ -2,85 +2,108 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { withHaptic } from "../../services/haptics";
-import { colors, TOUCH } from "../../theme";
+import { isBlinking } from "../../stores/camera/overlayDisplay";
 import IconButton from "../ui/IconButton";
+import AidButton from "./AidButton";
 import CameraButton from "./CameraButton";
-import ControlText from "./ControlText";
+import NoteButton from "./NoteButton";
+import ToolsInForce from "./ToolsInForce";
 import styles from "./ToolStrip.styles";
 
-/** The tools for now and then: a row above the viewfinder, or `columns` beside it. */
-export default function ToolStrip({ session, columns, disabled }) {
-  const navigation = useNavigation();
-  const grid = useStore(session, (state) => state.alignment.grid);
-  const flipH = useStore(session, (state) => state.alignment.flipH);
-  const flipV = useStore(session, (state) => state.alignment.flipV);
+/** The tools that stay at hand during Fine adjust, which takes the others' place. */
+function StripTools(tool) {
+  const { session } = tool;
+  const blinking = useStore(session, isBlinking);
   const isFine = useStore(session, (state) => state.fine);
+  return (
+    <>
+      <AidButton
+        {...tool}
+        icon="pulse-outline"
+        word="Blink"
+        on={blinking}
+        onPress={withHaptic(() => session.changeDisplay("blink"))}
+      />
+      <AidButton
+        {...tool}
+        icon="move-outline"
+        word="Fine"
+        label="Fine adjust"
+        on={isFine}
+        onPress={withHaptic(session.toggleFine)}
+      />
+      <AidButton
+        {...tool}
+        testID="reset-alignment"
+        icon="refresh-outline"
+        word="Reset"
+        label="Reset alignment"
+        onPress={withHaptic(session.reset)}
+      />
+    </>
+  );
+}
+
+/** A row above the viewfinder, or `columns` beside it. Its two ends stay put as the tools open. */
+export default function ToolStrip({
+  projectId,
+  session,
+  columns,
+  zoomInfo,
+  isOpen,
+  onToggle,
+  disabled,
+}) {
+  const navigation = useNavigation();
   const canUndo = useStore(session, (state) => state.history.length > 0);
-  const height = columns && {
-    minHeight: Math.min(columns.buttonHeight, 2 * TOUCH),
+  const tool = {
+    session,
+    style: columns && { minHeight: columns.buttonHeight },
   };
-  const tool = { as: IconButton, session, disabled, size: 22, style: height };
+  const group = columns ? styles.wrapping : styles.end;
 
   return (
     <View
       style={columns ? [styles.columns, { width: columns.width }] : styles.row}
     >
-      <CameraButton
-        {...tool}
-        testID="back"
-        icon="chevron-back"
-        label="Back"
-        disabled={false}
-        repeatable={false}
-        onPress={() => navigation.goBack()}
-      />
-      <CameraButton
-        {...tool}
-        icon={grid === "fine" ? "apps-outline" : "grid-outline"}
-        color={grid === "off" ? colors.text : colors.accent}
-        label={`Grid: ${grid}`}
-        onPress={withHaptic(session.nextGrid)}
-      />
-      <CameraButton
-        {...tool}
-        icon="swap-horizontal-outline"
-        label="Flip horizontal"
-        on={flipH}
-        onPress={withHaptic(() => session.flip("flipH"))}
-      />
-      <CameraButton
-        {...tool}
-        icon="swap-vertical-outline"
-        label="Flip vertical"
-        on={flipV}
-        onPress={withHaptic(() => session.flip("flipV"))}
-      />
-      <CameraButton
-        {...tool}
-        icon="move-outline"
-        label="Fine adjust"
-        on={isFine}
-        onPress={withHaptic(session.toggleFine)}
-      />
-      <CameraButton
-        {...tool}
-        icon="arrow-undo-outline"
-        label="Undo"
-        disabled={disabled || !canUndo}
-        onPress={withHaptic(session.undo)}
-      />
-      <CameraButton
-        session={session}
-        testID="reset-alignment"
-        label="Reset alignment"
-        disabled={disabled}
-        style={[styles.reset, height]}
-        onPress={withHaptic(session.reset)}
-      >
-        <ControlText allowFontScaling={false} style={styles.word}>
-          Reset
-        </ControlText>
-      </CameraButton>
+      <View style={group}>
+        <CameraButton
+          {...tool}
+          as={IconButton}
+          testID="back"
+          icon="chevron-back"
+          label="Back"
+          repeatable={false}
+          onPress={() => navigation.goBack()}
+        />
+        <NoteButton {...tool} projectId={projectId} />
+      </View>
+      <View style={columns ? styles.wrapping : styles.middle}>
+        {isOpen ? (
+          <StripTools {...tool} disabled={disabled} />
+        ) : (
+          <ToolsInForce session={session} zoomInfo={zoomInfo} />
+        )}
+      </View>
+      <View style={group}>
+        <AidButton
+          {...tool}
+          icon="arrow-undo-outline"
+          word="Undo"
+          disabled={disabled || !canUndo}
+          onPress={withHaptic(session.undo)}
+        />
+        <AidButton
+          {...tool}
+          testID="camera-tools"
+          icon={isOpen ? "close" : "options-outline"}
+          word="Tools"
+          isLit={isOpen}
+          aria-expanded={isOpen}
+          disabled={disabled && !isOpen}
+          onPress={withHaptic(onToggle)}
+        />
+      </View>
     </View>
   );
 }

@@ -1,14 +1,16 @@
 import { StyleSheet } from "react-native";
-import { layout, type } from "../../theme";
+import { layout, TOUCH } from "../../theme";
 import { CAMERA_CONTROLS } from "../../utils/geometry/layout";
 
 export default StyleSheet.create({
-  row: {
-    ...layout.row,
-    justifyContent: "space-around",
-    height: CAMERA_CONTROLS.tools,
+  row: { ...layout.row, height: CAMERA_CONTROLS.tools, paddingHorizontal: 6 },
+  end: { ...layout.row, width: 2 * TOUCH },
+  middle: { ...layout.row, flex: 1, justifyContent: "space-evenly" },
+  columns: {
+    alignSelf: "center",
+    justifyContent: "space-between",
+    height: "100%",
+    maxHeight: CAMERA_CONTROLS.tallest,
   },
-  columns: { flexWrap: "wrap", alignSelf: "center", maxHeight: "100%" },
-  reset: layout.centred,
-  word: { ...type.strong, fontSize: 13 },
+  wrapping: { ...layout.row, flexWrap: "wrap" },
 });

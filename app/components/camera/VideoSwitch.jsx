@@ -1,28 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
-import { Text } from "react-native";
+import { View } from "react-native";
 import { withHaptic } from "../../services/haptics";
 import { useIsPro } from "../../stores/entitlement";
 import { colors } from "../../theme";
 import Icon from "../ui/Icon";
-import CameraButton from "./CameraButton";
+import AidButton from "./AidButton";
+import ControlText from "./ControlText";
 import styles from "./VideoSwitch.styles";
 
+/** One toggle: off for photos, on for video. */
 export default function VideoSwitch({ session, camera }) {
   const navigation = useNavigation();
   const isLocked = !useIsPro();
   const isSilent = camera.video && camera.muted;
-  const word = (text, style) => (
-    <Text style={[styles.word, style]} allowFontScaling={false}>
-      {text}
-    </Text>
-  );
   return (
-    <CameraButton
+    <AidButton
       session={session}
       testID="mode-video"
-      role="switch"
+      icon={camera.video ? "videocam" : "videocam-outline"}
+      word="Video"
       label={isLocked ? "Video, needs Pro" : "Video"}
-      aria-checked={camera.video}
+      on={camera.video}
       disabled={camera.isBusy}
       repeatable={!isLocked}
       style={styles.switch}
@@ -31,12 +29,18 @@ export default function VideoSwitch({ session, camera }) {
         else camera.toggleVideo();
       })}
     >
-      {word("Photo", !camera.video && styles.chosen)}
-      {word("Video", camera.video && styles.chosen)}
-      {isLocked && word("PRO", styles.badge)}
-      {isSilent && (
-        <Icon name="mic-off-outline" size={15} color={colors.secondary} />
+      {isLocked && (
+        <View style={[styles.corner, styles.badge]}>
+          <ControlText allowFontScaling={false} style={styles.pro}>
+            PRO
+          </ControlText>
+        </View>
       )}
-    </CameraButton>
+      {isSilent && (
+        <View style={styles.corner}>
+          <Icon name="mic-off-outline" size={15} color={colors.secondary} />
+        </View>
+      )}
+    </AidButton>
   );
 }

@@ -1,16 +1,13 @@
 import { StyleSheet } from "react-native";
-import { colors, layout, space, type } from "../../theme";
+import { colors, space, type } from "../../theme";
 
 export default StyleSheet.create({
-  switch: { ...layout.centred, width: 52, height: 56, gap: 2 },
-  word: { ...type.strong, fontSize: 13, color: colors.secondary },
-  chosen: { color: colors.accent },
+  switch: { width: 58, height: 58 },
+  corner: { position: "absolute", top: -10, right: 0 },
   badge: {
-    fontSize: 11,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     borderRadius: space.xs,
-    overflow: "hidden",
-    color: colors.ground,
-    backgroundColor: colors.text,
+    backgroundColor: colors.secondary,
   },
+  pro: { ...type.small, letterSpacing: -0.3, color: colors.ground },
 });

@@ -22,7 +22,7 @@ export const FEED_STATUS = {
 /** Something that the user may not have meant, or null. */
 export function warningFor(state, { zoomInfo, video }) {
   if (isPeeking(state)) return "Overlay hidden while you hold";
-  if (isHidden(state)) return "Overlay hidden. Tap the eye to show it";
+  if (isHidden(state)) return "Overlay hidden. Show it in Tools";
   if (!isOverlaySeen(state)) return "Overlay at 0%. Slide the ruler to see it";
   const { cameraZoom } = state.alignment;
   const zoom = cameraZoom > 0 && !video ? zoomInfo(cameraZoom) : null;
@@ -33,7 +33,7 @@ export function warningFor(state, { zoomInfo, video }) {
 
 export function hintFor(
   state,
-  { overlay, frame, isDrawingOutline, wayToLastTake },
+  { overlay, frame, isDrawingOutline, showsTools, wayToLastTake },
   { video },
 ) {
   if (isDrawingOutline) return "Drawing the outline…";
@@ -43,6 +43,7 @@ export function hintFor(
   if (wayToLastTake) return wayToLastTake;
   if (suitsOtherOrientation(state.alignment, overlay, orientationOf(frame)))
     return "Turn the phone to suit this photo";
+  if (showsTools) return "Drag and pinch the old photo";
   return video
     ? "Drag and pinch to line up. Snap needs Photo mode"
     : "Aim at the scene, then Snap";

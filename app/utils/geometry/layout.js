@@ -2,21 +2,27 @@ import { clamp } from "../numbers";
 import { frameOf, orientationOf } from "./alignment";
 
 /** The room that the Camera's controls need beside the viewfinder. */
-export const CAMERA_CONTROLS = { tools: 44, below: 224, beside: 188 };
+export const CAMERA_CONTROLS = {
+  tools: 44,
+  below: 224,
+  beside: 188,
+  tallest: 460,
+};
 const FRAME_MARGIN = 6;
 const TOOL_COUNT = 7;
-// The panel holds every control but the tools. Four buttons stand abreast in the narrowest.
+// The panel holds every control but the tool strip's. Four buttons stand abreast in the narrowest.
 const PANEL_WIDTH = {
   least: 176,
   roomy: 204,
-  fiveAbreast: 250,
+  wordy: 260,
   narrow: 320,
-  pills: 410,
   most: 440,
 };
 // A narrow panel needs this height to give − and + a row of their own.
 const STACKED_HEIGHT = 284;
-const FINE_ROW_HEIGHT = 52;
+// The deck, above the opacity, holds the status and a row of buttons, or two in a narrow panel.
+const DECK_HEIGHT = { wide: 92, narrow: 136 };
+const SPARE_ROW_HEIGHT = 50;
 const ROOMY_SPARE_HEIGHT = 20;
 
 /** The largest frame that fits; a short side divisible by 3 keeps it exactly 4:3. */
@@ -44,7 +50,10 @@ function toolColumns(height, spareWidth) {
   const columns = doubles ? 2 : 1;
   return {
     width: columns * tools,
-    buttonHeight: Math.floor(height / Math.ceil(TOOL_COUNT / columns)),
+    buttonHeight: Math.min(
+      tools,
+      Math.floor(height / Math.ceil(TOOL_COUNT / columns)),
+    ),
   };
 }
 
@@ -64,6 +73,7 @@ export function cameraLayout(area, orientation) {
   const isNarrow = isBeside && width < PANEL_WIDTH.narrow;
   const spareHeight =
     height - (isNarrow ? STACKED_HEIGHT : CAMERA_CONTROLS.below);
+  const hasSpareRow = spareHeight >= SPARE_ROW_HEIGHT;
   return {
     frame,
     isBeside,
@@ -72,10 +82,12 @@ export function cameraLayout(area, orientation) {
       width,
       margin: clamp(Math.floor((width - PANEL_WIDTH.least) / 6), 0, 8),
       isNarrow,
-      hasFiveAbreast: width >= PANEL_WIDTH.fiveAbreast,
-      hasPills: width >= PANEL_WIDTH.pills,
+      isTerse: width < PANEL_WIDTH.wordy,
       stacksRuler: isNarrow && spareHeight >= 0,
-      hasSpareRow: spareHeight >= FINE_ROW_HEIGHT,
+      hasSpareRow,
+      deckHeight:
+        DECK_HEIGHT[isNarrow ? "narrow" : "wide"] +
+        (hasSpareRow ? SPARE_ROW_HEIGHT : 0),
       isCramped: spareHeight < ROOMY_SPARE_HEIGHT || width < PANEL_WIDTH.roomy,
     },
   };
