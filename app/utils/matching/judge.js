@@ -51,7 +51,9 @@ function mirrorEvidence(pair, fit) {
   const [best] = searchMirrored(pair, fit);
   if (!best) return 0;
   const isPoor = best.evidence < JUDGING.poorMirror * fit.grown;
-  return isPoor ? best.evidence : verify(pair, best, CHECKS.first).evidence;
+  return isPoor
+    ? best.evidence
+    : verify(pair, best, CHECKS.first, fit.search).evidence;
 }
 
 function isPlain(pair, fit) {
@@ -70,10 +72,9 @@ function evidenceNeeded({ cost }, rivals, mirror) {
   const chance =
     wrong.reduce((sum, each) => sum + Math.max(0, each), 0) /
     (JUDGING.rivals + 1);
-  return (
-    (JUDGING.least + JUDGING.timesChance * chance) *
-    (1 + JUDGING.placementShare * cost)
-  );
+  const { from, rise, most } = JUDGING.timesChance;
+  const times = Math.min(most, from + rise * chance);
+  return (JUDGING.least + times * chance) * (1 + JUDGING.placementShare * cost);
 }
 
 function beatsChance(pair, fit, rivals) {

@@ -140,7 +140,8 @@ export const JUDGING = {
   certain: 250,
   // Below it, a total must exceed `least` and so many times chance, and more for each unit of placement cost.
   least: 19,
-  timesChance: 6.3,
+  // A pair that is rich in wrong fits, as like windows are, needs a wider margin over them.
+  timesChance: { from: 3.2, rise: 0.2, most: 6.3 },
   placementShare: 0.06,
   // Chance is the mean evidence of so many rivals and the mirror image.
   rivals: 3,

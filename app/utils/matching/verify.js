@@ -13,9 +13,10 @@ export function matrixOf({ model, terms }) {
   return model.matrixOf(terms);
 }
 
-/** The fit that `proposal` becomes under a `check` of the tuning's. */
-export function verify(pair, proposal, { side, reach, peaks, noises }) {
-  const levels = levelsFor(pair, proposal.model.frame, side);
+/** The fit that `proposal` becomes under a `check` of the tuning's. Evidence compares fairly only at like `ownLevels`. */
+export function verify(pair, proposal, check, ownLevels) {
+  const { side, reach, peaks, noises } = check;
+  const levels = ownLevels ?? levelsFor(pair, proposal.model.frame, side);
   const within = reach * levels.pixel;
   const search = correspond(pair, levels, matrixOf(proposal), {
     across: within,
