@@ -20,6 +20,7 @@ test("gives only left and right where forward and back cannot be told", () => {
 test("says here only if the spot is surely near", () => {
   expect(adviceFor([0.2, 0, -0.2], SURE).kind).toBe("here");
   expect(adviceFor([0.1, 0, 0.6], [0.1, 0.1, 2]).kind).toBe("unsure");
+  expect(adviceFor([0, 0, 0.6], [0.1, 0.1, 0.6]).kind).toBe("unsure");
 });
 
 test("tells a height, but not one that a tilted phone makes of a long way", () => {

@@ -107,8 +107,7 @@ export function createGuide({
 
   async function think(here, start, options) {
     show({ kind: "thinking" });
-    const looks = earlier.map(({ grey, expected }) => ({ grey, expected }));
-    const input = { reference, here, earlier: looks, start, focal };
+    const input = { reference, here, earlier: [...earlier], start, focal };
     const reading = await run("readLook", input, options);
     const advice = reading.way
       ? adviceOnWay(here, reading)

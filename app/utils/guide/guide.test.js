@@ -43,6 +43,23 @@ test("says that the old camera stood higher", async () => {
   expect(advice).toMatchObject({ kind: "here", height: "higher" });
 });
 
+test("checks again before it says there after a long walk, if near and far disagree", async () => {
+  const { corner, ...nearest } = STREET.walls.at(-1);
+  const raised = { ...nearest, corner: corner.with(1, corner[1] - 0.8) };
+  const walls = STREET.walls.with(-1, raised);
+  const heard = await adviceAlong(
+    [from(3.5, 0), from(2.8, 0), from(0, 0), from(STEP, 0), from(0, 0)],
+    STREET,
+    { oldPhoto: oldPhotoOf({ ...STREET, walls }) },
+  );
+  expect(heard.map(({ kind }) => kind)).toEqual([
+    "way",
+    "unsure",
+    "way",
+    "here",
+  ]);
+});
+
 test("walks people to the spot, through passers-by and with a tremble", async () => {
   const ends = [];
   for (const seed of [2, 3]) {

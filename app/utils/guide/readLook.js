@@ -18,7 +18,7 @@ import {
   stepOf,
 } from "./motion";
 import { trackLooks } from "./tracks";
-import { MOTION, TRACKING, TRUST } from "./tuning";
+import { ADVICE, MOTION, TRACKING, TRUST } from "./tuning";
 import { fitWay } from "./way";
 
 /** How near the patches of the `sought` look are, by an earlier one; or else a `cause`. */
@@ -51,6 +51,11 @@ function isTrusted({ way, deviations, merit, rarity, relief }, isFound) {
   return isFound && isLong && merit > TRUST.strongMerit;
 }
 
+/** Near things are easily lost over a long walk, and the far ones that are left fit from anywhere nearby. */
+const endsLongWalk = ({ way }, { asked }) =>
+  asked > ADVICE.leastYardstick &&
+  asked * Math.hypot(way[0], way[2]) < ADVICE.thereAtMost;
+
 function read({ reference, here, earlier, start, focal }, checkpoint) {
   const pair = {
     sought: prepare(reference, checkpoint),
@@ -72,6 +77,7 @@ function read({ reference, here, earlier, start, focal }, checkpoint) {
   if (!frame) return { cause: "notFound" };
   const placement = inFractions(laid, reference, here);
 
+  const verdictNow = () => sure && matchOf(pair, sure)?.verdict.fit;
   const causes = [];
   for (let from = 0; from < earlier.length; from++) {
     const depth = depthFrom(back, earlier[from], focal);
@@ -79,17 +85,19 @@ function read({ reference, here, earlier, start, focal }, checkpoint) {
     if (depth.cause) continue;
     const fit = fitWay(back, { frame, found, lens: depth.lens }, depth);
     if (!fit || !isTrusted(fit, sure !== null)) break;
+    if (endsLongWalk(fit, earlier[from]) && verdictNow() === "parallax")
+      return { placement, cause: "unclear" };
     const { way, deviations } = fit;
     return { placement, way, deviations, from, step: depth.step };
   }
   if (!sure) return { cause: "notFound" };
-  const fit = matchOf(pair, sure)?.verdict.fit;
-  return { placement, cause: causes[0], isWhole: fit === "whole" };
+  return { placement, cause: causes[0], isWhole: verdictNow() === "whole" };
 }
 
 /**
  * `reference` is the old photo, `here` the look, and `start` the overlay's matrix between their fractions.
- * `earlier` looks, newest first, are each `{ grey, expected }`: the bearing at which its spot should lie, if known.
+ * `earlier` looks, newest first, are each `{ grey, expected, asked }`: where a way was given from there,
+ * the bearing at which its spot should lie, and the steps that were asked for.
  *
  * Gives the overlay's `placement` if the photo is found, and one of:
  * - the `way` and its `deviations`, in lengths of the `step` to the earlier look numbered `from`;

@@ -115,7 +115,7 @@ export const ADVICE = {
   deviations: 1.2,
   // A way shorter than this is not told. With its deviation it must be within that, to be "here".
   there: 0.4,
-  thereAtMost: 1.3,
+  thereAtMost: 1.15,
   // A height is told from this much, and this share of the way, which a tilted phone would mistake for one.
   height: 0.8,
   heightShare: 0.3,
