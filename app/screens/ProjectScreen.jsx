@@ -8,6 +8,7 @@ import OverlaySummary from "../components/projects/OverlaySummary";
 import Screen from "../components/ui/Screen";
 import useDeferredRecord from "../hooks/projects/useDeferredRecord";
 import useFileUri from "../hooks/useFileUri";
+import { bestTakeOf } from "../utils/compare/bestTake";
 import { orientationOf } from "../utils/geometry/alignment";
 import styles from "./ProjectScreen.styles";
 
@@ -20,6 +21,18 @@ export default function ProjectScreen({ navigation, route }) {
   if (!project) return <Screen title="This project was deleted" />;
 
   const summary = <OverlaySummary project={project} />;
+  const best = bestTakeOf(project, captures);
+  const footer = (
+    <View style={styles.footer}>
+      <Button
+        testID="open-camera"
+        kind="primary"
+        icon="camera-outline"
+        label="Open camera"
+        onPress={() => navigation.navigate("Camera", { projectId })}
+      />
+    </View>
+  );
   return (
     <Screen
       title={project.name}
@@ -33,17 +46,24 @@ export default function ProjectScreen({ navigation, route }) {
     >
       <View style={[styles.body, isWide && styles.wide]}>
         {isWide && (
-          <ScrollView style={styles.body} contentContainerStyle={styles.list}>
-            {summary}
-          </ScrollView>
+          <View style={styles.side}>
+            <ScrollView contentContainerStyle={styles.list}>
+              {summary}
+            </ScrollView>
+            {footer}
+          </View>
         )}
-        <View style={[styles.body, isWide && styles.captures]}>
+        <View style={styles.body}>
           <FlatList
             data={captures}
             initialNumToRender={6}
             windowSize={5}
             renderItem={({ item }) => (
-              <CaptureRow project={project} capture={item} />
+              <CaptureRow
+                project={project}
+                capture={item}
+                isBest={item === best}
+              />
             )}
             contentContainerStyle={styles.list}
             ListHeaderComponent={isWide ? null : summary}
@@ -54,18 +74,10 @@ export default function ProjectScreen({ navigation, route }) {
               />
             }
           />
-          <View style={styles.footer}>
-            <Button
-              testID="open-camera"
-              kind="primary"
-              icon="camera-outline"
-              label="Open camera"
-              onPress={() => navigation.navigate("Camera", { projectId })}
-            />
-          </View>
+          {!isWide && footer}
+          <AdBanner />
         </View>
       </View>
-      <AdBanner />
     </Screen>
   );
 }

@@ -52,8 +52,8 @@ async function enterStreet(phone, { seed, distance, scenery }) {
   const walker = walkerOf(seed, distance);
   const sensor = { width: SENSOR_SIDE, height: SENSOR_SIDE };
 
-  async function lookFrom(spot) {
-    const view = await seenBy({ ...sensor, ...spot });
+  async function lookFrom(spot, spoil = (view) => view) {
+    const view = await spoil(await seenBy({ ...sensor, ...spot }));
     await phone.page.evaluate(
       (url) => window.showCamera(url),
       `data:image/jpeg;base64,${view.toString("base64")}`,

@@ -18,6 +18,7 @@ import { shotVerdict } from "../verdict/verdictWords";
 import CaptureRowFit from "./CaptureRowFit";
 import CaptureThumbnail from "./CaptureThumbnail";
 
+const BEST = "Best fit";
 const OPEN_BUTTONS = {
   photo: { testID: "capture-compare", label: "Compare" },
   video: { label: "Play" },
@@ -33,7 +34,7 @@ const factsOf = ({ width, height, durationMs, lat }) =>
     .filter(Boolean)
     .join(" · ");
 
-export default function CaptureRow({ project, capture }) {
+export default function CaptureRow({ project, capture, isBest }) {
   const { id, take, kind, fileUri } = capture;
   const open = useOpenCapture(capture);
   const isMissing = useIsFileMissing(fileUri);
@@ -41,6 +42,7 @@ export default function CaptureRow({ project, capture }) {
   const moment = formatDateTime(capture.takenAt);
   const fit = !isMissing && measuredFit(capture.registration);
   const verdict = fit ? shotVerdict(fit) : null;
+  const isMarked = isBest && !isMissing;
   const name = `Take ${take}, ${isMissing ? "missing " : ""}${kind} of ${moment}`;
 
   const share = () =>
@@ -70,13 +72,22 @@ export default function CaptureRow({ project, capture }) {
   return (
     <View testID="capture-item" style={styles.row}>
       <Touchable
-        label={verdict ? `${name}. ${verdict.words}` : name}
+        label={[name, isMarked && BEST, verdict?.words]
+          .filter(Boolean)
+          .join(". ")}
         style={styles.summary}
         onPress={isMissing ? askToDelete : open}
       >
         <CaptureThumbnail capture={capture} style={styles.thumbnail} />
         <View style={styles.words}>
-          <Text style={styles.take}>Take {take}</Text>
+          <View style={styles.heading}>
+            <Text style={styles.take}>Take {take}</Text>
+            {isMarked && (
+              <Text testID="best-take" style={styles.best}>
+                {BEST}
+              </Text>
+            )}
+          </View>
           <Text style={styles.facts}>{moment}</Text>
           {isMissing ? (
             <Text style={styles.missing}>File missing</Text>

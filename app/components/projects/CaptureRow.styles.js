@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { layout, radius, space, TOUCH, type } from "../../theme";
+import { colors, layout, radius, space, TOUCH, type } from "../../theme";
 
 export default StyleSheet.create({
   // The actions stand beside the summary where there is room, and else below it.
@@ -13,7 +13,17 @@ export default StyleSheet.create({
   summary: { ...layout.row, flexGrow: 100, maxWidth: "100%", gap: space.m },
   thumbnail: { width: 80, height: 80, borderRadius: radius.thumbnail },
   words: { flexShrink: 1, gap: 2 },
+  heading: { ...layout.row, flexWrap: "wrap", columnGap: space.s },
   take: type.strong,
+  best: {
+    ...type.small,
+    color: colors.accent,
+    backgroundColor: colors.accentWash,
+    borderRadius: radius.row,
+    overflow: "hidden",
+    paddingHorizontal: space.s,
+    paddingVertical: 2,
+  },
   facts: { ...type.caption, fontVariant: ["tabular-nums"] },
   fit: { ...type.caption, maxWidth: 240 },
   missing: type.warning,

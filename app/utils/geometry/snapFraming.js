@@ -9,7 +9,8 @@ const LEAST_GAIN = 0.04;
 const SMALL = 0.6;
 const SAMPLES = 40;
 
-function shareInside(matrix) {
+/** The share of a picture that `matrix` carries into the frame. */
+export function shareInside(matrix) {
   let inside = 0;
   for (let row = 0.5; row < SAMPLES; row++)
     for (let column = 0.5; column < SAMPLES; column++) {

@@ -9,6 +9,7 @@ import {
   inPixels,
   transformPoint,
 } from "../geometry/matrix";
+import { sharpnessOf } from "../image/sharpness";
 import { findFit } from "./candidates";
 import { betweenLayers, restrained } from "./compromise";
 import { describe } from "./describe";
@@ -64,7 +65,8 @@ function exactMatrix(pair, found, { layers, matrix, placement, verdict }) {
 /**
  * Gives `{ matrix, verdict }`, or null if the photo is not found or once `isCancelled()`.
  * `start` and `matrix` carry fractions of `reference`, the old photo, to fractions of `scene`.
- * In `mode` "shot" the matrix is a homography; for "snap" it only moves, scales and turns.
+ * In `mode` "shot" the matrix is a homography, and the verdict has the scene's `sharpness`;
+ * for "snap" the matrix only moves, scales and turns.
  */
 export function findMatch({ reference, scene, start, mode }, isCancelled) {
   return cancellable(isCancelled, (checkpoint) => {
@@ -77,11 +79,12 @@ export function findMatch({ reference, scene, start, mode }, isCancelled) {
     const found = findFit(pair, { isPlaced: mode === "shot" });
     const match = found && matchOf(pair, found);
     if (!match) return null;
-    const matrix =
-      mode === "shot" ? exactMatrix(pair, found, match) : match.placement;
+    const { placement, verdict } = match;
+    if (mode === "snap")
+      return { matrix: inFractions(placement, reference, scene), verdict };
     return {
-      matrix: inFractions(matrix, reference, scene),
-      verdict: match.verdict,
+      matrix: inFractions(exactMatrix(pair, found, match), reference, scene),
+      verdict: { ...verdict, sharpness: sharpnessOf(scene) },
     };
   });
 }
