@@ -3,8 +3,8 @@ import useOpenCapture from "../../hooks/projects/useOpenCapture";
 import useExclusiveTask from "../../hooks/useExclusiveTask";
 import useIsFileMissing from "../../hooks/useIsFileMissing";
 import { shareFile } from "../../services/sharing/share";
-import { withErrorDialog, showDialog } from "../../stores/messages";
-import { deleteCapture } from "../../stores/library/projects";
+import { withErrorDialog } from "../../stores/messages";
+import { askToDeleteCapture } from "../../stores/library/deleteQuestion";
 import { colors } from "../../theme";
 import { measuredFit } from "../../utils/compare/registration";
 import { captureFileName } from "../../utils/fileNames";
@@ -51,23 +51,7 @@ export default function CaptureRow({ project, capture, isBest }) {
         shareFile(fileUri, captureFileName(project.name, capture), capture),
       ),
     );
-  const askToDelete = () =>
-    showDialog({
-      title: `Delete take ${take}?`,
-      message: isMissing
-        ? "Its file is no longer on this device."
-        : `The ${kind} of ${moment} will be removed from this device. This cannot be undone.`,
-      actions: [
-        {
-          label: `Delete ${kind}`,
-          danger: true,
-          run: () =>
-            withErrorDialog(`The ${kind} could not be deleted`, () =>
-              deleteCapture(project.id, id),
-            ),
-        },
-      ],
-    });
+  const askToDelete = () => askToDeleteCapture(capture, isMissing);
 
   return (
     <View testID="capture-item" style={styles.row}>
