@@ -6,7 +6,8 @@ import { needsMatch } from "../../utils/compare/registration";
 /** Has a capture matched if it needs to be, while its screen is in front. `error` is why the search failed. */
 export default function useMatch(capture, priority) {
   const { projectId, id } = capture;
-  const [error, setError] = useState(null);
+  const [failure, setFailure] = useState(null);
+  const error = failure?.id === id ? failure.error : null;
   const isWanted = needsMatch(capture);
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -14,7 +15,7 @@ export default function useMatch(capture, priority) {
     const control = new AbortController();
     const { signal } = control;
     matchCapture({ projectId, id }, { priority, signal }).catch(
-      (fault) => signal.aborted || setError(fault),
+      (fault) => signal.aborted || setFailure({ id, error: fault }),
     );
     return () => control.abort();
   }, [projectId, id, priority, isWanted, isFocused]);

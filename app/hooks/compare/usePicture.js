@@ -8,15 +8,18 @@ const schedule = (work, signal) =>
 /** `{ picture }` for WarpedImage, or `{ error }`; `{}` while it loads. */
 export default function usePicture(file) {
   const [loaded, setLoaded] = useState({});
-  useEffect(
-    () =>
-      retainPicture(
-        file,
-        (picture) => setLoaded({ file, picture }),
-        (error) => setLoaded({ file, error }),
-        schedule,
-      ),
-    [file],
-  );
+  useEffect(() => {
+    const release = retainPicture(
+      file,
+      (picture) => setLoaded({ file, picture }),
+      (error) => setLoaded({ file, error }),
+      schedule,
+    );
+    return () => {
+      // A released picture must not be drawn if its file is soon asked for again.
+      setLoaded({});
+      release();
+    };
+  }, [file]);
   return loaded.file === file ? loaded : {};
 }
