@@ -1,4 +1,5 @@
 // Names for files that leave the app: the project, the second of the shot, and the kind.
+import CRC32 from "crc-32";
 import { format } from "date-fns/format";
 import { extensionOf } from "./library/paths";
 
@@ -34,6 +35,19 @@ function sharedFileName(projectName, takenAt, ending) {
 export const captureFileName = (projectName, { takenAt, fileUri }) =>
   sharedFileName(projectName, takenAt, `.${extensionOf(fileUri)}`);
 
-/** For a JPEG made from a capture. `kind` is a word such as "then" or "slider". */
+/** For a JPEG made from a capture. `kind` says what it shows, as "slider" does. */
 export const exportFileName = (projectName, { takenAt }, kind) =>
   sharedFileName(projectName, takenAt, ` ${kind}.jpg`);
+
+/**
+ * For one `side` of a pair, "then" or "now". Both carry a mark of how the pair is cut and
+ * fitted, so two files whose names differ only in the side are always in register.
+ */
+export function sideFileName(projectName, capture, { then, now }, side) {
+  // The shot's file is left out: it changes when a position is added, and its pixels do not.
+  const sum = CRC32.str(
+    JSON.stringify([capture.id, then, now.matrix, now.size]),
+  );
+  const mark = (sum >>> 8).toString(16).padStart(6, "0");
+  return exportFileName(projectName, capture, `pair-${mark} ${side}`);
+}
