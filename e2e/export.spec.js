@@ -34,7 +34,7 @@ test("a rough line-up comes out as Then and Now in register, and only that loads
   const then = await exported(phone, "share-then");
   const now = await exported(phone, "share-now");
   expect(loadsCanvasKit()).toBe(true);
-  expect(then.name).toMatch(/^Chapel [\d-]{10} [\d.]{8} then\.jpg$/);
+  expect(then.name).toMatch(/^Chapel [\d-]{10} [\d.]{8} pair-\w{6} then\.jpg$/);
   expect(now.name).toBe(then.name.replace("then", "now"));
   expect([then.width, then.height]).toEqual([now.width, now.height]);
   // The old photo shows 1200 px of the scene.
@@ -93,6 +93,7 @@ for (const deviceScaleFactor of [1, 3])
     const phone = await launchCamera({ deviceScaleFactor });
     await layRedOnGreen(phone);
     await shootAndCompare(phone);
+    await phone.byId("compare-pair").tap();
     async function shared() {
       const stage = await phone.byId("compare-stage").boundingBox();
       const picture = await exported(phone, "compare-share");
@@ -109,7 +110,28 @@ for (const deviceScaleFactor of [1, 3])
     expect((await sharing).red).toBeNull();
     await phone.byLabel("Side by side").tap();
     const { red, green, width, height } = await shared();
-    const nowLeft = (width + 0.012 * height) / 2;
+    const nowTop = (height + 0.012 * width) / 2;
     // The export is some seven times the stage's size.
-    expectAt("export error", { x: red.x + nowLeft, y: red.y }, green, 4);
+    expectAt("export error", { x: red.x, y: red.y + nowTop }, green, 4);
   });
+
+test("Blink exports both pictures whole, and the same at any moment", async ({
+  launchCamera,
+}) => {
+  const phone = await launchCamera({
+    photo: await plain("#f00"),
+    scene: await plain("#00f"),
+    viewport: LANDSCAPE,
+  });
+  await shootAndCompare(phone);
+  await phone.byLabel("Blink").tap();
+  const first = await exported(phone, "compare-share");
+  const second = await exported(phone, "compare-share");
+  expect(first.name).toMatch(/ side-by-side\.jpg$/);
+  expect(second.bytes.equals(first.bytes)).toBe(true);
+  const [[red, , noBlue], [noRed, , blue]] = [9, first.width - 9].map((x) =>
+    first.at(x, 9),
+  );
+  expect(Math.min(red, blue)).toBeGreaterThan(240);
+  expect(Math.max(noRed, noBlue)).toBeLessThan(15);
+});

@@ -35,6 +35,7 @@ async function retake(phone, street) {
   await shootAndCompare(phone);
   const verdict = await phone.byId(/^fit-/).innerText();
   console.log(`Compare says: ${inOneLine(verdict)}`);
+  await phone.byId("compare-pair").tap();
   for (const [what, name, button] of [
     ["Then", "then.jpg", "share-then"],
     ["Now", "now.jpg", "share-now"],

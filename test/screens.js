@@ -93,7 +93,7 @@ export async function openCamera(prepare) {
 
 /** Lays out Compare, and waits for its search. */
 export async function showStage() {
-  const layout = { width: 360, height: 500 };
+  const layout = { width: 392, height: 500 };
   fireEvent(await seeId("compare-room"), "layout", { nativeEvent: { layout } });
   await seeId("match-status");
 }

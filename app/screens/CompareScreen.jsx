@@ -1,12 +1,13 @@
+import { useEffect } from "react";
 import Comparison from "../components/compare/Comparison";
 import Screen from "../components/ui/Screen";
-import useCapture from "../hooks/projects/useCapture";
+import useTakes from "../hooks/compare/useTakes";
 
-export default function CompareScreen({ route }) {
-  const { capture, projectName } = useCapture(route.params);
-  return capture ? (
-    <Comparison key={capture.id} capture={capture} projectName={projectName} />
-  ) : (
-    <Screen title="This photo was deleted" />
-  );
+export default function CompareScreen({ navigation, route }) {
+  const takes = useTakes(route.params);
+  const isEmpty = !takes.capture;
+  useEffect(() => {
+    if (isEmpty) navigation.goBack();
+  }, [navigation, isEmpty]);
+  return isEmpty ? <Screen title="Compare" /> : <Comparison takes={takes} />;
 }

@@ -1,11 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { gps } from "exifr";
+import { StyleSheet } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import sharp from "sharp";
 import { shiftBetween } from "../../e2e/rig/compare";
 import { streetLongAgo, streetRoughlyFramed } from "../../e2e/rig/street";
 import phone from "../../test/fakes/phone";
-import { addShot, relaunch, replaceOverlay } from "../../test/library";
+import {
+  addRecording,
+  addShot,
+  relaunch,
+  replaceOverlay,
+} from "../../test/library";
 import { cornersOf, rawOf, storedPixels, UPRIGHT } from "../../test/pictures";
 import {
   emitFix,
@@ -16,6 +22,7 @@ import {
   seeText,
   showStage,
   storedCaptures,
+  tap,
   tapId,
   tapLabel,
   until,
@@ -44,8 +51,12 @@ async function openCompare(prepare) {
   return projectId;
 }
 
+/** Points are of the stage. */
 const touch = (kind, ...points) => {
-  const touches = points.map(([x, y], id) => ({ id, x, y }));
+  const { left, top } = StyleSheet.flatten(
+    screen.getByTestId("compare-stage").props.style,
+  );
+  const touches = points.map(([x, y], id) => ({ id, x: x + left, y: y + top }));
   return act(async () =>
     getByGestureTestId("compare-stage").handlers[`onTouches${kind}`](
       { allTouches: touches, changedTouches: touches },
@@ -67,11 +78,15 @@ function drawnAt(index, spot) {
   return [Math.round(x), Math.round(y)];
 }
 
+const exportEnded = () =>
+  until(() => expect(screen.getByTestId("compare-share")).toBeEnabled());
+
 async function shared(id) {
   const count = phone.shared.length;
+  if (!screen.queryByTestId(id)) await tapId("compare-pair");
   await tapId(id);
   await until(() => expect(phone.shared).toHaveLength(count + 1));
-  await until(() => screen.getByTestId("compare-share"));
+  await exportEnded();
   const { name, bytes } = phone.shared.at(-1);
   return { name, bytes: Buffer.from(bytes), ...(await storedPixels(bytes)) };
 }
@@ -200,7 +215,8 @@ test("a missing shot is named as the cause", async () => {
   );
   await seeText("The shot could not be loaded");
   await seeText("A file is missing from this device.");
-  await seeText(/It could not be matched/);
+  await seeText("File missing.");
+  expect(screen.getByTestId("compare-pair")).toBeDisabled();
 });
 
 test("the divider ends where a fast swipe lifts, and a pinch zooms up to 8× and leaves it alone", async () => {
@@ -254,6 +270,7 @@ test("pins hold, a fold is refused, and As shot is kept with the capture", async
 
 test("Share lays out both sides at 2560 px, and takes its picture only once they have loaded", async () => {
   await openCompare();
+  await tapId("compare-pair");
   await tapId("compare-share");
   const [now, then] = await until(() => {
     const pictures = screen.UNSAFE_root.findAll(
@@ -271,7 +288,7 @@ test("Share lays out both sides at 2560 px, and takes its picture only once they
     expect(phone.steps).not.toContain("viewShot");
     fireEvent(picture, "load", { source: { url: uri } });
   }
-  await until(() => screen.getByTestId("compare-share"));
+  await exportEnded();
   expect(phone.shared[0].name).toMatch(/^Chapel .* slider\.jpg$/);
   expect(phone.viewShotOptions).toEqual({
     format: "jpg",
@@ -285,10 +302,167 @@ test("Share lays out both sides at 2560 px, and takes its picture only once they
 test("an export on a full disk says so, and works once there is room", async () => {
   await openCompare();
   phone.freeBytes = 0;
+  await tapId("compare-pair");
   await tapId("share-now");
   await seeText("Not enough space");
   expect(phone.pathsUnder("Caches")).toEqual([]);
   await tapLabel("OK");
   phone.freeBytes = 1e9;
   expect(cornersOf(await shared("share-now"))).toEqual(UPRIGHT);
+});
+
+describe("a hand in Adjust", () => {
+  async function adjust() {
+    const projectId = await openCompare();
+    await tapLabel("Adjust");
+    await swipe([100, 100], [120, 100]);
+    return () => captureIn(projectId).registration;
+  }
+
+  test("a second finger takes back the first one's drag, on the stage or anywhere else", async () => {
+    const registration = await adjust();
+    const before = registration();
+    const others = (kind, count) =>
+      fireEvent(screen.getByTestId("back").parent.parent.parent, kind, {
+        nativeEvent: { touches: Array(count).fill({}) },
+      });
+    await touch("Down", [120, 100]);
+    await touch("Move", [160, 100]);
+    others("touchStart", 2);
+    others("touchEnd", 1);
+    await touch("Up", [170, 100]);
+    others("touchEnd", 0);
+    await touch("Down", [120, 100]);
+    await touch("Move", [160, 100]);
+    await touch("Down", [160, 100], [160, -20]);
+    await touch("Up", [160, 100], [160, -20]);
+    await pass(500);
+    expect(registration()).toBe(before);
+    expect(drawnAt(1, before.pins[0].to)).toEqual([120, 100]);
+  });
+
+  test("a resting finger makes no pin, and a quick nudge counts in full", async () => {
+    const registration = await adjust();
+    await touch("Down", [250, 150]);
+    await pass(900);
+    await touch("Up", [250.5, 149.5]);
+    await pass(500);
+    await swipe([120, 100], [125, 100]);
+    expect(registration().pins.map(({ to }) => drawnAt(1, to))).toEqual([
+      [125, 100],
+    ]);
+  });
+
+  test("Undo brings back a removed pin, a moved one, and the fit before any", async () => {
+    const registration = await adjust();
+    const pinned = registration();
+    await swipe([120, 100], [150, 130]);
+    const moved = registration();
+    await tapLabel("Remove pin");
+    await pass(50);
+    for (const earlier of [moved, pinned, pinned.beforePins]) {
+      await tapLabel("Undo");
+      await pass(50);
+      expect(registration()).toEqual(earlier);
+    }
+    expect(screen.getByLabelText("Undo")).toBeDisabled();
+  });
+
+  test("a tap on a pin stores nothing, so As shot stays", async () => {
+    const registration = await adjust();
+    await swipe([300, 60], [290, 80]);
+    await tapLabel("Done");
+    await tapLabel("As shot");
+    await seeText("As shot, the way you lined it up.");
+    const before = registration();
+    await tapLabel("Adjust");
+    await swipe([120, 100], [122, 101]);
+    await seeText(/As shot is in use/);
+    expect(registration()).toBe(before);
+  });
+
+  test("a pin that will be cut off is told of", async () => {
+    await openCompare();
+    await tapLabel("Adjust");
+    await swipe([20, 20], [20, 24]);
+    expect(screen.queryByText(/A pin lies/)).toBeNull();
+    await swipe([340, 20], [340, 90]);
+    await seeText("A pin lies in the shade, which is cut off.");
+  });
+});
+
+test("each cut of a pair has names of its own, and gets them back", async () => {
+  await openCompare();
+  const stem = async (side) =>
+    (await shared(`share-${side}`)).name.replace(` ${side}.jpg`, "");
+  const asShot = await stem("then");
+  await tapLabel("Adjust");
+  await swipe([100, 100], [140, 100]);
+  await tapLabel("Done");
+  const pinned = await stem("now");
+  expect(pinned).not.toBe(asShot);
+  expect(await stem("then")).toBe(pinned);
+  await tapLabel("As shot");
+  await seeText("As shot, the way you lined it up.");
+  expect(await stem("now")).toBe(asShot);
+});
+
+describe("stepping through takes", () => {
+  /** Take 2 is a video, 3 has lost its file, and 4 has another old photo. It opens on 4. */
+  async function openTakes() {
+    const projectId = await openProject(async (id) => {
+      await addShot(id);
+      await addRecording(id);
+      await addShot(id);
+      phone.files.delete(
+        `${phone.container}/Documents/${captureIn(id).fileUri}`,
+      );
+      await replaceOverlay(id, await streetLongAgo());
+      await addShot(id);
+    });
+    await tap((await until(() => screen.getAllByTestId("capture-compare")))[0]);
+    await showStage();
+    await seeId("compare-stage");
+    return projectId;
+  }
+  async function step(label, take) {
+    await tapLabel(label);
+    await seeText(`Take ${take}`);
+  }
+
+  test("skips videos, passes a missing file, and keeps the view and the divider", async () => {
+    await openTakes();
+    expect(screen.getByLabelText("Next take")).toBeDisabled();
+    const { width } = StyleSheet.flatten(
+      screen.getByTestId("compare-stage").props.style,
+    );
+    await swipe([180, 100], [width / 4, 100]);
+    await tapLabel("Blink");
+    await step("Previous take", 3);
+    await seeText("File missing.");
+    await step("Previous take", 1);
+    await seeId(/^fit-/);
+    await seeId("compare-stage");
+    expect(screen.getByLabelText("Previous take")).toBeDisabled();
+    expect(screen.getByLabelText("Blink")).toBeChecked();
+    await tapLabel("Slider");
+    expect(screen.getByTestId("compare-divider").props["aria-valuenow"]).toBe(
+      25,
+    );
+  });
+
+  test("a deleted take gives way to the next, then the previous, and the last one to the project", async () => {
+    const projectId = await openTakes();
+    await step("Previous take", 3);
+    for (const take of [3, 4, 1]) {
+      await seeText(`Take ${take}`);
+      await tapLabel("Delete take");
+      await seeText(`Delete take ${take}?`);
+      await tapId("confirm");
+    }
+    await seeId("open-camera");
+    expect(recordOf(projectId).captures.map(({ kind }) => kind)).toEqual([
+      "video",
+    ]);
+  });
 });

@@ -46,8 +46,14 @@ async function dotsOnStage(phone) {
   return { red, green, blue };
 }
 
+/** One of the three choices of Export, which is opened if it is not. */
+async function exportButton(phone, id) {
+  if (!(await phone.byId(id).count())) await phone.byId("compare-pair").tap();
+  return phone.byId(id);
+}
+
 async function exported(phone, id) {
-  const { name, bytes } = await phone.download(phone.byId(id));
+  const { name, bytes } = await phone.download(await exportButton(phone, id));
   const picture = await pixelsOf(bytes);
   const [red, green] = ["red", "green"].map((dot) => findDot(picture, dot));
   return { ...picture, name, bytes, red, green };
@@ -91,6 +97,7 @@ module.exports = {
   layRedOnGreen,
   dragDivider,
   dotsOnStage,
+  exportButton,
   exported,
   shiftBetween,
 };

@@ -1,7 +1,12 @@
 import { StyleSheet } from "react-native";
-import { layout, space } from "../../theme";
+import { colors, layout, space } from "../../theme";
 
 export default StyleSheet.create({
-  row: { ...layout.row, flexWrap: "wrap", gap: space.s },
-  button: { flexGrow: 1 },
+  warning: { color: colors.accent },
+  row: {
+    ...layout.row,
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: space.l,
+  },
 });

@@ -2,37 +2,46 @@ import { View } from "react-native";
 import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import usePinDrag from "../../hooks/compare/usePinDrag";
 import { wholeThen } from "../../utils/compare/pair";
-import { layOutPanes } from "../../utils/compare/panes";
+import { layOutStage } from "../../utils/compare/panes";
 import { MAX_PINS } from "../../utils/compare/pins";
 import { compose, IDENTITY, scaling } from "../../utils/geometry/matrix";
 import styles from "./AdjustStage.styles";
 import Blend from "./Blend";
+import CutShade from "./CutShade";
 import Magnifier from "./Magnifier";
 import Pin from "./Pin";
 import Stage from "./Stage";
 
 /** The whole old photo holds still, and the shot is pinned onto it. */
-export default function AdjustStage({ capture, pictures, room }) {
+export default function AdjustStage({
+  capture,
+  edits,
+  kept,
+  pictures,
+  room,
+  isCrowded,
+}) {
   const then = wholeThen(capture);
-  const panes = layOutPanes({ then, now: then }, room);
+  const panes = layOutStage({ then, now: then }, room);
   const { size } = panes;
   const zoom = useSharedValue(IDENTITY);
   const placement = useDerivedValue(() => compose(then.matrix, zoom.get()));
   const toStage = useDerivedValue(() =>
     compose(placement.get(), scaling(size.width, size.height)),
   );
-  const { drag, pinned, hold } = usePinDrag(capture, toStage);
+  const { drag, pinned, hold } = usePinDrag(capture, edits, toStage, size);
 
   return (
     <>
-      <Stage panes={panes} zoom={zoom} drag={drag}>
+      <Stage {...{ panes, zoom, drag, isCrowded }}>
         <Blend
           pictures={pictures}
           pinned={pinned}
           placement={placement}
           size={size}
         />
-        <View style={styles.pins}>
+        <View style={styles.marks}>
+          <CutShade kept={kept} zoom={zoom} size={size} />
           {Array.from({ length: MAX_PINS }, (_, index) => (
             <Pin key={index} index={index} pinned={pinned} toStage={toStage} />
           ))}

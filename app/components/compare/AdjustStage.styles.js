@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native";
 import { layout } from "../../theme";
 
 export default StyleSheet.create({
-  pins: { ...layout.fill, overflow: "hidden", pointerEvents: "none" },
+  marks: { ...layout.fill, overflow: "hidden", pointerEvents: "none" },
 });

@@ -1,10 +1,11 @@
 import { View } from "react-native";
+import { withHaptic } from "../../services/haptics";
 import { setRegistrationInUse } from "../../stores/library/matching";
 import { withErrorDialog } from "../../stores/messages";
-import Button from "../ui/Button";
 import Pills from "../ui/Pills";
 import styles from "./CompareControls.styles";
 import MatchStatus from "./MatchStatus";
+import QuietButton from "./QuietButton";
 
 const VIEWS = [
   { value: "slider", label: "Slider" },
@@ -12,18 +13,16 @@ const VIEWS = [
   { value: "blink", label: "Blink" },
 ];
 const FITS = [
-  { value: true, label: "Matched" },
-  { value: false, label: "As shot" },
+  { inUse: true, label: "Matched" },
+  { inUse: false, label: "As shot" },
 ];
-const SIDES = { then: "Then", now: "Now" };
 
 export default function CompareControls({
   capture,
   pair,
   match,
-  exports,
-  view,
-  onView,
+  isMissing,
+  viewing,
   onAdjust,
 }) {
   const { registration } = capture;
@@ -35,44 +34,36 @@ export default function CompareControls({
   return (
     <>
       <MatchStatus
-        registration={registration}
+        {...{ registration, isMissing, match }}
         overlaps={pair.overlaps}
-        match={match}
       />
       {pair.overlaps && (
-        <Pills label="View" choices={VIEWS} value={view} onChange={onView} />
+        <Pills
+          label="View"
+          choices={VIEWS}
+          value={viewing.view}
+          onChange={viewing.setView}
+        />
       )}
-      <View style={styles.row}>
+      <View style={styles.fitting}>
         {registration?.matrix && (
-          <Pills
-            label="Fit"
-            choices={FITS}
-            value={registration.inUse}
-            onChange={chooseFit}
-          />
+          <View role="radiogroup" aria-label="Fit" style={styles.fits}>
+            {FITS.map(({ inUse, label }) => (
+              <QuietButton
+                key={label}
+                label={label}
+                isChosen={inUse === registration.inUse}
+                onPress={withHaptic(() => chooseFit(inUse))}
+              />
+            ))}
+          </View>
         )}
-        <Button
+        <QuietButton
           icon="locate-outline"
           label="Adjust"
-          style={styles.adjust}
+          disabled={isMissing}
           onPress={onAdjust}
         />
-      </View>
-      <View style={styles.row}>
-        {Object.entries(SIDES).map(([side, label]) => (
-          <Button
-            key={side}
-            testID={`share-${side}`}
-            icon="share-outline"
-            label={label}
-            aria-label={`Share ${label}`}
-            style={styles.share}
-            busy={exports.exporting === side}
-            // A match that came between the two would put them out of register.
-            disabled={match.isSearching || exports.exporting !== null}
-            onPress={() => exports.shareSide(side, pair[side])}
-          />
-        ))}
       </View>
     </>
   );

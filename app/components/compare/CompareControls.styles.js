@@ -1,18 +1,12 @@
 import { StyleSheet } from "react-native";
-import { layout, space, TOUCH } from "../../theme";
+import { layout, space } from "../../theme";
 
 export default StyleSheet.create({
-  row: {
+  fitting: {
     ...layout.row,
     flexWrap: "wrap",
     justifyContent: "center",
     columnGap: space.s,
   },
-  adjust: {
-    minHeight: TOUCH,
-    borderWidth: 0,
-    paddingHorizontal: space.xs,
-    gap: space.xs,
-  },
-  share: { flexGrow: 1, marginTop: space.xs },
+  fits: layout.row,
 });

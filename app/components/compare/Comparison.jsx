@@ -1,22 +1,19 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
-import {
-  ActivityIndicator,
-  PixelRatio,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from "react-native";
-import { useSharedValue } from "react-native-reanimated";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import useCrowdWatch from "../../hooks/compare/useCrowdWatch";
 import useExport from "../../hooks/compare/useExport";
 import useMatch from "../../hooks/compare/useMatch";
-import useBlink from "../../hooks/ui/useBlink";
+import usePairViewing from "../../hooks/compare/usePairViewing";
+import usePinEdits from "../../hooks/compare/usePinEdits";
+import useLayoutSize from "../../hooks/ui/useLayoutSize";
+import useIsFileMissing from "../../hooks/useIsFileMissing";
 import { PRIORITY } from "../../stores/backgroundQueue";
-import { colors } from "../../theme";
-import { compositeOf } from "../../utils/compare/composite";
+import { askToDeleteCapture } from "../../stores/library/deleteQuestion";
+import { keptPartOf } from "../../utils/compare/keptPart";
 import { pairOf } from "../../utils/compare/pair";
 import { orientationOf } from "../../utils/geometry/alignment";
-import { IDENTITY } from "../../utils/geometry/matrix";
+import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 import AdjustControls from "./AdjustControls";
@@ -26,83 +23,81 @@ import styles from "./Comparison.styles";
 import Composite from "./Composite";
 import PairStage from "./PairStage";
 import StageRoom from "./StageRoom";
+import TakeBar from "./TakeBar";
 
-export default function Comparison({ capture, projectName }) {
+/** `takes` is from useTakes. It stays mounted from one take to the next. */
+export default function Comparison({ takes }) {
+  const { capture, projectName } = takes;
   const isLandscape = orientationOf(useWindowDimensions()) === "landscape";
-  const [chosenView, setView] = useState("slider");
   const [isAdjusting, setAdjusting] = useState(false);
   usePreventRemove(isAdjusting, () => setAdjusting(false));
+  const [room, onRoomLayout] = useLayoutSize();
+  const { isCrowded, props: crowdProps } = useCrowdWatch();
   const match = useMatch(capture, PRIORITY.awaited);
+  const isMissing = useIsFileMissing(capture.fileUri);
   const exports = useExport(projectName, capture);
+  const edits = usePinEdits(capture);
   const pair = pairOf(capture);
-  const view = pair.overlaps ? chosenView : "side-by-side";
-  const zoom = useSharedValue(IDENTITY);
-  const split = useSharedValue(0.5);
-  const thenOpacity = useBlink(view === "blink" && !isAdjusting);
+  const viewing = usePairViewing(pair, room, !isAdjusting);
+  const kept = isAdjusting ? keptPartOf(capture) : null;
 
-  const shareWhatIsSeen = () =>
-    exports.shareComposite(view, {
-      ...compositeOf(pair, {
-        zoom: zoom.get(),
-        sideBySide: view === "side-by-side",
-        pixelRatio: PixelRatio.get(),
-      }),
-      split: view === "slider" ? split.get() : 1,
-      thenOpacity: thenOpacity.get(),
-    });
-
-  const share = exports.exporting ? (
-    <ActivityIndicator
-      color={colors.accent}
-      aria-label="Preparing the picture"
-    />
-  ) : (
+  const stage = (pictures) =>
+    isAdjusting ? (
+      <AdjustStage {...{ capture, edits, kept, pictures, room, isCrowded }} />
+    ) : (
+      <PairStage {...{ pair, viewing, pictures, room, isCrowded }} />
+    );
+  const deleteButton = (
     <IconButton
-      testID="compare-share"
-      icon="share-outline"
-      label="Share comparison"
-      onPress={shareWhatIsSeen}
+      icon="trash-outline"
+      size={22}
+      label="Delete take"
+      disabled={exports.exporting !== null}
+      onPress={() => askToDeleteCapture(capture, isMissing)}
     />
   );
-  const title = exports.exporting ? "Preparing…" : "Compare";
 
   return (
-    <View style={styles.root}>
+    <View style={styles.root} {...crowdProps}>
       {exports.composite && <Composite {...exports.composite} />}
       <Screen
-        title={isAdjusting ? "Adjust" : title}
-        right={!isAdjusting && share}
+        title={isAdjusting ? "Adjust" : "Compare"}
+        right={!isAdjusting && deleteButton}
       >
         <View style={[styles.root, isLandscape && styles.across]}>
-          <StageRoom pair={pair}>
-            {(pictures, room) =>
-              isAdjusting ? (
-                <AdjustStage {...{ capture, pictures, room }} />
-              ) : (
-                <PairStage
-                  {...{ pair, pictures, room, view, zoom, split, thenOpacity }}
-                />
-              )
-            }
+          <StageRoom pair={pair} onLayout={onRoomLayout}>
+            {(pictures) => room && stage(pictures)}
           </StageRoom>
-          <ScrollView
-            style={isLandscape ? styles.beside : styles.below}
-            contentContainerStyle={styles.controls}
-            alwaysBounceVertical={false}
-          >
-            {isAdjusting ? (
-              <AdjustControls
-                capture={capture}
-                onDone={() => setAdjusting(false)}
-              />
-            ) : (
-              <CompareControls
-                {...{ capture, pair, match, exports, view }}
-                onView={setView}
-                onAdjust={() => setAdjusting(true)}
-              />
-            )}
-          </ScrollView>
+          <View style={isLandscape ? styles.beside : styles.below}>
+            <ScrollView
+              style={styles.scroller}
+              contentContainerStyle={[styles.column, styles.controls]}
+              alwaysBounceVertical={false}
+            >
+              {isAdjusting ? (
+                <AdjustControls {...{ capture, edits, kept }} />
+              ) : (
+                <CompareControls
+                  {...{ capture, pair, match, isMissing, viewing }}
+                  onAdjust={() => setAdjusting(true)}
+                />
+              )}
+            </ScrollView>
+            <View style={[styles.column, styles.foot]}>
+              {isAdjusting ? (
+                <Button
+                  label="Done"
+                  kind="primary"
+                  onPress={() => setAdjusting(false)}
+                />
+              ) : (
+                <TakeBar
+                  {...{ takes, pair, viewing, exports, isMissing }}
+                  isSearching={match.isSearching}
+                />
+              )}
+            </View>
+          </View>
         </View>
       </Screen>
     </View>

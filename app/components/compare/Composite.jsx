@@ -13,14 +13,7 @@ const LINE = 0.003;
  * Lays out the warped `files` of Then and Now out of sight, and hands the view to
  * `onDrawn`. Then shows from the left up to `split`.
  */
-export default function Composite({
-  files,
-  panes,
-  split,
-  thenOpacity,
-  onDrawn,
-  onError,
-}) {
+export default function Composite({ files, panes, split, onDrawn, onError }) {
   const view = useRef(null);
   const loaded = useRef(new Set());
   const cut = split * panes.then.width;
@@ -46,7 +39,7 @@ export default function Composite({
           style={[styles.placed, panes.now]}
           {...picture}
         />
-        <View style={[styles.placed, { width: cut, opacity: thenOpacity }]}>
+        <View style={[styles.placed, { width: cut }]}>
           <StoredImage
             file={files[0]}
             style={[styles.placed, panes.then]}

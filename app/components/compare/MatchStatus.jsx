@@ -7,7 +7,8 @@ import Caption from "./Caption";
 
 const APART = "The two barely overlap, so each is shown whole.";
 
-function Outcome({ registration, overlaps, error }) {
+function Outcome({ registration, overlaps, isMissing, error }) {
+  if (isMissing) return <Caption>File missing.</Caption>;
   if (error) {
     const { title, message } = toUserError(error, "It could not be matched");
     return <Caption>{`${title}. ${message}`}</Caption>;

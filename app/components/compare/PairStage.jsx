@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -6,29 +5,24 @@ import Animated, {
 } from "react-native-reanimated";
 import useDividerDrag from "../../hooks/compare/useDividerDrag";
 import WarpedImage from "../../services/drawing/WarpedImage";
-import { layOutPanes } from "../../utils/compare/panes";
+import { layOutStage } from "../../utils/compare/panes";
 import { compose } from "../../utils/geometry/matrix";
 import Divider from "./Divider";
 import styles from "./PairStage.styles";
 import Stage from "./Stage";
 
-/**
- * Then and Now in one `view`: "slider", "side-by-side" or "blink". `zoom`, `split`
- * and `thenOpacity` are shared values, so that touches render nothing.
- */
+/** Then and Now, the way that `viewing` from usePairViewing says. */
 export default function PairStage({
   pair,
   pictures,
   room,
-  view,
-  zoom,
-  split,
-  thenOpacity,
+  viewing,
+  isCrowded,
 }) {
-  const panes = layOutPanes(pair, room, view === "side-by-side");
+  const { view, zoom, split, thenOpacity, percent, setPercent } = viewing;
+  const panes = layOutStage(pair, room, viewing.arrangement);
   const { width } = panes.then;
   const isSlider = view === "slider";
-  const [percent, setPercent] = useState(50);
   const drag = useDividerDrag({
     split,
     zoom,
@@ -48,7 +42,7 @@ export default function PairStage({
   }));
 
   return (
-    <Stage panes={panes} zoom={zoom} drag={drag}>
+    <Stage {...{ panes, zoom, drag, isCrowded }}>
       <View style={styles.pictures}>
         <View style={styles.now}>
           <WarpedImage picture={pictures.now} matrix={now} size={panes.now} />

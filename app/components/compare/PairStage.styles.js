@@ -4,7 +4,7 @@ import { PAPER } from "../../utils/compare/pair";
 
 export default StyleSheet.create({
   pictures: { ...layout.fill, overflow: "hidden", pointerEvents: "none" },
-  now: { position: "absolute", top: 0, right: 0 },
+  now: { position: "absolute", bottom: 0, right: 0 },
   then: {
     position: "absolute",
     top: 0,

@@ -5,33 +5,37 @@ import useStageGesture, {
   zoomInPanes,
 } from "../../hooks/compare/useStageGesture";
 import { keepTouches, watchWheel } from "../../services/pointer";
+import { onStage } from "../../utils/compare/panes";
 import styles from "./Stage.styles";
 
 // One notch of a wheel is about 100 pixels: a third larger.
 const ZOOM_PER_PIXEL = 0.003;
 
-/** The surface that Compare's pictures lie on. It takes every touch, and the wheel. */
-export default function Stage({ panes, zoom, drag, children }) {
+/** The stage that Compare's pictures lie on. It takes every touch in the room around it, and the wheel. */
+export default function Stage({ panes, zoom, drag, isCrowded, children }) {
   const view = useRef(null);
-  const gesture = useStageGesture(panes, zoom, drag);
+  const gesture = useStageGesture({ panes, zoom, drag, isCrowded });
   useEffect(
     () =>
       watchWheel(view.current, ({ at, pixels }) => {
         const factor = Math.exp(-pixels * ZOOM_PER_PIXEL);
-        zoom.set(zoomInPanes(zoom.get(), { from: at, to: at, factor }, panes));
+        const spot = onStage(panes, at);
+        zoom.set(
+          zoomInPanes(zoom.get(), { from: spot, to: spot, factor }, panes),
+        );
       }),
     [panes, zoom],
   );
   return (
-    <View ref={view}>
+    <View ref={view} style={styles.room}>
       <GestureDetector gesture={gesture}>
-        <View
-          ref={keepTouches}
-          testID="compare-stage"
-          collapsable={false}
-          style={[styles.stage, panes.size]}
-        >
-          {children}
+        <View ref={keepTouches} collapsable={false} style={styles.room}>
+          <View
+            testID="compare-stage"
+            style={[styles.stage, panes.place, panes.size]}
+          >
+            {children}
+          </View>
         </View>
       </GestureDetector>
     </View>

@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
+import { layout } from "../../theme";
 import { PAPER } from "../../utils/compare/pair";
 
 export default StyleSheet.create({
-  stage: { backgroundColor: PAPER },
+  room: layout.fill,
+  stage: { position: "absolute", backgroundColor: PAPER },
 });

@@ -1,14 +1,12 @@
 import { ActivityIndicator, View } from "react-native";
 import usePicture from "../../hooks/compare/usePicture";
-import useLayoutSize from "../../hooks/ui/useLayoutSize";
 import { colors } from "../../theme";
 import { describeError } from "../../utils/errors";
 import EmptyState from "../ui/EmptyState";
 import styles from "./StageRoom.styles";
 
-/** Loads the pair's pictures once for every stage, and calls `children(pictures, room)`. */
-export default function StageRoom({ pair, children }) {
-  const [room, onLayout] = useLayoutSize();
+/** Loads the pair's pictures once for every stage, and calls `children(pictures)`. */
+export default function StageRoom({ pair, onLayout, children }) {
   const then = usePicture(pair.then.file);
   const now = usePicture(pair.now.file);
   const pictures = { then: then.picture, now: now.picture };
@@ -28,7 +26,7 @@ export default function StageRoom({ pair, children }) {
           aria-label="Loading the pictures"
         />
       )}
-      {room && isLoaded && children(pictures, room)}
+      {isLoaded && children(pictures)}
     </View>
   );
 }

@@ -5,6 +5,9 @@ import { TOUCH } from "../../theme";
 import { isZoomed } from "../../utils/compare/zoom";
 import { clamp } from "../../utils/numbers";
 
+// A tap that rolls this far still counts towards a double tap.
+const TAP_REACH = 6;
+
 function dividerDrag({ split, zoom, before }, width, isShown, onSettle) {
   function move(point) {
     "worklet";
@@ -23,10 +26,10 @@ function dividerDrag({ split, zoom, before }, width, isShown, onSettle) {
     if (how === "cancelled") split.set(before.get());
     scheduleOnRN(onSettle, Math.round(split.get() * 100));
   }
-  return { begin, move, end };
+  return { begin, move, end, tapReach: TAP_REACH };
 }
 
-/** The divider follows a finger anywhere on the stage. Zoomed in, a finger beside it pans. */
+/** The divider follows a finger anywhere in the room. Zoomed in, a finger beside it pans. */
 export default function useDividerDrag({
   split,
   zoom,

@@ -6,7 +6,7 @@ import { deleteTempFile } from "../../services/storage/files";
 import { PRIORITY, queueJob } from "../../stores/backgroundQueue";
 import { showError } from "../../stores/messages";
 import { abortable } from "../../utils/abort";
-import { exportFileName } from "../../utils/fileNames";
+import { exportFileName, sideFileName } from "../../utils/fileNames";
 import useExclusiveTask from "../useExclusiveTask";
 
 /** Lends `consume` a JPEG for each of `warps`, as its arguments. */
@@ -24,7 +24,7 @@ async function withWarped(warps, consume, { signal }) {
 
 /**
  * Makes and shares one picture at a time; leaving the screen stops it. `exporting`
- * is its kind, and `composite` the props of a Composite that must be mounted for it.
+ * is "then", "now" or "view", and `composite` the props of a Composite that must be mounted for it.
  */
 export default function useExport(projectName, capture) {
   const [exporting, start] = useExclusiveTask();
@@ -32,8 +32,7 @@ export default function useExport(projectName, capture) {
   const control = useRef(null);
   useEffect(() => () => control.current?.abort(), []);
 
-  function share(kind, make) {
-    const name = exportFileName(projectName, capture, kind);
+  function share(kind, name, make) {
     start(kind, () => {
       control.current = new AbortController();
       const { signal } = control.current;
@@ -54,18 +53,25 @@ export default function useExport(projectName, capture) {
   return {
     exporting,
     composite,
-    shareSide: (kind, side) =>
-      share(kind, (signal, send) => withWarped([side], send, { signal })),
-    shareComposite: (kind, { then, now, ...props }) =>
-      share(kind, (signal, send) =>
-        withWarped(
-          [then, now],
-          (...files) =>
-            abortable(mount({ ...props, files }), signal)
-              .then((view) => withPictureOf(view, send))
-              .finally(() => setComposite(null)),
-          { signal },
-        ),
+    shareSide: (pair, side) =>
+      share(
+        side,
+        sideFileName(projectName, capture, pair, side),
+        (signal, send) => withWarped([pair[side]], send, { signal }),
+      ),
+    shareComposite: (view, { then, now, ...props }) =>
+      share(
+        "view",
+        exportFileName(projectName, capture, view),
+        (signal, send) =>
+          withWarped(
+            [then, now],
+            (...files) =>
+              abortable(mount({ ...props, files }), signal)
+                .then((sheet) => withPictureOf(sheet, send))
+                .finally(() => setComposite(null)),
+            { signal },
+          ),
       ),
   };
 }

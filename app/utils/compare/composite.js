@@ -4,9 +4,9 @@ import { layOutPanes } from "./panes";
 const LONG_SIDE_PIXELS = 2560;
 
 /** What the stage shows at this `zoom`, at the size of an export: its panes in points, and a side for each. */
-export function compositeOf(pair, { zoom, sideBySide, pixelRatio }) {
+export function compositeOf(pair, { zoom, arrangement, pixelRatio }) {
   const long = LONG_SIDE_PIXELS / pixelRatio;
-  const panes = layOutPanes(pair, { width: long, height: long }, sideBySide);
+  const panes = layOutPanes(pair, { width: long, height: long }, arrangement);
   const seen = (name) => ({
     file: pair[name].file,
     matrix: compose(pair[name].matrix, zoom),
