@@ -23,6 +23,7 @@ import ProjectFormScreen from "./screens/ProjectFormScreen";
 import ProjectScreen from "./screens/ProjectScreen";
 import ProjectsScreen from "./screens/ProjectsScreen";
 import SettingsScreen from "./screens/SettingsScreen";
+import TrimScreen from "./screens/TrimScreen";
 import UpgradeScreen from "./screens/UpgradeScreen";
 import VideoScreen from "./screens/VideoScreen";
 import { startUp } from "./stores/startup";
@@ -72,6 +73,11 @@ export default function Root() {
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Projects" component={ProjectsScreen} />
               <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+              <Stack.Screen
+                name="Trim"
+                component={TrimScreen}
+                options={OWNS_TOUCHES}
+              />
               <Stack.Screen name="Project" component={ProjectScreen} />
               <Stack.Screen
                 name="Camera"

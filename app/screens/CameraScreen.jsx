@@ -11,7 +11,7 @@ import useOverlayPicture from "../hooks/camera/useOverlayPicture";
 import { sensorOrientation } from "../services/camera/screenOrientation";
 import { recordOf } from "../stores/library/records";
 import { cameraLayout } from "../utils/geometry/layout";
-import { overlayOf } from "../utils/library/projectRecord";
+import { trimmedOverlayOf } from "../utils/library/projectRecord";
 import styles from "./CameraScreen.styles";
 
 function StayAwake() {
@@ -21,7 +21,9 @@ function StayAwake() {
 
 export default function CameraScreen({ route }) {
   const { projectId } = route.params;
-  const [overlay] = useState(() => overlayOf(recordOf(projectId).project));
+  const [overlay] = useState(() =>
+    trimmedOverlayOf(recordOf(projectId).project),
+  );
   const session = useAlignSession(projectId);
 
   const screen = useWindowDimensions();

@@ -11,7 +11,6 @@ import useExclusiveTask from "../hooks/useExclusiveTask";
 import { withErrorDialog, showDialog } from "../stores/messages";
 import { createProject, editProject } from "../stores/library/projects";
 import { recordOf } from "../stores/library/records";
-import { overlayThumbnail } from "../utils/library/paths";
 import { validateDetails } from "../utils/library/projectRules";
 import styles from "./ProjectFormScreen.styles";
 
@@ -20,7 +19,8 @@ export default function ProjectFormScreen({ navigation, route }) {
   const initial = { name: project?.name ?? "", note: project?.note ?? "" };
   const [details, setDetails] = useState(initial);
   const [submitCount, setSubmitCount] = useState(0);
-  const { draft, isImporting, error: importError, choose } = useOverlayDraft();
+  const overlay = useOverlayDraft(project);
+  const { draft, trimmed, isImporting, error: importError } = overlay;
   const [saving, start] = useExclusiveTask();
   const scroller = useRef(null);
   const inView = useFormScroll(scroller);
@@ -65,6 +65,7 @@ export default function ProjectFormScreen({ navigation, route }) {
 
   const isChanged =
     draft !== null ||
+    trimmed !== null ||
     details.name !== initial.name ||
     details.note !== initial.note;
   usePreventRemove(isChanged, ({ data }) => {
@@ -85,9 +86,9 @@ export default function ProjectFormScreen({ navigation, route }) {
     else if (!isSaved.current)
       start("save", () =>
         withErrorDialog("The project could not be saved", async () => {
-          if (project) await editProject(project.id, details, draft);
+          if (project) await editProject(project.id, details, draft, trimmed);
           const projectId =
-            project?.id ?? (await createProject(details, draft));
+            project?.id ?? (await createProject(details, draft, trimmed));
           isSaved.current = true;
           navigation.popTo("Project", { projectId });
         }),
@@ -105,12 +106,7 @@ export default function ProjectFormScreen({ navigation, route }) {
         >
           <View style={styles.half}>
             {errorOf("overlay")}
-            <OverlayPicker
-              draft={draft}
-              current={project && overlayThumbnail(project.overlayUri)}
-              isImporting={isImporting}
-              choose={choose}
-            />
+            <OverlayPicker {...overlay} isSaving={saving !== null} />
           </View>
           <View style={styles.half} {...inView.group}>
             <TextField

@@ -10,6 +10,7 @@ import useDeferredRecord from "../hooks/projects/useDeferredRecord";
 import useFileUri from "../hooks/useFileUri";
 import { bestTakeOf } from "../utils/compare/bestTake";
 import { orientationOf } from "../utils/geometry/alignment";
+import { trimmedOverlayOf } from "../utils/library/projectRecord";
 import styles from "./ProjectScreen.styles";
 
 export default function ProjectScreen({ navigation, route }) {
@@ -17,7 +18,7 @@ export default function ProjectScreen({ navigation, route }) {
   const { project, captures } = useDeferredRecord(projectId) ?? {};
   const isWide = orientationOf(useWindowDimensions()) === "landscape";
   // Held here, so that each visit to the Camera finds the overlay decoded.
-  useFileUri(project?.overlayUri);
+  useFileUri(project && trimmedOverlayOf(project).uri);
   if (!project) return <Screen title="This project was deleted" />;
 
   const summary = <OverlaySummary project={project} />;

@@ -3,10 +3,11 @@ import { pickFromFiles, pickFromGallery } from "../../services/import/pickers";
 import { colors } from "../../theme";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";
+import FallbackImage from "./FallbackImage";
 import styles from "./OverlayPicker.styles";
-import StoredImage from "../ui/StoredImage";
+import TrimButton from "./TrimButton";
 
-function Preview({ draft, current, isImporting }) {
+function Preview({ draft, previews, isImporting }) {
   if (isImporting)
     return (
       <>
@@ -14,11 +15,11 @@ function Preview({ draft, current, isImporting }) {
         <Text style={styles.hint}>Preparing the picture…</Text>
       </>
     );
-  if (draft || current)
+  if (previews)
     return (
-      <StoredImage
+      <FallbackImage
         testID={draft ? "overlay-preview" : undefined}
-        file={draft?.thumb ?? current}
+        files={previews}
         label="The old photo"
         contentFit="contain"
         style={styles.picture}
@@ -32,8 +33,16 @@ function Preview({ draft, current, isImporting }) {
   );
 }
 
-export default function OverlayPicker({ choose, ...preview }) {
-  const source = { disabled: preview.isImporting, style: styles.source };
+export default function OverlayPicker({
+  choose,
+  trimming,
+  isSaving,
+  ...preview
+}) {
+  const source = {
+    disabled: preview.isImporting || isSaving,
+    style: styles.source,
+  };
   return (
     <>
       <View style={styles.stage}>
@@ -54,6 +63,7 @@ export default function OverlayPicker({ choose, ...preview }) {
           onPress={() => choose(pickFromFiles)}
           {...source}
         />
+        {trimming && <TrimButton {...trimming} {...source} />}
       </View>
     </>
   );

@@ -13,6 +13,6 @@ export default StyleSheet.create({
   },
   picture: layout.fill,
   hint: { ...type.secondary, textAlign: "center" },
-  sources: { ...layout.row, flexWrap: "wrap", gap: space.m },
-  source: { flexGrow: 1, minWidth: "45%" },
+  sources: { ...layout.row, flexWrap: "wrap", gap: space.s },
+  source: { flexGrow: 1, paddingHorizontal: space.m },
 });

@@ -1,11 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text, View } from "react-native";
 import useIsFileMissing from "../../hooks/useIsFileMissing";
-import { overlayPreviewsOf } from "../../utils/library/projectRecord";
+import { setTrim } from "../../stores/library/projects";
+import {
+  overlayOf,
+  overlayPreviewsOf,
+  photoOf,
+  trimOf,
+} from "../../utils/library/projectRecord";
 import Button from "../ui/Button";
 import CoverButton from "./CoverButton";
 import styles from "./OverlaySummary.styles";
 import FallbackImage from "./FallbackImage";
+import TrimButton from "./TrimButton";
 
 /** The head of Project detail: the old photo, its actions and the note. */
 export default function OverlaySummary({ project }) {
@@ -25,10 +32,17 @@ export default function OverlaySummary({ project }) {
         </Text>
       )}
       <View style={styles.actions}>
+        {!isMissing && (
+          <TrimButton
+            photo={photoOf(overlayOf(project))}
+            trim={trimOf(project)}
+            save={(trim) => setTrim(project.id, trim)}
+            style={styles.button}
+          />
+        )}
         <Button
           label="Replace overlay"
-          icon="image-outline"
-          style={styles.replace}
+          style={styles.button}
           onPress={() =>
             navigation.navigate("ProjectForm", { projectId: project.id })
           }

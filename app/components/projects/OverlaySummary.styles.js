@@ -8,8 +8,8 @@ export default StyleSheet.create({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.row,
   },
-  actions: { ...layout.row, justifyContent: "space-between" },
-  replace: { flexShrink: 1 },
+  actions: { ...layout.row, flexWrap: "wrap", gap: space.xs },
+  button: { flexGrow: 1, paddingHorizontal: space.m },
   missing: type.warning,
   note: type.secondary,
 });

@@ -8,7 +8,8 @@ const NOT_READY = { file: null, error: null };
  * `file` is the overlay's outline, from the time that it is ready. `error` is a
  * UserError, which lasts while `wanted` does; wanting it again tries again.
  */
-export default function useOutline({ uri, width, height }, wanted) {
+export default function useOutline(overlay, wanted) {
+  const { uri, width, height, trim, whole } = overlay;
   const [found, setFound] = useState(null);
   useEffect(() => {
     if (!wanted) return undefined;
@@ -17,7 +18,10 @@ export default function useOutline({ uri, width, height }, wanted) {
     const settle = (file, error) =>
       !signal.aborted && setFound({ uri, outline: { file, error } });
     const onMissing = () => settle(null, null);
-    ensureOutline({ uri, width, height }, { onMissing, signal }).then(
+    ensureOutline(
+      { uri, width, height, trim, whole },
+      { onMissing, signal },
+    ).then(
       (file) => settle(file, null),
       (error) =>
         settle(null, toUserError(error, "The outline could not be drawn")),
@@ -26,6 +30,6 @@ export default function useOutline({ uri, width, height }, wanted) {
       control.abort();
       setFound((last) => (last?.outline.error ? null : last));
     };
-  }, [uri, width, height, wanted]);
+  }, [uri, width, height, trim, whole, wanted]);
   return found?.uri === uri ? found.outline : NOT_READY;
 }

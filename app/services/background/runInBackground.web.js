@@ -20,7 +20,7 @@ async function runWithSkia(name, input, signal) {
 
 export async function runInBackground(name, input, { signal } = {}) {
   throwIfAborted(signal);
-  return name === "warp"
+  return name === "warp" || name === "straighten"
     ? runWithSkia(name, input, signal)
     : abortable(jobWorker.call(name, input), signal);
 }

@@ -13,6 +13,7 @@ import { compose, scaling, translation } from "../../utils/geometry/matrix";
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
 import { makeDisplayCopy } from "./displayCopy";
 import { decode, encode, resample, warpWithSkia } from "./skiaDrawing";
+import { straightenWithSkia } from "./trimDrawing";
 
 const skia = { Skia, FilterMode, ImageFormat, MipmapMode, TileMode };
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
@@ -67,4 +68,9 @@ export function displayCopy({ bytes }, isCancelled) {
 export function warp(input) {
   "worklet";
   return warpWithSkia(skia, input);
+}
+
+export function straighten(input) {
+  "worklet";
+  return straightenWithSkia(skia, input);
 }

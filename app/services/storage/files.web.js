@@ -145,13 +145,17 @@ export function retainFileUri(source, onUri, onError) {
       uri: blobOf(source).then(URL.createObjectURL),
     });
   const objectUrl = objectUrls.get(source);
+  const forget = () =>
+    objectUrls.get(source) === objectUrl && objectUrls.delete(source);
   let wanted = true;
   objectUrl.refCount += 1;
   objectUrl.uri.then((uri) => wanted && onUri(uri), onError);
+  // A lost cache may be back for whoever asks next.
+  objectUrl.uri.catch(forget);
   return () => {
     wanted = false;
     if (--objectUrl.refCount > 0) return;
-    objectUrls.delete(source);
+    forget();
     objectUrl.uri.then(URL.revokeObjectURL, () => {});
   };
 }

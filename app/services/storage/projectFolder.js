@@ -132,7 +132,7 @@ export async function readFolder(id, copy) {
   ]);
   const overlay = await askOverlay(overlays, projects);
   const project = rebuildProject(id, [...projects, overlay]);
-  const alignment = rebuildAlignment(id, alignments);
+  const alignment = rebuildAlignment(project, alignments);
   const rows = new Map(copy.captures.map((row) => [row?.id, row]));
   const captures = [];
   let guessedCount = 0;

@@ -10,6 +10,7 @@ import { framingOf } from "../../utils/geometry/snapFraming";
 import { createGuide } from "../../utils/guide/guide";
 import { MATCH_SIDE } from "../../utils/matching/findMatch";
 import { PRIORITY, queueJob } from "../backgroundQueue";
+import { pictureOf } from "../library/trimmedPictures";
 import { showError, showNotice } from "../messages";
 
 // A phone's main lens, in long sides of the frame.
@@ -37,7 +38,9 @@ async function keepLooking(
   const alignmentNow = () => session.getState().alignment;
   await pause(SETTLE_MS);
   const guide = createGuide({
-    reference: await inTurn((turn) => readReference(overlay.uri, turn)),
+    reference: await inTurn(async (turn) =>
+      readReference(await pictureOf(overlay, turn), turn),
+    ),
     focal:
       UNZOOMED_FOCAL * magnificationAt(alignmentNow().cameraZoom, ZOOM_CURVE),
     run: runInBackground,

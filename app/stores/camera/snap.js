@@ -3,6 +3,7 @@ import { orientationOf, overlayMatrix } from "../../utils/geometry/alignment";
 import { snapOverlay } from "../../utils/geometry/snap";
 import { framingOf } from "../../utils/geometry/snapFraming";
 import { PRIORITY, queueJob } from "../backgroundQueue";
+import { pictureOf } from "../library/trimmedPictures";
 
 /**
  * The verdict's `fit` on what the camera sees now. Unless that is "none", `snapped` is the
@@ -13,15 +14,21 @@ export async function findSnap(
   signal,
 ) {
   const search = {
-    reference: overlay.uri,
     readScene: grabGrey,
     start: overlayMatrix(alignment, overlay, orientationOf(frame)),
     mode: "snap",
   };
-  const match = await queueJob((turn) => matchPictures(search, turn), {
-    priority: PRIORITY.urgent,
-    signal,
-  });
+  const match = await queueJob(
+    async (turn) =>
+      matchPictures(
+        { ...search, reference: await pictureOf(overlay, turn) },
+        turn,
+      ),
+    {
+      priority: PRIORITY.urgent,
+      signal,
+    },
+  );
   if (!match) return { fit: "none" };
   const snapped = snapOverlay(alignment, match.matrix, frame, overlay);
   const framing = framingOf(snapped, overlay);

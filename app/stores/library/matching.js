@@ -7,21 +7,32 @@ import {
   registrationWithPins,
   snapshotMatrix,
 } from "../../utils/compare/registration";
+import { compose } from "../../utils/geometry/matrix";
+import { trimming, untrimming } from "../../utils/geometry/trim";
+import { trimmedOverlay, trimOf } from "../../utils/library/projectRecord";
 import { queueJob } from "../backgroundQueue";
 import { captureOf, saveRegistration } from "./captures";
+import { recordOf } from "./records";
+import { pictureOf } from "./trimmedPictures";
 
 async function search(projectId, id, options) {
   const capture = captureOf(projectId, id);
   if (!capture || !needsMatch(capture)) return;
-  const match = await matchPictures(
+  const { overlay } = capture.alignmentSnapshot;
+  const trim = trimOf(recordOf(projectId).project, overlay.uri);
+  const found = await matchPictures(
     {
-      reference: capture.alignmentSnapshot.overlay.uri,
+      reference: await pictureOf(trimmedOverlay(overlay, trim), options),
       readScene: (maxSide) => readGrey(capture.fileUri, maxSide, options),
-      start: snapshotMatrix(capture),
+      start: compose(untrimming(trim), snapshotMatrix(capture)),
       mode: "shot",
     },
     options,
   );
+  const match = found && {
+    ...found,
+    matrix: compose(trimming(trim), found.matrix),
+  };
   await saveRegistration(projectId, id, (registration) =>
     needsMatch({ ...capture, registration })
       ? autoRegistration(match)

@@ -12,6 +12,7 @@ import { overlayOutline } from "../../utils/library/paths";
 import { outlineSourceSide } from "../../utils/outline/drawOutline";
 import { PRIORITY, queueJob } from "../backgroundQueue";
 import { whileOverlayExists } from "./records";
+import { pictureOf } from "./trimmedPictures";
 
 const isIntact = (path) =>
   readBytes(path)
@@ -21,7 +22,7 @@ const isIntact = (path) =>
 /** Finished steps stay in `done`, so that a shot undoes only the step that it meets. */
 async function draw(overlay, done, options) {
   done.grey ??= await readGrey(
-    overlay.uri,
+    await pictureOf(overlay, options),
     outlineSourceSide(overlay),
     options,
   );

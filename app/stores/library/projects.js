@@ -1,5 +1,9 @@
 import { v4 as uuid } from "uuid";
 import { placeDraft } from "../../services/import/overlayImport";
+import {
+  discardTrimmed,
+  storeTrimmed,
+} from "../../services/import/trimmedCopies";
 import { removeSharedCopies } from "../../services/sharing/share";
 import { fileExists, remove, removeFolder } from "../../services/storage/files";
 import {
@@ -9,11 +13,14 @@ import {
   writeOrHoldJson,
 } from "../../services/storage/jsonFiles";
 import { removeOlderFormat } from "../../services/storage/olderFormats";
-import {
-  DEFAULT_PLACEMENT,
-  newAlignment,
-} from "../../utils/geometry/alignment";
+import { newAlignment } from "../../utils/geometry/alignment";
 import { UserError } from "../../utils/errors";
+import {
+  alignmentAfterReplacing,
+  alignmentAfterTrim,
+  isSameShape,
+  projectWithTrim,
+} from "../../utils/library/overlayChange";
 import {
   alignmentJson,
   captureJson,
@@ -30,6 +37,8 @@ import {
   markUpdated,
   overlayFoldersOf,
   overlayOf,
+  photoOf,
+  trimmedOverlayOf,
   withProjectFields,
 } from "../../utils/library/projectRecord";
 import {
@@ -41,7 +50,8 @@ import {
 import { capturesStored } from "./captureQueue";
 import { changeCapture } from "./captures";
 import { useEntitlement } from "../entitlement";
-import { changeRecord, putRecord, useRecords } from "./records";
+import { changeRecord, putRecord, recordOf, useRecords } from "./records";
+import { draftTrim, removeOtherTrims } from "./trimmedPictures";
 import { useSettings } from "../settings";
 
 export const hasFreeSlot = () =>
@@ -56,11 +66,12 @@ function checked(details) {
   return normalizeDetails(details);
 }
 
-export async function createProject(details, draft) {
+/** `trimmed` is from `draftTrim`, if the draft was trimmed. */
+export async function createProject(details, draft, trimmed) {
   const id = uuid();
   const now = new Date().toISOString();
   const overlay = placeDraft(draft, id);
-  const project = {
+  const untrimmed = {
     id,
     ...checked(details),
     ...overlay.fields,
@@ -70,6 +81,10 @@ export async function createProject(details, draft) {
     createdAt: now,
     updatedAt: now,
   };
+  const project = projectWithTrim(
+    { project: untrimmed, captures: [] },
+    trimmed?.trim,
+  );
   const alignment = newAlignment(id, useSettings.getState().defaultGrid);
   await putRecord(id, async () => {
     if (!hasFreeSlot())
@@ -77,7 +92,7 @@ export async function createProject(details, draft) {
         `The free version holds ${FREE_PROJECT_LIMIT} projects`,
         "Delete one, or upgrade to Pro.",
       );
-    await addOverlay(overlay, project);
+    await addOverlay(overlay, project, trimmed);
     await writeOrHoldJson(alignmentJson(id), alignment);
     return { project, alignment, captures: [] };
   });
@@ -85,9 +100,11 @@ export async function createProject(details, draft) {
 }
 
 /** Writes a placed draft and the project that names it, or neither. */
-async function addOverlay(overlay, project) {
+async function addOverlay(overlay, project, trimmed) {
   try {
     await overlay.write();
+    if (trimmed?.trim)
+      await storeTrimmed(trimmed, trimmedOverlayOf(project).uri);
     await writeJson(projectJson(project.id), project);
   } catch (error) {
     await removeFolder(overlay.folder).catch(() => {});
@@ -107,9 +124,6 @@ function droppedFolders(previous, next) {
   const kept = overlayFoldersOf(next);
   return [...overlayFoldersOf(previous)].filter((each) => !kept.has(each));
 }
-
-const isSameShape = (one, other) =>
-  Math.abs(one.width / one.height / (other.width / other.height) - 1) < 0.01;
 
 /** The captures whose old photo is missing, if `overlay` may be that photo chosen again. */
 async function capturesToMend({ project, captures }, overlay) {
@@ -140,10 +154,42 @@ const mend = (identity, overlay) =>
     return mended;
   });
 
-/** With a `draft`, this replaces the overlay too. */
-export async function editProject(id, details, draft) {
+/** The project's file decides: until that is written, the old trim and its alignment hold. */
+const changeTrim = (id, trimmed, fields) =>
+  changeRecord(id, async (record) => {
+    const project = projectWithTrim(markUpdated(record, fields), trimmed.trim);
+    const alignment = alignmentAfterTrim(record, trimmed.trim);
+    const pictureUri = trimmedOverlayOf(project).uri;
+    try {
+      if (trimmed.trim) await storeTrimmed(trimmed, pictureUri);
+      await writeJson(alignmentJson(id), {
+        ...record.alignment,
+        next: { ...alignment, pictureUri },
+      });
+      await writeJson(projectJson(id), project);
+    } catch (error) {
+      await removeOtherTrims(record.project);
+      throw error;
+    }
+    await writeOrHoldJson(alignmentJson(id), alignment);
+    await removeOtherTrims(project);
+    return { ...record, project, alignment };
+  });
+
+/** Null undoes the trim. */
+export async function setTrim(id, trim) {
+  const photo = photoOf(overlayOf(recordOf(id).project));
+  const trimmed = await draftTrim(photo, trim);
+  await changeTrim(id, trimmed).finally(() => discardTrimmed(trimmed));
+}
+
+/** With a `draft`, this replaces the overlay too. With `trimmed`, it trims whichever overlay that leaves. */
+export async function editProject(id, details, draft, trimmed) {
   const fields = checked(details);
-  if (!draft) return changeProject(id, fields);
+  if (!draft)
+    return trimmed
+      ? changeTrim(id, trimmed, fields)
+      : changeProject(id, fields);
   const overlay = placeDraft(draft, id);
   // A shot that is still on its way names the old overlay.
   await capturesStored();
@@ -151,15 +197,13 @@ export async function editProject(id, details, draft) {
   let broken;
   await changeRecord(id, async (record) => {
     const next = markUpdated(record, { ...fields, ...overlay.fields });
+    next.project = projectWithTrim(next, trimmed?.trim);
+    next.alignment = alignmentAfterReplacing(record, next.project);
     broken = await capturesToMend(record, picture);
-    await addOverlay(overlay, next.project);
-    // A better scan of the same photo keeps the work of lining it up.
-    if (!isSameShape(picture, overlayOf(record.project))) {
-      next.alignment = { ...record.alignment, ...DEFAULT_PLACEMENT };
-      await writeOrHoldJson(alignmentJson(id), next.alignment);
-    }
+    await addOverlay(overlay, next.project, trimmed);
+    await writeOrHoldJson(alignmentJson(id), next.alignment);
     await Promise.allSettled([
-      remove(overlayOutline(record.project.overlayUri)),
+      remove(overlayOutline(trimmedOverlayOf(record.project).uri)),
       ...droppedFolders(record, next).map(removeFolder),
     ]);
     return next;

@@ -5,6 +5,7 @@ import { writeHeldJson } from "../../services/storage/jsonFiles";
 import { indexParts, updateIndex } from "../../services/storage/libraryIndex";
 import { withFilesLock } from "../../services/storage/lock";
 import { UserError } from "../../utils/errors";
+import { trimmedOverlayOf } from "../../utils/library/projectRecord";
 
 /** `records` maps a project's id to `{ project, alignment, captures }`, with the last take first. */
 export const useRecords = create(() => ({ records: {} }));
@@ -48,6 +49,6 @@ export const whileOverlayExists = (overlayUri, work) =>
   withFilesLock(
     async () =>
       Object.values(useRecords.getState().records).some(
-        ({ project }) => project.overlayUri === overlayUri,
+        ({ project }) => trimmedOverlayOf(project).uri === overlayUri,
       ) && work(),
   );

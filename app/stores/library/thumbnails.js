@@ -10,10 +10,11 @@ import {
 } from "../../services/storage/files";
 import { THUMBNAIL_SIDE } from "../../utils/geometry/framing";
 import { extensionOf, overlayThumbnail } from "../../utils/library/paths";
-import { overlayOf } from "../../utils/library/projectRecord";
+import { trimmedOverlayOf } from "../../utils/library/projectRecord";
 import { queueJob } from "../backgroundQueue";
 import { storeThumbnail } from "./captures";
 import { useRecords, whileOverlayExists } from "./records";
+import { pictureOf } from "./trimmedPictures";
 
 async function thumbnailOfPicture(path, { width, height }) {
   const type = extensionOf(path);
@@ -37,8 +38,9 @@ async function remakeForCapture(capture) {
   await storeThumbnail(capture, await make(capture.fileUri, capture));
 }
 
-async function remakeForOverlay({ uri, ...size }) {
-  const thumb = await thumbnailOfPicture(uri, size);
+async function remakeForOverlay(overlay, turn) {
+  const uri = await pictureOf(overlay, turn);
+  const thumb = await thumbnailOfPicture(uri, overlay);
   await whileOverlayExists(uri, () =>
     moveToStorage(thumb, overlayThumbnail(uri)),
   ).finally(() => deleteTempFile(thumb));
@@ -51,9 +53,9 @@ export async function remakeLostThumbnails() {
   for (const { project, captures } of Object.values(
     useRecords.getState().records,
   )) {
-    const overlay = overlayOf(project);
+    const overlay = trimmedOverlayOf(project);
     if (!(await fileExists(overlayThumbnail(overlay.uri))))
-      await whenIdle(() => remakeForOverlay(overlay));
+      await whenIdle((turn) => remakeForOverlay(overlay, turn));
     for (const capture of captures.filter(({ thumbUri }) => !thumbUri))
       await whenIdle(() => remakeForCapture(capture));
   }

@@ -19,7 +19,7 @@ export const untrimming = (trim) =>
 
 export const trimming = (trim) => invert(untrimming(trim));
 
-const cornersInPixels = ({ corners }, { width, height }) =>
+export const cornersInPixels = ({ corners }, { width, height }) =>
   corners.map(({ x, y }) => ({ x: x * width, y: y * height }));
 
 /** In the `whole` photo's pixels, unrounded: large enough that no side loses detail. */

@@ -1,5 +1,6 @@
 // What can be read off a project's record, and how it changes.
-import { folderOf, idInName, overlayThumbnail } from "./paths";
+import { trimmedSize } from "../geometry/trim";
+import { folderOf, idInName, overlayThumbnail, trimmedPicture } from "./paths";
 
 /** The whole old photo, whatever its trim. */
 export function overlayOf(project) {
@@ -16,14 +17,35 @@ export const overlayIdOf = (overlayUri) => idInName(folderOf(overlayUri));
 export const trimOf = (project, overlayUri = project.overlayUri) =>
   project.trims[overlayIdOf(overlayUri)] ?? null;
 
+/** The old photo as it is laid over the camera. If it is trimmed it also has its `trim`, and the `whole`. */
+export const trimmedOverlay = (whole, trim) =>
+  trim
+    ? {
+        uri: trimmedPicture(whole.uri, trim),
+        ...trimmedSize(whole, trim),
+        trim,
+        whole,
+      }
+    : whole;
+
+export const trimmedOverlayOf = (project) =>
+  trimmedOverlay(overlayOf(project), trimOf(project));
+
+/** The whole old photo as Trim takes it. */
+export const photoOf = ({ uri, width, height }) => ({
+  file: uri,
+  width,
+  height,
+});
+
 /** The pictures that can stand for a capture in lists, the best first. A video may have none. */
 export const previewsOf = ({ thumbUri, kind, fileUri }) =>
   [thumbUri, kind === "photo" && fileUri].filter(Boolean);
 
-export const overlayPreviewsOf = ({ overlayUri }) => [
-  overlayThumbnail(overlayUri),
-  overlayUri,
-];
+export const overlayPreviewsOf = (project) =>
+  [...new Set([trimmedOverlayOf(project).uri, project.overlayUri])].flatMap(
+    (uri) => [overlayThumbnail(uri), uri],
+  );
 
 export const captureIn = (record, captureId) =>
   record?.captures.find(({ id }) => id === captureId);

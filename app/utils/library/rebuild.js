@@ -6,7 +6,7 @@ import {
   orientationOf,
 } from "../geometry/alignment";
 import { capturePath, projectFolder } from "./paths";
-import { datedBy, overlayOf, trimOf } from "./projectRecord";
+import { datedBy, overlayOf, trimmedOverlayOf, trimOf } from "./projectRecord";
 import {
   ALIGNMENT,
   captureSchema,
@@ -36,11 +36,16 @@ export function rebuildProject(id, sources) {
   return mergeValid(PROJECT, [{ id }, ...sources, defaults]);
 }
 
-export const rebuildAlignment = (projectId, sources) =>
+/** A change of trim that was cut short leaves a `next` alignment, which holds if the project took that trim. */
+export const rebuildAlignment = (project, sources) =>
   mergeValid(ALIGNMENT, [
-    { projectId },
-    ...sources,
-    newAlignment(projectId, "off"),
+    { projectId: project.id },
+    ...sources.map((each) =>
+      each.next?.pictureUri === trimmedOverlayOf(project).uri
+        ? each.next
+        : each,
+    ),
+    newAlignment(project.id, "off"),
   ]);
 
 /** A verdict that is bad or absent must not cost the match and its pins. */
