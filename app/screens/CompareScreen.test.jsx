@@ -381,6 +381,17 @@ describe("a hand in Adjust", () => {
     expect(registration()).toBe(before);
   });
 
+  test("a pin that is dragged off a zoomed picture stops at its edge, in sight", async () => {
+    const projectId = await openCompare();
+    await tapLabel("Adjust");
+    await touch("Down", [170, 120], [190, 120]);
+    await touch("Up", [160, 120], [200, 120]);
+    await pass(50);
+    await swipe([100, 20], [100, -40]);
+    const [{ to }] = captureIn(projectId).registration.pins;
+    expect(drawnAt(1, to).map(Math.abs)).toEqual([100, 0]);
+  });
+
   test("a pin that will be cut off is told of", async () => {
     await openCompare();
     await tapLabel("Adjust");

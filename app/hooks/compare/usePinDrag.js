@@ -33,11 +33,10 @@ function pinDrag(
   function move(point) {
     "worklet";
     const { pin, others, offset } = hold.get();
-    const { x, y } = transformPoint(invert(toStage.get()), {
-      x: point.x + offset.x,
-      y: point.y + offset.y,
+    const from = transformPoint(invert(toStage.get()), {
+      x: clamp(point.x + offset.x, 0, stage.width),
+      y: clamp(point.y + offset.y, 0, stage.height),
     });
-    const from = { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
     const pins = others.concat({ from, to: pin.to });
     const matrix = fitPins(base, photo, pins);
     pinned.set({
