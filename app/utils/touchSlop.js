@@ -8,6 +8,8 @@ export const DRAG_SLOP = 10;
 // Within the tremble, a nudge is at least this long, and this many times the finger's sway.
 const MIN_NUDGE = 0.9;
 const SWAYS_IN_NUDGE = 1.5;
+// Less than half a step of the narrowest slider.
+const SHAKE = 0.7;
 
 /** A finger's trail: where it landed, its offset from there, its last `peak`, and the furthest that it has swayed back from one. */
 export function startTrail({ x, y }) {
@@ -35,3 +37,12 @@ export function isDeliberate({ dx, dy, sway }, isLifted) {
   if (way > TREMBLE) return true;
   return Boolean(isLifted) && way >= Math.max(MIN_NUDGE, SWAYS_IN_NUDGE * sway);
 }
+
+/** Whether a finger that slides a value has only shaken since it last set it. */
+export const isShake = (from, to) =>
+  Math.hypot(to.x - from.x, to.y - from.y) < SHAKE;
+
+/** Whether a finger has rolled further than a tap does, and is off the control. Points are from its top left. */
+export const hasSlidAway = (from, { x, y }, { width, height }) =>
+  Math.hypot(x - from.x, y - from.y) > DRAG_SLOP &&
+  (x < 0 || y < 0 || x > width || y > height);

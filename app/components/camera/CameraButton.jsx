@@ -1,10 +1,14 @@
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import useSecondFingerPress from "../../hooks/camera/useSecondFingerPress";
+import useOwnFingerPress from "../../hooks/camera/useOwnFingerPress";
+import { keepPresses } from "../../services/pointer";
 import Touchable from "../ui/Touchable";
 import touchableStyles from "../ui/Touchable.styles";
 
-/** A Touchable, or a control built on one (`as`), that also works while a finger holds the overlay. */
+/**
+ * A Touchable, or a control built on one (`as`), that works while other fingers are down.
+ * A gesture takes fingers and the mouse, which leaves it the keyboard and screen readers.
+ */
 export default function CameraButton({
   as: Control = Touchable,
   session,
@@ -12,15 +16,20 @@ export default function CameraButton({
   ...props
 }) {
   const button = { repeatable: true, ...props };
-  const { gesture, isPressed } = useSecondFingerPress(session, button);
+  const { gesture, isPressed, onLayout } = useOwnFingerPress(button);
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={keepPresses}
+        collapsable={false}
         style={[slotStyle, isPressed && touchableStyles.pressed]}
-        // iOS would give that finger to the control too, and press it twice.
-        onStartShouldSetResponderCapture={() => session.getState().isTouched}
+        onLayout={onLayout}
+        onStartShouldSetResponderCapture={() => true}
       >
-        <Control {...button} />
+        <Control
+          onAccessibilityTap={() => button.disabled || button.onPress()}
+          {...button}
+        />
       </View>
     </GestureDetector>
   );

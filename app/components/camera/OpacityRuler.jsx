@@ -1,16 +1,11 @@
 import Slider from "@react-native-community/slider";
-import { useState } from "react";
-import { Platform, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
-import useSecondTapWatch from "../../hooks/ui/useSecondTapWatch";
-import { keepToSlider } from "../../services/pointer";
-import {
-  changeOpacity,
-  dragOpacity,
-  stepOpacity,
-} from "../../stores/camera/opacity";
+import useOpacitySlide from "../../hooks/camera/useOpacitySlide";
+import { keepTouches, SLIDER_POINTER_EVENTS } from "../../services/pointer";
+import { stepOpacity } from "../../stores/camera/opacity";
 import { colors } from "../../theme";
 import AccessibleSlider from "../ui/AccessibleSlider";
 import styles from "./OpacityRuler.styles";
@@ -47,64 +42,56 @@ function Ticks() {
   );
 }
 
-export default function OpacityRuler({ session, disabled }) {
-  const [grabbedAt, setGrabbedAt] = useState(null);
-  // A value sent back during the drag would arrive late and tug at the thumb.
+function Thumb({ session, grabbedAt, ...props }) {
+  // A value sent back to a slider that is being dragged would arrive late and tug at the thumb.
   const value = useStore(
-    session,
+    session.live,
     (state) => grabbedAt ?? state.alignment.opacity,
   );
-  const release = () => setGrabbedAt(null);
-  const secondTap = useSecondTapWatch();
-  // The thumb has jumped to an ignored tap, and goes back by being mounted anew.
-  const [ignoredTaps, setIgnoredTaps] = useState(0);
+  return (
+    <Slider
+      maximumValue={100}
+      step={1}
+      value={value}
+      tapToSeek
+      thumbSize={THUMB}
+      thumbTintColor={colors.accent}
+      minimumTrackTintColor="transparent"
+      maximumTrackTintColor="transparent"
+      style={[styles.slider, { pointerEvents: SLIDER_POINTER_EVENTS }]}
+      {...props}
+    />
+  );
+}
 
-  // The browser's slider keeps its first position when insets move it, so it is mounted anew.
+export default function OpacityRuler({ session, disabled }) {
+  const percent = useStore(session, (state) => state.alignment.opacity);
+  const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const [place, setPlace] = useState(`${left} ${right}`);
-  if (place !== `${left} ${right}`) {
-    setPlace(`${left} ${right}`);
-    release();
-  }
+  const { sliderKey, sliderProps, roomProps } = useOpacitySlide(session, {
+    disabled,
+    inset: INSET,
+    place: [width, left, right].join(),
+  });
 
   return (
     <AccessibleSlider
+      ref={keepTouches}
       testID="opacity-slider"
       label="Overlay opacity"
-      percent={value}
+      percent={percent}
       spokenStep={1}
       aria-disabled={disabled}
       onStep={(steps) => disabled || stepOpacity(session, steps)}
       style={styles.ruler}
     >
       <Ticks />
-      <View ref={keepToSlider} aria-hidden {...secondTap.props}>
-        <Slider
-          key={`${place} ${ignoredTaps}`}
-          maximumValue={100}
-          step={1}
-          value={value}
+      <View aria-hidden {...roomProps}>
+        <Thumb
+          key={sliderKey}
+          session={session}
           disabled={disabled}
-          tapToSeek
-          thumbSize={THUMB}
-          thumbTintColor={colors.accent}
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          style={styles.slider}
-          onSlidingStart={() => {
-            setGrabbedAt(value);
-            session.changeDisplay("steady");
-          }}
-          onValueChange={(opacity) =>
-            secondTap.isIgnored() || dragOpacity(session, opacity)
-          }
-          onSlidingComplete={(opacity) => {
-            if (secondTap.isIgnored()) setIgnoredTaps(ignoredTaps + 1);
-            else changeOpacity(session, opacity);
-            release();
-          }}
-          // In the browser a cancelled touch never completes.
-          onResponderTerminate={release}
+          {...sliderProps}
         />
       </View>
     </AccessibleSlider>

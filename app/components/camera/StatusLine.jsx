@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import useWayToLastTake from "../../hooks/camera/useWayToLastTake";
 import useIsRecent from "../../hooks/ui/useIsRecent";
 import useNotice from "../../hooks/ui/useNotice";
-import { isHidden } from "../../stores/camera/overlayDisplay";
+import { isOverlaySeen } from "../../stores/camera/overlayDisplay";
 import {
   FEED_STATUS,
   hintFor,
@@ -40,14 +40,14 @@ export default function StatusLine({
   const answer = said ?? (snap.isSearching ? SEARCHING : verdict?.words);
   const isAnswerNew = useIsRecent(answer, ANSWER_MS);
   const notice = useNotice({ isCovered: snap.isSearching || isAnswerNew });
-  const hidden = useStore(session, isHidden);
+  const isSeen = useStore(session, isOverlaySeen);
   const warning = useStore(session, (state) => warningFor(state, camera));
   const wayToLastTake = useWayToLastTake(projectId, camera.locationTracker);
   const hint = useStore(session, (state) =>
     hintFor(state, { ...scene, wayToLastTake }, camera),
   );
   const feed = FEED_STATUS[camera.feed.status];
-  const isAnswerCovered = hidden && verdict && !isAnswerNew;
+  const isAnswerCovered = !isSeen && verdict && !isAnswerNew;
   const alert =
     notice ?? (isAnswerCovered ? null : answer) ?? (feed ? null : warning);
   const text = alert ?? feed ?? hint;

@@ -48,7 +48,7 @@ function touchGesture(
   { liveAlignment, target, grip, lastTouches, hasMoved, secondTap },
   guardedTap,
   { frame, photo },
-  { followTouch, setTouched },
+  { followTouch, endTouch },
 ) {
   function regrip(touches) {
     "worklet";
@@ -84,10 +84,8 @@ function touchGesture(
         event.allTouches.length === 1 &&
         isOnTap(guardedTap.get(), absoluteX, absoluteY);
       secondTap.set(isSecondTap ? { x, y } : null);
-      if (event.allTouches.length === event.changedTouches.length) {
+      if (event.allTouches.length === event.changedTouches.length)
         hasMoved.set(false);
-        scheduleOnRN(setTouched, true);
-      }
       regrip(event.allTouches);
     })
     .onTouchesMove((event) => {
@@ -107,13 +105,13 @@ function touchGesture(
       );
       regrip(staying);
       if (staying.length > 0) return;
-      scheduleOnRN(setTouched, false);
+      scheduleOnRN(endTouch);
       manager.fail();
     })
     .onTouchesCancelled((event, manager) => {
       "worklet";
       regrip([]);
-      scheduleOnRN(setTouched, false);
+      scheduleOnRN(endTouch);
       manager.fail();
     });
 }

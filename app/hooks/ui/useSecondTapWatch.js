@@ -3,27 +3,23 @@ import { isSecondTap } from "../../stores/lastTap";
 import { DRAG_SLOP } from "../../utils/touchSlop";
 
 /**
- * For a control that takes both taps and drags. Put `props` on a view around it;
+ * For a control that takes both taps and drags. Tell it where a finger lands and moves;
  * `isIgnored()` then holds for a double tap's second touch, until that turns into a drag.
  */
 export default function useSecondTapWatch() {
   const start = useRef(null);
   return {
     isIgnored: () => start.current !== null,
-    props: {
-      onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
-        start.current = isSecondTap({ pageX, pageY }) ? { pageX, pageY } : null;
-        return false;
-      },
-      onMoveShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
-        const from = start.current;
-        if (
-          from &&
-          Math.hypot(pageX - from.pageX, pageY - from.pageY) > DRAG_SLOP
-        )
-          start.current = null;
-        return false;
-      },
+    land({ pageX, pageY }) {
+      start.current = isSecondTap({ pageX, pageY }) ? { pageX, pageY } : null;
+    },
+    move({ pageX, pageY }) {
+      const from = start.current;
+      if (
+        from &&
+        Math.hypot(pageX - from.pageX, pageY - from.pageY) > DRAG_SLOP
+      )
+        start.current = null;
     },
   };
 }

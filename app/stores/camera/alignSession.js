@@ -30,12 +30,13 @@ export function createAlignSession(alignment) {
       history: [],
       // The gesture owns the placement while fingers move. Any other change makes a new `lastEdit`.
       lastEdit: null,
-      isTouched: false,
       // Whether the fingers have moved since they landed, or since `lastEdit`.
       isDragged: false,
       mode: "overlay",
       fine: false,
       display: "shown",
+      // New whenever a button or Guide changes the overlay, which must then be seen.
+      lastChange: null,
       // What Guide says, or null while it is off.
       advice: null,
     },
@@ -48,10 +49,8 @@ export function createAlignSession(alignment) {
   const shownAfter = (event) => ({
     display: displayAfter(get().display, event),
   });
-  const edited = (lastEdit = {}) => ({
-    lastEdit,
-    ...shownAfter("reveal"),
-  });
+  const revealed = () => ({ lastChange: {}, ...shownAfter("reveal") });
+  const edited = (lastEdit = {}) => ({ lastEdit, ...revealed() });
 
   function place(next, isNewStep, more) {
     const { alignment: current, history } = get();
@@ -68,7 +67,7 @@ export function createAlignSession(alignment) {
   return {
     ...store,
 
-    setTouched: (isTouched) => set({ isTouched, isDragged: false }),
+    endTouch: () => set({ isDragged: false }),
     followTouch(next, isNewStep) {
       if (isNewStep) return place(next, true, { isDragged: true });
       // A move that the UI thread sent before it heard of an edit.
@@ -89,7 +88,10 @@ export function createAlignSession(alignment) {
       let step;
       return (next, isNewStep) => {
         const { history } = get();
-        const glide = { lastEdit: { glides: true } };
+        const glide = {
+          lastEdit: { glides: true },
+          ...(isNewStep && { lastChange: {} }),
+        };
         const at = history.indexOf(step);
         if (at >= 0)
           return place(next, false, {
@@ -114,11 +116,13 @@ export function createAlignSession(alignment) {
     changeDisplay: (event) => set(shownAfter(event)),
     setOpacity: (opacity) =>
       align({ opacity: clampOpacity(opacity) }, shownAfter("steady")),
-    dragOpacity: (opacity) =>
-      setLive({
-        alignment: { ...get().alignment, opacity: clampOpacity(opacity) },
-      }),
-    setOutline: (outline) => align({ outline }, shownAfter("reveal")),
+    dragOpacity(percent) {
+      const { alignment } = get();
+      const opacity = clampOpacity(percent);
+      if (opacity !== alignment.opacity)
+        setLive({ alignment: { ...alignment, opacity } });
+    },
+    setOutline: (outline) => align({ outline }, revealed()),
     nextGrid: () =>
       align({
         grid: GRIDS[(GRIDS.indexOf(get().alignment.grid) + 1) % GRIDS.length],
