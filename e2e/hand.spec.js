@@ -1,5 +1,7 @@
 const { LANDSCAPE } = require("./rig/phone");
-const { test, expect } = require("./rig/test");
+const { svg } = require("./rig/street");
+const { plain } = require("./rig/targets");
+const { test, expect, expectWithin } = require("./rig/test");
 
 const THUMB = 20;
 const ON_PHOTO = { x: 120, y: 300 };
@@ -202,4 +204,46 @@ test("at 0%, a flip is shown for a moment, and the opacity stays", async ({
   await shown;
   await expect(phone.byId("overlay")).toHaveCSS("opacity", "0");
   await expectOpacity(phone, 0);
+});
+
+test("the outline keeps its lines' width and place as the overlay shrinks", async ({
+  launchCamera,
+}) => {
+  const halves = await svg(
+    900,
+    1200,
+    '<rect width="900" height="1200" fill="#ccc"/><rect width="300" height="1200" fill="#333"/>',
+  )
+    .png()
+    .toBuffer();
+  const phone = await launchCamera({
+    photo: halves,
+    scene: await plain("#000"),
+    deviceScaleFactor: 3,
+  });
+  await phone.slideOpacity(1);
+  await phone.byId("overlay-outline").tap();
+  await phone.byText("Drawing the outline").waitFor({ state: "hidden" });
+  await phone.cameraReady();
+  const centre = await phone.pointOn("viewfinder");
+  const span = (scale) =>
+    [-150, 150].map((by) => ({ ...centre, x: centre.x + by * scale }));
+  await phone.fingers.down(span(1));
+  for (const scale of [1, 0.81, 0.6, 0.41, 0.33, 0.21, 0.1]) {
+    await phone.fingers.move(span(scale));
+    const { at, width, height } = await phone.see("viewfinder");
+    const row = Array.from(
+      { length: width },
+      (_, x) => at(x, height >> 1)[0] / 255,
+    );
+    const ink = row.reduce((sum, level) => sum + level);
+    const middle =
+      row.reduce((sum, level, x) => sum + level * (x + 0.5), 0) / ink;
+    expectWithin(`line width off 1.3 px at ${scale}`, Math.abs(ink - 1.3), 0.6);
+    expectWithin(
+      `line's error at ${scale}`,
+      Math.abs(middle - width * (0.5 - scale / 6)),
+      0.5,
+    );
+  }
 });

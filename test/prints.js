@@ -154,4 +154,27 @@ function measureOutline(outline) {
   };
 }
 
-module.exports = { PRINTINGS, greyPicture, housePrint, measureOutline, noise };
+/** One drawing of an outline's sheet, by its place in fractions. */
+function cutFrom(sheet, place) {
+  const [left, width] = [place.x, place.width].map((x) =>
+    round(x * sheet.width),
+  );
+  const [top, height] = [place.y, place.height].map((y) =>
+    round(y * sheet.height),
+  );
+  const data = new Uint8Array(4 * width * height);
+  for (let row = 0; row < height; row++) {
+    const start = 4 * ((top + row) * sheet.width + left);
+    data.set(sheet.data.subarray(start, start + 4 * width), 4 * row * width);
+  }
+  return { data, width, height };
+}
+
+module.exports = {
+  cutFrom,
+  PRINTINGS,
+  greyPicture,
+  housePrint,
+  measureOutline,
+  noise,
+};

@@ -6,6 +6,8 @@ import {
   shortSide,
 } from "../../utils/geometry/alignment";
 import { glideStep } from "../../utils/geometry/snap";
+import { isOutline } from "../../utils/library/paths";
+import OutlineSheet from "./OutlineSheet";
 import styles from "./OverlayImage.styles";
 import StoredImage from "../ui/StoredImage";
 
@@ -36,16 +38,25 @@ export default function OverlayImage({
     return { transform: overlayTransform(shown, frame, overlay, box) };
   });
   const faded = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  // Decoded in full, so that it stays sharp when enlarged.
+  const image = (
+    <StoredImage
+      file={file}
+      contentFit="fill"
+      allowDownscaling={false}
+      style={box}
+      {...events}
+    />
+  );
   return (
     <Animated.View testID="overlay" style={[styles.origin, box, placed, faded]}>
-      {/* Decoded in full, so that it stays sharp when enlarged. */}
-      <StoredImage
-        file={file}
-        contentFit="fill"
-        allowDownscaling={false}
-        style={box}
-        {...events}
-      />
+      {isOutline(file) ? (
+        <OutlineSheet box={box} liveAlignment={liveAlignment}>
+          {image}
+        </OutlineSheet>
+      ) : (
+        image
+      )}
     </Animated.View>
   );
 }

@@ -1,4 +1,5 @@
 // Each overlay's outline is a cache in the overlay's folder. No record names it.
+import { imageMeta } from "image-meta";
 import { runInBackground } from "../../services/background/runInBackground";
 import { readGrey, writePng } from "../../services/drawing/pixels";
 import {
@@ -10,13 +11,19 @@ import { UserError } from "../../utils/errors";
 import { isIntactPng, isPng } from "../../utils/formats/png";
 import { overlayOutline } from "../../utils/library/paths";
 import { outlineSourceSide } from "../../utils/outline/drawOutline";
+import { isSheetOf } from "../../utils/outline/sheet";
 import { PRIORITY, queueJob } from "../backgroundQueue";
 import { whileOverlayExists } from "./records";
 import { pictureOf } from "./trimmedPictures";
 
-const isIntact = (path) =>
+const isIntact = (path, overlay) =>
   readBytes(path)
-    .then((bytes) => isPng(bytes) && isIntactPng(bytes))
+    .then(
+      (bytes) =>
+        isPng(bytes) &&
+        isSheetOf(overlay, imageMeta(bytes)) &&
+        isIntactPng(bytes),
+    )
     .catch(() => false);
 
 /** Finished steps stay in `done`, so that a shot undoes only the step that it meets. */
@@ -43,7 +50,7 @@ async function draw(overlay, done, options) {
 /** The path of the overlay's outline. If it is missing or damaged, `onMissing` is told and it is drawn. */
 export async function ensureOutline(overlay, { onMissing, signal } = {}) {
   const path = overlayOutline(overlay.uri);
-  if (await isIntact(path)) return path;
+  if (await isIntact(path, overlay)) return path;
   onMissing?.();
   const done = {};
   await queueJob((turn) => draw(overlay, done, turn), {

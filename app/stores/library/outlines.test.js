@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import phone from "../../../test/fakes/phone";
 import {
   addProject,
@@ -16,6 +17,7 @@ import {
 } from "../../services/storage/files";
 import { overlayOutline } from "../../utils/library/paths";
 import { overlayOf } from "../../utils/library/projectRecord";
+import { SHEET_WIDENING } from "../../utils/outline/sheet";
 import { withJobsHeld } from "../backgroundQueue";
 import { ensureOutline } from "./outlines";
 import { deleteProject } from "./projects";
@@ -37,14 +39,14 @@ beforeEach(async () => {
   phone.steps = [];
 });
 
-test("it is a transparent PNG of the overlay's shape, drawn once however often it is asked for", async () => {
+test("it is a transparent PNG, drawn once however often it is asked for", async () => {
   expect(
     await Promise.all([ensureOutline(overlay), ensureOutline(overlay)]),
   ).toEqual([path, path]);
   expect(phone.steps.filter((step) => step === "write")).toHaveLength(1);
   const { data, width, height } = await storedPixels(phone.stored(path));
   const alphaAt = (x, y) => data[4 * (y * width + x) + 3];
-  expect(width / height).toBe(10);
+  expect(width / height).toBe(10 * SHEET_WIDENING);
   expect([
     alphaAt(width / 4, height / 4),
     alphaAt(width / 4, height / 2),
@@ -63,10 +65,11 @@ test.each([
     "wrong in one bit of its pixels",
     (bytes) => bytes.with(-40, bytes.at(-40) ^ 1),
   ],
+  ["a lone drawing", (bytes) => sharp(bytes).resize(400, 40).png().toBuffer()],
   ["lost", () => null],
 ])("a file that is %s is drawn again", async (_, damage) => {
   const whole = phone.stored(await ensureOutline(overlay));
-  const damaged = damage(whole);
+  const damaged = await damage(whole);
   await remove(path);
   if (damaged) await moveToStorage(await writeTempFile(damaged, "png"), path);
   await ensureOutline(overlay);

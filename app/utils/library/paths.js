@@ -28,6 +28,7 @@ export const overlayThumbnail = (overlayUri) =>
 
 export const overlayOutline = (overlayUri) =>
   `${folderOf(overlayUri)}/outline.png`;
+export const isOutline = (path) => /\/outline\.png$/.test(path);
 
 export const TRIM_FOLDER_PREFIX = "trim-";
 

@@ -3,6 +3,7 @@
 import { resize } from "../image/greyImage";
 import { denoise } from "./denoise";
 import { findLines } from "./findLines";
+import { DRAWINGS, SHEET_WIDENING } from "./sheet";
 import { paintLines } from "./strokes";
 import { thinOut } from "./thinOut";
 
@@ -38,8 +39,8 @@ function enlargedIfSmall(grey) {
   return width > grey.width ? resize(grey, width, height) : grey;
 }
 
-/** Every second point, averaged with its neighbours, and scaled. */
-function smoothed(points, scaleX, scaleY) {
+/** Every second point, averaged with its neighbours. */
+function smoothed(points) {
   const line = [points[0]];
   for (let at = 2; at < points.length - 1; at += 2)
     line.push({
@@ -47,21 +48,43 @@ function smoothed(points, scaleX, scaleY) {
       y: (points[at - 1].y + points[at].y + points[at + 1].y) / 3,
     });
   line.push(points[points.length - 1]);
-  return line.map(({ x, y }) => ({ x: x * scaleX, y: y * scaleY }));
+  return line;
 }
 
-/** RGBA `{ data, width, height }` of the photo's shape. Null if it has no lines, or once cancelled. */
+/** The lines for a drawing `size` times as large: the longest, as far as they have room there. */
+function shrunk(lines, { width, height }, size) {
+  const small = lines
+    .map((line) =>
+      line
+        .filter((_, at) => (at * size) % 1 === 0)
+        .map(({ x, y }) => ({ x: x * size, y: y * size })),
+    )
+    .sort((a, b) => b.length - a.length);
+  const room = {
+    width: Math.ceil(width * size),
+    height: Math.ceil(height * size),
+  };
+  return thinOut(small, room, size);
+}
+
+/** The outline's sheet, as RGBA `{ data, width, height }`. Null if the photo has no lines, or once cancelled. */
 export function drawOutline(grey, isCancelled) {
   const print = denoise(enlargedIfSmall(grey));
   if (isCancelled()) return null;
-  const lines = thinOut(findLines(print), print.image);
+  const lines = thinOut(findLines(print), print.image, 1);
   if (lines.length === 0 || isCancelled()) return null;
-  const { width, height } = scaledToward(grey, OUTLINE_SIDE, Infinity);
-  const scaleX = width / print.image.width;
+  const first = scaledToward(grey, OUTLINE_SIDE, Infinity);
+  const width = Math.round(first.width * SHEET_WIDENING);
+  const { height } = first;
+  const scaleX = width / SHEET_WIDENING / print.image.width;
   const scaleY = height / print.image.height;
-  return paintLines(
-    lines.map((line) => smoothed(line, scaleX, scaleY)),
-    width,
-    height,
+  const onSheet = DRAWINGS.flatMap(({ size, x: left, y: top }) =>
+    (size === 1 ? lines : shrunk(lines, print.image, size)).map((line) =>
+      smoothed(line).map(({ x, y }) => ({
+        x: left * width + x * scaleX,
+        y: top * height + y * scaleY,
+      })),
+    ),
   );
+  return paintLines(onSheet, width, height);
 }

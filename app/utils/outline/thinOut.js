@@ -29,10 +29,10 @@ function openParts(line, isOpen) {
  * Keeps the scene visible: takes lines in turn until the ink is spent, without
  * the parts that hug an earlier one.
  */
-export function thinOut(lines, { width, height }) {
+export function thinOut(lines, { width, height }, inkShare) {
   const crowded = new Uint8Array(width * height);
   const pixelOf = ({ x, y }) => (y | 0) * width + (x | 0);
-  let ink = INK * Math.sqrt(width * height);
+  let ink = inkShare * INK * Math.sqrt(width * height);
   return lines.flatMap((line) => {
     if (ink <= 0) return [];
     const parts = openParts(line, (point) => !crowded[pixelOf(point)]);
