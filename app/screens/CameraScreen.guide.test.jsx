@@ -11,6 +11,7 @@ import {
   openCamera,
   overlayStyle,
   pass,
+  rest,
   seeId,
   seeText,
   storedCaptures,
@@ -179,7 +180,7 @@ describe("on the screen", () => {
     expect(screen.getByLabelText("Undo")).toBeEnabled();
   });
 
-  test("it lays the overlay under a resting finger, but neither pulls it from a dragging one nor shows a hidden one", async () => {
+  test("it lays the overlay under a resting finger, but neither pulls it from a dragging one nor shows a hidden one for more than a moment", async () => {
     await startGuide();
     const home = await overlayStyle();
     await touch("Down", [[100, 100]]);
@@ -195,6 +196,28 @@ describe("on the screen", () => {
     await tapTool("Hide overlay");
     await say(WAY, 0.1);
     expect(screen.getByLabelText("Hide overlay")).toBeChecked();
+    expect((await overlayStyle()).opacity).toBe(0.5);
+    await pass(2000);
+    expect((await overlayStyle()).opacity).toBe(0);
+  });
+
+  test("fingers that rest after a pinch let it look again", async () => {
+    await startGuide();
+    await tapTool("mode-camera");
+    const span = (half) => [
+      [200 - half, 100],
+      [200 + half, 100],
+    ];
+    await touch("Down", span(30));
+    await touch("Move", span(60));
+    for (let tenth = 0; tenth < 10; tenth++) {
+      await rest(span(60), 3);
+      await pass(100);
+    }
+    await until(() => expect(made[1].start).toBeDefined());
+    await say(WAY);
+    await rest(span(60));
+    expect(shownAdvice()).toBe("guide-way");
   });
 
   test.each([

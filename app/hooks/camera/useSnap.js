@@ -6,7 +6,7 @@ import { showError } from "../../stores/messages";
 import { isVisibleMove } from "../../utils/geometry/snap";
 
 /**
- * Snap. Whatever changes the overlay or the camera's view, cancels its search.
+ * Snap. Whatever changes the overlay or the camera's view cancels its search.
  * Its `verdict`, `{ fit, framing }`, stays until such a change.
  */
 export default function useSnap({ session, frame, overlay }, camera) {

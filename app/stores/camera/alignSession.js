@@ -83,7 +83,7 @@ export function createAlignSession(alignment) {
       }),
     glideTo: (next, isNewStep) =>
       place(next, isNewStep, edited({ glides: true })),
-    /** Gives a glide whose moves are all one step of Undo, with whatever came between them. A hidden overlay stays hidden. */
+    /** Gives a glide whose moves are all one step of Undo, with whatever came between them. It leaves Hide on. */
     glidesAsOneStep() {
       let step;
       return (next, isNewStep) => {

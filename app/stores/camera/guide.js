@@ -18,6 +18,8 @@ const UNZOOMED_FOCAL = 0.75;
 const BETWEEN_LOOKS_MS = 200;
 // For a pinch to end, and the lens or the turning phone to come to rest.
 const SETTLE_MS = 400;
+// Fingers that rest after a pinch still shake the zoom by this share.
+const ZOOM_TREMBLE = 0.03;
 // Looking costs battery, so Guide ends after this long with nothing new to say.
 const IDLE_MS = 60000;
 
@@ -26,6 +28,9 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 /** Looks taken with another lens, or of a photo flipped otherwise, do not go together. */
 const isOtherView = ({ alignment: now }, { alignment: before }) =>
   ["cameraZoom", "flipH", "flipV"].some((name) => now[name] !== before[name]);
+
+const magnificationOf = ({ alignment }) =>
+  magnificationAt(alignment.cameraZoom, ZOOM_CURVE);
 
 /** Looks until `signal` aborts. A shot stops a look, and the queue then begins it again. */
 async function keepLooking(
@@ -36,13 +41,11 @@ async function keepLooking(
   const inTurn = (work) =>
     queueJob(work, { priority: PRIORITY.awaited, signal });
   const alignmentNow = () => session.getState().alignment;
-  await pause(SETTLE_MS);
   const guide = createGuide({
     reference: await inTurn(async (turn) =>
       readReference(await pictureOf(overlay, turn), turn),
     ),
-    focal:
-      UNZOOMED_FOCAL * magnificationAt(alignmentNow().cameraZoom, ZOOM_CURVE),
+    focal: UNZOOMED_FOCAL * magnificationOf(session.getState()),
     run: runInBackground,
     onAdvice: (advice) => signal.aborted || onAdvice(advice),
   });
@@ -67,6 +70,8 @@ async function keepLooking(
 export function startGuide(view, { glideTo, onEnd }) {
   const { session, overlay, frame } = view;
   let looking;
+  // The magnification at the last restart, until the first look begins.
+  let settlingAt = null;
   let idleTimer;
   let lastSteps;
   let framing;
@@ -102,6 +107,19 @@ export function startGuide(view, { glideTo, onEnd }) {
     session.setAdvice({ ...advice, framing, lastSteps });
   }
 
+  async function lookOnceSettled(signal) {
+    settlingAt = magnificationOf(session.getState());
+    await pause(SETTLE_MS);
+    if (signal.aborted) return;
+    settlingAt = null;
+    if (session.getState().mode === "camera") session.settle();
+    await keepLooking(view, onAdvice, signal);
+  }
+
+  const isSettling = (state) =>
+    settlingAt !== null &&
+    Math.abs(magnificationOf(state) / settlingAt - 1) < ZOOM_TREMBLE;
+
   function restart() {
     looking?.abort();
     looking = new AbortController();
@@ -109,7 +127,7 @@ export function startGuide(view, { glideTo, onEnd }) {
     if (session.getState().advice?.kind !== "starting")
       session.setAdvice({ kind: "starting" });
     stayAwake();
-    keepLooking(view, onAdvice, signal).catch((error) => {
+    lookOnceSettled(signal).catch((error) => {
       if (signal.aborted) return;
       showError(error, "Guide did not work");
       end();
@@ -118,7 +136,7 @@ export function startGuide(view, { glideTo, onEnd }) {
 
   const unsubscribe = session.live.subscribe((now, before) => {
     if (now.lastEdit !== before.lastEdit && now.lastEdit.isUndo) end();
-    else if (isOtherView(now, before)) restart();
+    else if (isOtherView(now, before) && !isSettling(now)) restart();
   });
   restart();
 

@@ -22,7 +22,7 @@ export const DRAWINGS = [
 ];
 
 // A drawing gives way to the next once it is shrunk this far.
-const LEAST_SHRINKING = 0.8;
+const LEAST_SHRINKING = 0.7;
 
 /** Which of the drawings suits an overlay at `scale`. */
 export function drawingFor(scale) {
