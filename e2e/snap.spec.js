@@ -139,6 +139,7 @@ test("Snap says when to zoom in, finds the photo again after it, and says when t
     viewport,
   });
   await phone.tapTool("mode-camera");
+  await phone.byId("camera-tools").tap();
   for (const [factor, words] of [
     [1, /Fits, but it is small.*zoom in/],
     [2, /Fits throughout/],
