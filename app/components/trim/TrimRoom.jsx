@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from "react-native";
-import usePicture from "../../hooks/compare/usePicture";
+import usePicture from "../../hooks/usePicture";
 import useLayoutSize from "../../hooks/ui/useLayoutSize";
 import { colors } from "../../theme";
 import { describeError } from "../../utils/errors";

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { retainPicture } from "../../services/drawing/WarpedImage";
-import { PRIORITY, queueJob } from "../../stores/backgroundQueue";
+import { retainPicture } from "../services/drawing/WarpedImage";
+import { PRIORITY, queueJob } from "../stores/backgroundQueue";
 
 const schedule = (work, signal) =>
   queueJob(work, { priority: PRIORITY.urgent, signal });
