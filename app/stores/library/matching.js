@@ -5,10 +5,11 @@ import {
   autoRegistration,
   needsMatch,
   registrationWithPins,
-  snapshotMatrix,
 } from "../../utils/compare/registration";
+import { orientationOf, overlayMatrix } from "../../utils/geometry/alignment";
 import { compose } from "../../utils/geometry/matrix";
-import { trimming, untrimming } from "../../utils/geometry/trim";
+import { retrimmedAlignment } from "../../utils/geometry/retrim";
+import { trimming } from "../../utils/geometry/trim";
 import { trimmedOverlay, trimOf } from "../../utils/library/projectRecord";
 import { queueJob } from "../backgroundQueue";
 import { captureOf, saveRegistration } from "./captures";
@@ -18,13 +19,15 @@ import { pictureOf } from "./trimmedPictures";
 async function search(projectId, id, options) {
   const capture = captureOf(projectId, id);
   if (!capture || !needsMatch(capture)) return;
-  const { overlay } = capture.alignmentSnapshot;
+  const { overlay, trim: trimThen, ...alignment } = capture.alignmentSnapshot;
   const trim = trimOf(recordOf(projectId).project, overlay.uri);
+  const picture = trimmedOverlay(overlay, trim);
+  const placed = retrimmedAlignment(alignment, overlay, trimThen, trim);
   const found = await matchPictures(
     {
-      reference: await pictureOf(trimmedOverlay(overlay, trim), options),
+      reference: await pictureOf(picture, options),
       readScene: (maxSide) => readGrey(capture.fileUri, maxSide, options),
-      start: compose(untrimming(trim), snapshotMatrix(capture)),
+      start: overlayMatrix(placed, picture, orientationOf(capture)),
       mode: "shot",
     },
     options,

@@ -1,3 +1,7 @@
+import sharp from "sharp";
+import { skewedPostcard } from "../../../e2e/rig/postcard";
+import { streetLongAgo } from "../../../e2e/rig/street";
+import { imageRef } from "../../../test/fakes/images";
 import phone from "../../../test/fakes/phone";
 import {
   addProject,
@@ -12,18 +16,27 @@ import {
   edit,
   oldPhoto,
   quarters,
+  rawOf,
   storedPixels,
 } from "../../../test/pictures";
 import { remove } from "../../services/storage/files";
 import { snapshotMatrix } from "../../utils/compare/registration";
-import { UNIT_CORNERS } from "../../utils/geometry/matrix";
-import { turnCorners } from "../../utils/geometry/trimCorners";
+import {
+  distance,
+  transformPoint,
+  UNIT_CORNERS,
+} from "../../utils/geometry/matrix";
+import { trimAt, turnCorners } from "../../utils/geometry/trimCorners";
 import { captureJson, folderOf } from "../../utils/library/paths";
 import {
   coversOf,
   trimmedOverlayOf,
   trimOf,
 } from "../../utils/library/projectRecord";
+import { PRIORITY } from "../backgroundQueue";
+import { queuePhoto } from "./captureQueue";
+import { createPendingCapture } from "./captures";
+import { matchCapture } from "./matching";
 import { ensureOutline } from "./outlines";
 import { editProject, saveAlignment, setTrim } from "./projects";
 import { recordOf } from "./records";
@@ -95,6 +108,22 @@ test("an overlay that was never lined up starts straight, and one that was shot 
   await addShot(id);
   const [second, first] = recordOf(id).captures.map(snapshotMatrix);
   expect(second).toEqual(first.map((value) => expect.closeTo(value, 6)));
+});
+
+test("a take that was shot against the whole postcard is matched by its trim", async () => {
+  const { bytes, corners } = await skewedPostcard();
+  await replaceOverlay(id, bytes);
+  const alignment = { ...recordOf(id).alignment, scale: 1.5, rotationDeg: -5 };
+  const pending = createPendingCapture(alignment, "landscape");
+  const picture = imageRef(await rawOf(sharp(await streetLongAgo())));
+  await queuePhoto(pending, { picture, turnDeg: 0, orientation: "landscape" });
+  await setTrim(id, trimAt(corners, { width: 1600, height: 1200 }));
+  await matchCapture(pending, { priority: PRIORITY.urgent });
+  const { matrix } = recordOf(id).captures[0].registration;
+  for (const [at, corner] of corners.entries())
+    expect(
+      distance(transformPoint(matrix, corner), UNIT_CORNERS[at]),
+    ).toBeLessThan(0.003);
 });
 
 test("a take whose JSON is lost is taken to be against the project's trim", async () => {
