@@ -40,14 +40,16 @@ export default function OverlaySummary({ project }) {
             style={styles.button}
           />
         )}
-        <Button
-          label="Replace overlay"
-          style={styles.button}
-          onPress={() =>
-            navigation.navigate("ProjectForm", { projectId: project.id })
-          }
-        />
-        <CoverButton project={project} captureId={null} />
+        <View style={styles.rest}>
+          <Button
+            label="Replace overlay"
+            style={styles.button}
+            onPress={() =>
+              navigation.navigate("ProjectForm", { projectId: project.id })
+            }
+          />
+          <CoverButton project={project} captureId={null} />
+        </View>
       </View>
       {project.note && <Text style={styles.note}>{project.note}</Text>}
     </View>

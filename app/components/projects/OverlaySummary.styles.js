@@ -9,7 +9,8 @@ export default StyleSheet.create({
     backgroundColor: colors.row,
   },
   actions: { ...layout.row, flexWrap: "wrap", gap: space.xs },
-  button: { flexGrow: 1, paddingHorizontal: space.m },
+  rest: { ...layout.row, flexGrow: 1, maxWidth: "100%" },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.m },
   missing: type.warning,
   note: type.secondary,
 });
