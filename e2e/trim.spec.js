@@ -69,6 +69,8 @@ test("a bordered, skewed postcard goes in, and every take comes out as the same 
   await phone.fingers.gesture(from, roughly);
   await phone.shoot();
   await phone.fingers.gesture(roughly, [moved(left, -7, 5), right]);
+  await phone.byId("snap").tap();
+  await phone.byId("fit-whole").waitFor();
   await phone.byId("shutter").tap();
   await goBack(phone);
   await expect(phone.byId("fit-whole")).toHaveCount(2, { timeout: 60000 });

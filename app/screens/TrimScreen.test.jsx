@@ -7,7 +7,7 @@ import { borderShare, skewedPostcard } from "../../e2e/rig/postcard";
 import { streetRoughlyFramed } from "../../e2e/rig/street";
 import phone from "../../test/fakes/phone";
 import { allRecords } from "../../test/library";
-import { rawOf, storedPixels } from "../../test/pictures";
+import { oldPhoto, rawOf, storedPixels } from "../../test/pictures";
 import {
   cameraReady,
   launch,
@@ -80,9 +80,10 @@ const near = (x, y) => ({ x: expect.closeTo(x, 6), y: expect.closeTo(y, 6) });
 
 async function shared(id) {
   const count = phone.shared.length;
+  if (!screen.queryByTestId(id)) await tapId("compare-pair");
   await tapId(id);
   await until(() => expect(phone.shared).toHaveLength(count + 1));
-  await seeId("compare-share");
+  await until(() => expect(screen.getByTestId("compare-share")).toBeEnabled());
   const bytes = Buffer.from(phone.shared.at(-1).bytes);
   return { bytes, ...(await storedPixels(bytes)) };
 }
@@ -121,6 +122,36 @@ test("a bordered, skewed postcard goes in, and a straight pair with no border co
     expect(await shiftBetween(then, now, { across, down: 0.6 })).toBeLessThan(
       1.5,
     );
+});
+
+test("in the form, a trim waits for Save, and does not pass to another pick", async () => {
+  await openProject();
+  const storedTrim = () => trimOf(allRecords()[0].project);
+  async function trimInForm(to) {
+    await tapLabel("Edit project");
+    await seeId("save-project");
+    await openTrim();
+    await drag(UNIT_CORNERS[0], to);
+    await tapId("trim-done");
+    await trimIsClosed();
+  }
+  async function save() {
+    await tapId("save-project");
+    await until(() => expect(screen.queryByTestId("save-project")).toBeNull());
+  }
+
+  await trimInForm({ x: 0.05, y: 0.05 });
+  expect(storedTrim()).toBeNull();
+  await save();
+  expect(storedTrim().corners[0]).toEqual(near(0.05, 0.05));
+
+  await trimInForm({ x: 0.2, y: 0.2 });
+  phone.nextPick = await oldPhoto(60, 90);
+  await tapId("pick-from-files");
+  await seeId("overlay-preview");
+  await save();
+  expect(allRecords()[0].project.trims).toEqual({});
+  expect(phone.pathsUnder("Caches")).toEqual([]);
 });
 
 describe("from the project", () => {
