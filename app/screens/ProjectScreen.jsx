@@ -13,15 +13,19 @@ import { orientationOf } from "../utils/geometry/alignment";
 import { trimmedOverlayOf } from "../utils/library/projectRecord";
 import styles from "./ProjectScreen.styles";
 
+// From this width of a screen on its side, a row holds its buttons in one line.
+const ROOMY_WIDTH = 900;
+
 export default function ProjectScreen({ navigation, route }) {
   const { projectId } = route.params;
   const { project, captures } = useDeferredRecord(projectId) ?? {};
-  const isWide = orientationOf(useWindowDimensions()) === "landscape";
+  const window = useWindowDimensions();
+  const isWide = orientationOf(window) === "landscape";
   // Held here, so that each visit to the Camera finds the overlay decoded.
   useFileUri(project && trimmedOverlayOf(project).uri);
   if (!project) return <Screen title="This project was deleted" />;
 
-  const summary = <OverlaySummary project={project} />;
+  const summary = <OverlaySummary project={project} isColumn={isWide} />;
   const best = bestTakeOf(project, captures);
   const footer = (
     <View style={styles.footer}>
@@ -64,6 +68,7 @@ export default function ProjectScreen({ navigation, route }) {
                 project={project}
                 capture={item}
                 isBest={item === best}
+                isCompact={isWide && window.width < ROOMY_WIDTH}
               />
             )}
             contentContainerStyle={styles.list}

@@ -9,7 +9,7 @@ import { colors } from "../../theme";
 import { measuredFit } from "../../utils/compare/registration";
 import { captureFileName } from "../../utils/fileNames";
 import { formatDuration, formatDateTime } from "../../utils/text";
-import styles from "./CaptureRow.styles";
+import styles, { compact } from "./CaptureRow.styles";
 import CoverButton from "./CoverButton";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
@@ -23,6 +23,7 @@ const OPEN_BUTTONS = {
   photo: { testID: "capture-compare", label: "Compare" },
   video: { label: "Play" },
 };
+const OPEN_ICONS = { photo: "images-outline", video: "play-outline" };
 
 /** A recovered video may lack its size and length. */
 const factsOf = ({ width, height, durationMs, lat }) =>
@@ -34,7 +35,8 @@ const factsOf = ({ width, height, durationMs, lat }) =>
     .filter(Boolean)
     .join(" · ");
 
-export default function CaptureRow({ project, capture, isBest }) {
+/** A compact row has its actions in a square beside the words, for a low and narrow list. */
+export default function CaptureRow({ project, capture, isBest, isCompact }) {
   const { id, take, kind, fileUri } = capture;
   const open = useOpenCapture(capture);
   const isMissing = useIsFileMissing(fileUri);
@@ -54,15 +56,18 @@ export default function CaptureRow({ project, capture, isBest }) {
   const askToDelete = () => askToDeleteCapture(capture, isMissing);
 
   return (
-    <View testID="capture-item" style={styles.row}>
+    <View testID="capture-item" style={[styles.row, isCompact && compact.row]}>
       <Touchable
         label={[name, isMarked && BEST, verdict?.words]
           .filter(Boolean)
           .join(". ")}
-        style={styles.summary}
+        style={[styles.summary, isCompact && compact.summary]}
         onPress={isMissing ? askToDelete : open}
       >
-        <CaptureThumbnail capture={capture} style={styles.thumbnail} />
+        <CaptureThumbnail
+          capture={capture}
+          style={[styles.thumbnail, isCompact && compact.thumbnail]}
+        />
         <View style={styles.words}>
           <View style={styles.heading}>
             <Text style={styles.take}>Take {take}</Text>
@@ -83,11 +88,19 @@ export default function CaptureRow({ project, capture, isBest }) {
           )}
         </View>
       </Touchable>
-      <View style={styles.actions}>
-        {!isMissing && (
+      <View style={isCompact ? null : styles.actions}>
+        {!isMissing && !isCompact && (
           <Button {...OPEN_BUTTONS[kind]} style={styles.open} onPress={open} />
         )}
-        <View style={styles.icons}>
+        <View style={[styles.icons, isCompact && compact.icons]}>
+          {!isMissing && isCompact && (
+            <IconButton
+              {...OPEN_BUTTONS[kind]}
+              icon={OPEN_ICONS[kind]}
+              size={22}
+              onPress={open}
+            />
+          )}
           {!isMissing && (
             <>
               <IconButton

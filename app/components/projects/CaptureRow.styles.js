@@ -40,3 +40,15 @@ export default StyleSheet.create({
     paddingHorizontal: space.m,
   },
 });
+
+export const compact = StyleSheet.create({
+  row: {
+    flexWrap: "nowrap",
+    gap: 0,
+    paddingRight: 0,
+    paddingVertical: space.xs,
+  },
+  summary: { flex: 1, gap: space.s },
+  thumbnail: { width: 64, height: 64 },
+  icons: { flexWrap: "wrap", width: 2 * TOUCH },
+});

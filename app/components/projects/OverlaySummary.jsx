@@ -14,17 +14,17 @@ import styles from "./OverlaySummary.styles";
 import FallbackImage from "./FallbackImage";
 import TrimButton from "./TrimButton";
 
-/** The head of Project detail: the old photo, its actions and the note. */
-export default function OverlaySummary({ project }) {
+/** The head of Project detail: the old photo, its actions and the note. In a column of its own, the photo takes what room is left. */
+export default function OverlaySummary({ project, isColumn }) {
   const navigation = useNavigation();
   const isMissing = useIsFileMissing(project.overlayUri);
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, isColumn && styles.column]}>
       <FallbackImage
         files={overlayPreviewsOf(project)}
         label="The old photo"
         contentFit="contain"
-        style={styles.picture}
+        style={[styles.picture, isColumn ? styles.filling : styles.fixed]}
       />
       {isMissing && (
         <Text style={styles.missing}>
@@ -32,22 +32,22 @@ export default function OverlaySummary({ project }) {
         </Text>
       )}
       <View style={styles.actions}>
-        {!isMissing && (
-          <TrimButton
-            photo={photoOf(overlayOf(project))}
-            trim={trimOf(project)}
-            save={(trim) => setTrim(project.id, trim)}
-            style={styles.button}
-          />
-        )}
+        <Button
+          label="Replace overlay"
+          style={styles.button}
+          onPress={() =>
+            navigation.navigate("ProjectForm", { projectId: project.id })
+          }
+        />
         <View style={styles.rest}>
-          <Button
-            label="Replace overlay"
-            style={styles.button}
-            onPress={() =>
-              navigation.navigate("ProjectForm", { projectId: project.id })
-            }
-          />
+          {!isMissing && (
+            <TrimButton
+              photo={photoOf(overlayOf(project))}
+              trim={trimOf(project)}
+              save={(trim) => setTrim(project.id, trim)}
+              style={styles.button}
+            />
+          )}
           <CoverButton project={project} captureId={null} />
         </View>
       </View>
