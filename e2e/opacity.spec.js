@@ -140,6 +140,7 @@ test("the thumb agrees with the number and the finger after a cancelled touch an
     await phone.fingers.glide(from, [await phone.pointOn("opacity-slider", 1)]);
   }
   await dragToEnd();
+  await expectBothAt(100);
   await phone.fingers.cancel();
   await slider.press("PageDown");
   await expectBothAt(90);

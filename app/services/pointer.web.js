@@ -92,5 +92,8 @@ export function watchSlide(view, { onLand, onMove, onEnd }) {
   view.addEventListener("pointermove", move, { signal });
   for (const type of ["pointerup", "pointercancel"])
     view.addEventListener(type, end, { signal });
-  return () => watching.abort();
+  return () => {
+    watching.abort();
+    if (held) onEnd();
+  };
 }

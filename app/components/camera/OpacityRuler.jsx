@@ -1,5 +1,6 @@
 import Slider from "@react-native-community/slider";
 import { Platform, useWindowDimensions, View } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
@@ -42,37 +43,20 @@ function Ticks() {
   );
 }
 
-function Thumb({ session, grabbedAt, ...props }) {
-  // A value sent back to a slider that is being dragged would arrive late and tug at the thumb.
-  const value = useStore(
-    session.live,
-    (state) => grabbedAt ?? state.alignment.opacity,
-  );
-  return (
-    <Slider
-      maximumValue={100}
-      step={1}
-      value={value}
-      tapToSeek
-      thumbSize={THUMB}
-      thumbTintColor={colors.accent}
-      minimumTrackTintColor="transparent"
-      maximumTrackTintColor="transparent"
-      style={[styles.slider, { pointerEvents: SLIDER_POINTER_EVENTS }]}
-      {...props}
-    />
-  );
-}
-
 export default function OpacityRuler({ session, disabled }) {
-  const percent = useStore(session, (state) => state.alignment.opacity);
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const { sliderKey, sliderProps, roomProps } = useOpacitySlide(session, {
-    disabled,
-    inset: INSET,
-    place: [width, left, right].join(),
-  });
+  const { sliderKey, grabbedAt, shifted, sliderProps, roomProps } =
+    useOpacitySlide(session, {
+      disabled,
+      inset: INSET,
+      place: [width, left, right].join(),
+    });
+  // A value sent back during the drag would arrive late and tug at the thumb.
+  const percent = useStore(
+    session,
+    (state) => grabbedAt ?? state.alignment.opacity,
+  );
 
   return (
     <AccessibleSlider
@@ -86,13 +70,25 @@ export default function OpacityRuler({ session, disabled }) {
       style={styles.ruler}
     >
       <Ticks />
-      <View aria-hidden {...roomProps}>
-        <Thumb
-          key={sliderKey}
-          session={session}
-          disabled={disabled}
-          {...sliderProps}
-        />
+      <View aria-hidden style={styles.room} {...roomProps}>
+        <Animated.View
+          style={[shifted, { pointerEvents: SLIDER_POINTER_EVENTS }]}
+        >
+          <Slider
+            key={sliderKey}
+            maximumValue={100}
+            step={1}
+            value={percent}
+            disabled={disabled}
+            tapToSeek
+            thumbSize={THUMB}
+            thumbTintColor={colors.accent}
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            style={styles.slider}
+            {...sliderProps}
+          />
+        </Animated.View>
       </View>
     </AccessibleSlider>
   );

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { watchSlide } from "../../services/pointer";
 import { changeOpacity, dragOpacity } from "../../stores/camera/opacity";
 import { isShake } from "../../utils/touchSlop";
@@ -10,12 +11,12 @@ const listening = (hear) => (event) => {
 };
 
 /**
- * Lets a finger or the mouse slide the opacity. `roomProps` go on a view around the slider, whose
- * thumb stops `inset` short of each end. A new `place` on the screen ends the slide at the value that it has.
+ * Lets a finger or the mouse slide the opacity. `roomProps` go on a view around the slider, and
+ * `shifted` on one between them. The thumb stops `inset` short of each end.
+ * A new `place` on the screen ends the slide at the value that it has.
  */
 export default function useOpacitySlide(session, { disabled, inset, place }) {
   const room = useRef(null);
-  const lastSetAt = useRef(null);
   const secondTap = useSecondTapWatch();
   // A phone's slider lets go of its finger, and of a tap that is ignored, by being mounted anew.
   const [ignoredTaps, setIgnoredTaps] = useState(0);
@@ -27,40 +28,57 @@ export default function useOpacitySlide(session, { disabled, inset, place }) {
   const slideTo = (opacity) =>
     secondTap.isIgnored() || dragOpacity(session, opacity);
 
-  const follow = useEffectEvent((at) => {
-    secondTap.move(at);
-    if (lastSetAt.current && isShake(lastSetAt.current, at)) return;
-    lastSetAt.current = at;
-    slideTo((100 * (at.x - inset)) / (at.width - 2 * inset));
-  });
-  const land = useEffectEvent((at) => {
-    secondTap.land(at);
-    lastSetAt.current = null;
+  function take() {
+    setGrab({ sliderKey, opacity: opacityNow() });
     session.changeDisplay("steady");
-    follow(at);
-  });
-  useEffect(() => {
-    if (disabled) return undefined;
-    return watchSlide(room.current, {
-      onLand: (at) => land(at),
-      onMove: (at) => follow(at),
-      onEnd: () => session.changeDisplay("steady"),
+  }
+
+  // A slider that is fed from outside is shifted, so that its drag renders nothing.
+  const shift = useSharedValue(0);
+  const shifted = useAnimatedStyle(() => ({
+    transform: [{ translateX: shift.get() }],
+  }));
+  const feed = useEffectEvent((view) => {
+    let from, lastSetAt;
+    function follow(at) {
+      secondTap.move(at);
+      if (lastSetAt && isShake(lastSetAt, at)) return;
+      lastSetAt = at;
+      const step = (at.width - 2 * inset) / 100;
+      slideTo((at.x - inset) / step);
+      shift.set((opacityNow() - from) * step);
+    }
+    return watchSlide(view, {
+      onLand(at) {
+        secondTap.land(at);
+        [from, lastSetAt] = [opacityNow(), null];
+        take();
+        follow(at);
+      },
+      onMove: follow,
+      onEnd() {
+        shift.set(0);
+        changeOpacity(session, opacityNow());
+        setGrab(null);
+      },
     });
-  }, [session, disabled]);
+  });
+  useEffect(
+    () => (disabled ? undefined : feed(room.current)),
+    [disabled, sliderKey],
+  );
 
   return {
     sliderKey,
+    grabbedAt: grab?.opacity,
+    shifted,
     roomProps: {
       ref: room,
       onStartShouldSetResponderCapture: listening(secondTap.land),
       onMoveShouldSetResponderCapture: listening(secondTap.move),
     },
     sliderProps: {
-      grabbedAt: grab?.opacity,
-      onSlidingStart() {
-        setGrab({ sliderKey, opacity: opacityNow() });
-        session.changeDisplay("steady");
-      },
+      onSlidingStart: take,
       onValueChange: slideTo,
       onSlidingComplete(opacity) {
         if (secondTap.isIgnored()) setIgnoredTaps(ignoredTaps + 1);
