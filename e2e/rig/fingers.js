@@ -34,20 +34,34 @@ async function fingersOn(page) {
     held = withIds(fingers);
     return send(type, held);
   }
-  // Sent at once, or a busy machine would make a hold of each tap.
-  const tremble = () =>
-    held.length > 0
-      ? [send("touchMove", held.map(shake)), send("touchMove", held)]
-      : [];
-  const down = (fingers) =>
-    Promise.all([place("touchStart", fingers), ...tremble()]);
+  // Awaited, or Chromium would merge it with the move back.
+  const tremble = () => held.length > 0 && send("touchMove", held.map(shake));
   const move = (fingers) => place("touchMove", fingers);
 
-  function up(fingers) {
-    const trembling = tremble();
+  async function down(fingers) {
+    await Promise.all([place("touchStart", fingers), tremble()]);
+    await move(held);
+  }
+
+  function lift(fingers) {
     const lifted = fingers && withIds(fingers);
     held = held.filter(({ id }) => lifted?.every((other) => other.id !== id));
-    return Promise.all([...trembling, send("touchEnd", lifted)]);
+    return send("touchEnd", lifted);
+  }
+
+  async function up(fingers) {
+    await tremble();
+    await Promise.all([held.length > 0 && move(held), lift(fingers)]);
+  }
+
+  // Sent at once, or a busy machine would make a hold of it.
+  function tap(point, resting = []) {
+    const finger = { ...point, id: resting.length };
+    return Promise.all([
+      place("touchStart", [...resting, finger]),
+      move([...resting, shake(finger)]),
+      lift([finger]),
+    ]);
   }
 
   async function glide(from, to, steps = 8) {
@@ -72,21 +86,16 @@ async function fingersOn(page) {
     glide,
     /** The fingers that are down tremble for that many frames. */
     async rest(frames = 12) {
-      for (let frame = 0; frame < frames; frame++)
-        await send("touchMove", held.map(shake));
+      for (let frame = 0; frame < frames; frame++) await tremble();
     },
-    tap: (point) =>
-      Promise.all([
-        place("touchStart", [point]),
-        move([shake(point)]),
-        place("touchEnd", []),
-      ]),
+    tap,
     /** Taps with one more finger while those `resting` stay down, and runs `meanwhile` before it lifts. */
     async tapBeside(resting, point, meanwhile) {
+      if (!meanwhile) return tap(point, resting);
       const finger = { id: resting.length, ...point };
-      const landing = down([...resting, finger]);
-      if (meanwhile) await landing.then(meanwhile);
-      await Promise.all([landing, up([finger])]);
+      await down([...resting, finger]);
+      await meanwhile();
+      await up([finger]);
     },
     async gesture(from, to, steps) {
       await down(from);
