@@ -77,6 +77,8 @@ test("a shot is the same whether the camera's frame is read at once, waits as a 
       shutter.click();
       do await new Promise((resolve) => setTimeout(resolve, 40));
       while (shutter.ariaDisabled === "true");
+      // Pressable learns that it is enabled in an effect, just after the page shows it.
+      await new Promise((resolve) => setTimeout(resolve, 20));
     }
   });
   await phone.byId("back").tap();
