@@ -20,42 +20,51 @@ const turn = ([a, b], degrees) => {
   return [a * cos - b * sin, a * sin + b * cos];
 };
 
-/** Where a pinhole `camera` sees a point of a card, each measured from its own middle. */
-function project({ focal, distance, pitch, yaw, roll }, across, down) {
+function rayTo({ focal, distance, pitch, yaw, roll }, across, down) {
   const [y, depth] = turn([down, 0], pitch);
   const [x, z] = turn([across, depth], yaw);
-  return turn([x, y], roll).map((each) => (each * focal) / (distance + z));
+  return [...turn([x, y], roll), (distance + z) / focal];
 }
 
-/**
- * The snapshot's `bytes`, and the `corners` of the print in fractions of it. `print` is any
- * picture's bytes or path.
- */
-async function skewedPostcard(print) {
-  const { data, info } = await sharp(print ?? (await streetLongAgo()))
-    .resize(1200)
+/** Where a pinhole `camera` sees a point of a card, each measured from its own middle. */
+function project(camera, across, down) {
+  const [x, y, depth] = rayTo(camera, across, down);
+  return [x / depth, y / depth];
+}
+
+/** The snapshot's `bytes`, and the `corners` of the print in fractions of it. */
+async function skewedPostcard() {
+  const { data, info } = await sharp(await streetLongAgo())
     .toColourspace("srgb")
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
-  const seenAt = (x, y) => {
-    const [across, down] = project(CAMERA, x - width / 2, y - height / 2 - 50);
-    return { x: across + SNAPSHOT.width / 2, y: down + SNAPSHOT.height / 2 };
-  };
-  function colourAt(x, y) {
+  // A ray is linear in the card's x and y, which spares turning each pixel.
+  const [origin, right, below] = [
+    [0, 0],
+    [1, 0],
+    [0, 1],
+  ].map(([x, y]) => rayTo(CAMERA, x - width / 2, y - height / 2 - 50));
+  const along = (n, x, y) =>
+    origin[n] + x * (right[n] - origin[n]) + y * (below[n] - origin[n]);
+  const seenAt = (x, y) => ({
+    x: along(0, x, y) / along(2, x, y) + SNAPSHOT.width / 2,
+    y: along(1, x, y) / along(2, x, y) + SNAPSHOT.height / 2,
+  });
+  function levelAt(x, y, n) {
+    if (x >= 0 && y >= 0 && x < width && y < height)
+      return data[(y * width + x) * 3 + n];
     const isCaption = y > height + 60 && y < height + 110 && (x & 31) < 20;
-    if (x < 0 || y < 0 || x >= width || y >= height)
-      return isCaption ? INK : CARD;
-    const at = (y * width + x) * 3;
-    return [data[at], data[at + 1], data[at + 2]];
+    return (isCaption ? INK : CARD)[n];
   }
   // The card is seen smaller than it is, so each pixel is the mean of those that fall on it.
   const sums = new Float32Array(SNAPSHOT.width * SNAPSHOT.height * 4);
   for (let y = -BORDER.side; y < height + BORDER.foot; y++)
     for (let x = -BORDER.side; x < width + BORDER.side; x++) {
       const seen = seenAt(x + 0.5, y + 0.5);
-      const at = (Math.floor(seen.y) * SNAPSHOT.width + Math.floor(seen.x)) * 4;
-      [...colourAt(x, y), 1].forEach((level, n) => (sums[at + n] += level));
+      const at = ((seen.y | 0) * SNAPSHOT.width + (seen.x | 0)) * 4;
+      for (let n = 0; n < 3; n++) sums[at + n] += levelAt(x, y, n);
+      sums[at + 3]++;
     }
   const pixels = Buffer.alloc(SNAPSHOT.width * SNAPSHOT.height * 3);
   for (let at = 0; at < pixels.length / 3; at++)
@@ -82,7 +91,8 @@ function borderShare({ data, width, height }, rim = 0) {
   for (let y = rim; y < height - rim; y++)
     for (let x = rim; x < width - rim; x++) {
       const at = (y * width + x) * channels;
-      if (Math.max(data[at + 1], data[at + 2]) > data[at] + 40) count++;
+      const most = data[at] + 40;
+      if (data[at + 1] > most || data[at + 2] > most) count++;
     }
   return count / (width * height);
 }
