@@ -41,6 +41,12 @@ function ensureChromium() {
   return installedChromium();
 }
 
+const cameraFlags = (feed) => [
+  "--use-fake-device-for-media-stream",
+  `--use-file-for-fake-video-capture=${feed}`,
+  "--disable-quic",
+];
+
 /**
  * Starts a browser, and gives its one context. `feed` is a JPEG named .mjpeg, which it
  * plays as its camera. With a `profile` folder its storage is on the disk, else in memory.
@@ -49,11 +55,7 @@ async function launchChromium(feed, { headless = true, profile, ...options }) {
   const launch = {
     executablePath: ensureChromium(),
     headless,
-    args: [
-      "--use-fake-device-for-media-stream",
-      `--use-file-for-fake-video-capture=${feed}`,
-      "--disable-quic",
-    ],
+    args: cameraFlags(feed),
   };
   return profile
     ? chromium.launchPersistentContext(profile, { ...launch, ...options })
@@ -74,4 +76,4 @@ async function killChromium(browser) {
   await gone;
 }
 
-module.exports = { ensureChromium, launchChromium, killChromium };
+module.exports = { cameraFlags, ensureChromium, launchChromium, killChromium };

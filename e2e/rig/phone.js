@@ -146,7 +146,13 @@ async function writeFeed(scene, feed) {
  * `scene` is what the camera sees, as a picture's path or bytes. `onDisk` keeps storage in
  * a profile, which `killAndRestart` needs. Other options go to the browser context.
  */
-async function openPhone({ scene, onDisk, site = DIST, ...options }) {
+async function openPhone({
+  scene,
+  onDisk,
+  site = DIST,
+  launch = launchChromium,
+  ...options
+}) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), "rephotography-"));
   const feed = path.join(folder, "scene.mjpeg");
   await writeFeed(scene, feed);
@@ -163,7 +169,7 @@ async function openPhone({ scene, onDisk, site = DIST, ...options }) {
   const browser = () => phone.page.context().browser();
 
   async function start(prepare) {
-    const context = await launchChromium(feed, {
+    const context = await launch(feed, {
       profile: onDisk && path.join(folder, "profile"),
       viewport: PORTRAIT,
       hasTouch: true,
