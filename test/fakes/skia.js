@@ -2,6 +2,7 @@
 import { View } from "react-native";
 
 export * from "@shopify/react-native-skia/lib/commonjs/skia/types/Image";
+export { ClipOp } from "@shopify/react-native-skia/lib/commonjs/skia/types/Canvas";
 export { TileMode } from "@shopify/react-native-skia/lib/commonjs/skia/types/ImageFilter";
 export const [Canvas, Rect, ImageShader] = [View, "SkiaRect", "SkiaShader"];
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { PixelRatio, View } from "react-native";
+import { View } from "react-native";
 import { compositeOf } from "../../utils/compare/composite";
 import Button from "../ui/Button";
 import ExportChoice from "./ExportChoice";
@@ -26,14 +26,14 @@ export default function TakeBar({
   // A picture cannot blink, so Blink is exported side by side.
   function shareView() {
     const isSlider = viewing.view === "slider";
-    exports.shareComposite(isSlider ? "slider" : "side-by-side", {
-      ...compositeOf(pair, {
+    exports.shareComposite(
+      isSlider ? "slider" : "side-by-side",
+      compositeOf(pair, {
         zoom: viewing.zoom.get(),
         arrangement: isSlider ? "overlaid" : viewing.apart,
-        pixelRatio: PixelRatio.get(),
+        split: viewing.split.get(),
       }),
-      split: isSlider ? viewing.split.get() : 1,
-    });
+    );
   }
 
   return (

@@ -1,26 +1,10 @@
-import { useEffect, useRef, useState } from "react";
-import { warpAll } from "../../services/drawing/pixels";
-import { withPictureOf } from "../../services/drawing/viewShot";
+import { useEffect, useRef } from "react";
 import { shareFile } from "../../services/sharing/share";
-import { deleteTempFile } from "../../services/storage/files";
-import { PRIORITY, queueJob } from "../../stores/backgroundQueue";
+import { withWarped } from "../../stores/exportJobs";
 import { showError } from "../../stores/messages";
-import { abortable } from "../../utils/abort";
 import { exportFileName, sideFileName } from "../../utils/fileNames";
 import useExclusiveTask from "../useExclusiveTask";
-
-/** Lends `consume` a JPEG for each of `warps`, as its arguments. */
-async function withWarped(warps, consume, { signal }) {
-  const files = await queueJob((turn) => warpAll(warps, turn), {
-    priority: PRIORITY.urgent,
-    signal,
-  });
-  try {
-    return await consume(...files);
-  } finally {
-    files.forEach(deleteTempFile);
-  }
-}
+import useComposite from "./useComposite";
 
 /**
  * Makes and shares one picture at a time; leaving the screen stops it. `exporting`
@@ -28,7 +12,7 @@ async function withWarped(warps, consume, { signal }) {
  */
 export default function useExport(projectName, capture) {
   const [exporting, start] = useExclusiveTask();
-  const [composite, setComposite] = useState(null);
+  const { composite, withComposite } = useComposite();
   const control = useRef(null);
   useEffect(() => () => control.current?.abort(), []);
 
@@ -45,11 +29,6 @@ export default function useExport(projectName, capture) {
     });
   }
 
-  const mount = (props) =>
-    new Promise((onDrawn, onError) =>
-      setComposite({ ...props, onDrawn, onError }),
-    );
-
   return {
     exporting,
     composite,
@@ -57,21 +36,16 @@ export default function useExport(projectName, capture) {
       share(
         side,
         sideFileName(projectName, capture, pair, side),
-        (signal, send) => withWarped([pair[side]], send, { signal }),
+        (signal, send) =>
+          withWarped([{ ...pair[side], isDated: side === "now" }], send, {
+            signal,
+          }),
       ),
-    shareComposite: (view, { then, now, ...props }) =>
+    shareComposite: (view, layout) =>
       share(
         "view",
         exportFileName(projectName, capture, view),
-        (signal, send) =>
-          withWarped(
-            [then, now],
-            (...files) =>
-              abortable(mount({ ...props, files }), signal)
-                .then((sheet) => withPictureOf(sheet, send))
-                .finally(() => setComposite(null)),
-            { signal },
-          ),
+        (signal, send) => withComposite(layout, send, { signal }),
       ),
   };
 }

@@ -1,7 +1,7 @@
 import { wrap } from "comlink";
 import { explainedError } from "../../utils/errors";
 
-export const notLoadedError = () =>
+const notLoadedError = () =>
   explainedError(
     "A part of the app did not load. Check the connection, or reload the page.",
   );
@@ -24,6 +24,5 @@ export function connectWorker(worker) {
           .then(resolve, reject)
           .finally(() => waiting.delete(reject));
       }),
-    terminate: () => worker.terminate(),
   };
 }

@@ -1,7 +1,7 @@
 // A picture as a phone's screen can take it: decoded, within every GPU's limit, and in sRGB.
 import { WORKING_SIDE, shrunkTo } from "../../utils/geometry/framing";
 import { scaling } from "../../utils/geometry/matrix";
-import { decode, drawThrough, withSurface } from "./skiaDrawing";
+import { decodeAtOnce, drawThrough, withSurface } from "./skiaDrawing";
 
 // A picture shader is drawn at less than full size above 2048 × 2048.
 const TILE_SIDE = 2048;
@@ -28,11 +28,7 @@ function drawInSrgb({ Skia, FilterMode, TileMode }, canvas, tile, draw) {
 
 export function makeDisplayCopy(skia, bytes, isCancelled) {
   "worklet";
-  const encoded = decode(skia, bytes);
-  // Or each tile would decode it again.
-  const image = encoded.makeNonTextureImage();
-  encoded.dispose();
-  if (!image) throw new Error("The picture could not be decoded.");
+  const image = decodeAtOnce(skia, bytes);
   const whole = { width: image.width(), height: image.height() };
   const size = shrunkTo(whole, WORKING_SIDE);
   const matrix = scaling(size.width / whole.width, size.height / whole.height);

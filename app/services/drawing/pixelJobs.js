@@ -1,6 +1,7 @@
-// The background half of pixels.js, which says what each job does.
+// The background half of pixels.js and warp.js, which say what each job does.
 import {
   AlphaType,
+  ClipOp,
   ColorType,
   FilterMode,
   ImageFormat,
@@ -12,10 +13,10 @@ import { shrunkTo } from "../../utils/geometry/framing";
 import { compose, scaling, translation } from "../../utils/geometry/matrix";
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
 import { makeDisplayCopy } from "./displayCopy";
-import { decode, encode, resample, warpWithSkia } from "./skiaDrawing";
-import { straightenWithSkia } from "./trimDrawing";
+import { decode, encode, resample } from "./skiaDrawing";
+import { warpWithSkia } from "./skiaWarp";
 
-const skia = { Skia, FilterMode, ImageFormat, MipmapMode, TileMode };
+const skia = { Skia, ClipOp, FilterMode, ImageFormat, MipmapMode, TileMode };
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 export function decodeRgba({ bytes, maxSide, crop }) {
@@ -65,12 +66,7 @@ export function displayCopy({ bytes }, isCancelled) {
   return makeDisplayCopy(skia, bytes, isCancelled);
 }
 
-export function warp(input) {
+export function warp(input, isCancelled) {
   "worklet";
-  return warpWithSkia(skia, input);
-}
-
-export function straighten(input) {
-  "worklet";
-  return straightenWithSkia(skia, input);
+  return warpWithSkia(skia, input, isCancelled);
 }

@@ -1,4 +1,4 @@
-// The browser's own canvas does these. `warp` and `straighten` are in background/skia.worker.js.
+// The browser's own canvas does these. A warp is in drawSheet.web.js.
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
 import { decodeWithin } from "../encoding/canvas.web";
 

@@ -6,8 +6,10 @@ import {
   IDENTITY,
   transformPoint,
 } from "../../utils/geometry/matrix";
-import { readGrey, warpToJpeg, writePng } from "./pixels";
+import { readGrey, writePng } from "./pixels";
+import { warpToFile } from "./warp";
 
+const warpToJpeg = (warp) => warpToFile(warp, "jpg");
 const tempFile = (bytes) => ({ uri: phone.putInCache("bin", bytes) });
 const pixelsIn = ({ uri }) => storedPixels(phone.read(uri));
 const drawn = async (width, height, body) =>

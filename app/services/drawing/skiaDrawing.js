@@ -1,12 +1,6 @@
-// Skia's calls, the same on a phone and in CanvasKit. `skia` holds the library's
-// exports, since a browser has them only after a download.
+// The calls that a phone's pixel jobs share. `skia` holds the library's exports.
 import { JPEG_QUALITY } from "../../utils/geometry/framing";
-import {
-  areaScaleAt,
-  compose,
-  IDENTITY,
-  scaling,
-} from "../../utils/geometry/matrix";
+import { areaScaleAt, IDENTITY } from "../../utils/geometry/matrix";
 
 // Below this scale a cubic filter skips pixels, and fine patterns shimmer.
 const CUBIC_DOWN_TO = 0.6;
@@ -18,6 +12,16 @@ export function decode({ Skia }, bytes) {
   const data = Skia.Data.fromBytes(isWhole ? bytes : bytes.slice());
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
+  if (!image) throw new Error("The picture could not be decoded.");
+  return image;
+}
+
+/** For drawing in tiles, each of which would otherwise decode it again. */
+export function decodeAtOnce(skia, bytes) {
+  "worklet";
+  const encoded = decode(skia, bytes);
+  const image = encoded.makeNonTextureImage();
+  encoded.dispose();
   if (!image) throw new Error("The picture could not be decoded.");
   return image;
 }
@@ -34,7 +38,7 @@ export function withSurface({ Skia }, size, work) {
   }
 }
 
-/** `matrix` carries pixels to pixels. */
+/** `matrix` carries pixels to pixels, with no perspective. */
 export function drawThrough({ FilterMode, MipmapMode }, canvas, image, matrix) {
   "worklet";
   const centre = { x: image.width() / 2, y: image.height() / 2 };
@@ -70,20 +74,4 @@ export function encode(image, format) {
   image.dispose();
   if (!bytes) throw new Error("The picture could not be encoded.");
   return bytes;
-}
-
-export function warpWithSkia(skia, { bytes, matrix, size, background }) {
-  "worklet";
-  const image = decode(skia, bytes);
-  const inPixels = compose(
-    scaling(1 / image.width(), 1 / image.height()),
-    matrix,
-    scaling(size.width, size.height),
-  );
-  return resample(
-    skia,
-    image,
-    { matrix: inPixels, size, background },
-    (surface) => encode(surface.makeImageSnapshot(), skia.ImageFormat.JPEG),
-  );
 }

@@ -1,6 +1,4 @@
 // An old photo's trimmed picture and its thumbnail, first as temp files and then as stored caches.
-import { Platform } from "react-native";
-import { copyColourProfile } from "../../utils/formats/colourProfile";
 import { isPng } from "../../utils/formats/png";
 import {
   shrunkTo,
@@ -9,32 +7,28 @@ import {
 } from "../../utils/geometry/framing";
 import { trimmedSize, trimming } from "../../utils/geometry/trim";
 import { overlayThumbnail } from "../../utils/library/paths";
-import { runInBackground } from "../background/runInBackground";
+import { warpToFile } from "../drawing/warp";
 import {
   copyToTempFile,
   deleteTempFile,
+  firstBytes,
   moveToStorage,
-  readBytes,
-  writeTempFile,
 } from "../storage/files";
 import { uprightCopies } from "./uprightCopies";
 
-// CanvasKit converts to sRGB. A phone's Skia leaves the source's values, which need its profile.
-const NEEDS_PROFILE = Platform.OS !== "web";
+const SIGNATURE_BYTES = 8;
 
 /** `{ trim, picture, thumb }`, of a `photo` that is `{ file, width, height }`. */
 export async function trimmedCopies(photo, trim, options) {
-  const bytes = await readBytes(photo.file);
-  const type = isPng(bytes) ? "png" : "jpg";
+  // A PNG stays one, and so keeps its transparency.
+  const type = isPng(await firstBytes(photo.file, SIGNATURE_BYTES))
+    ? "png"
+    : "jpg";
   const size = shrunkTo(trimmedSize(photo, trim), WORKING_SIDE);
-  const drawn = await runInBackground(
-    "straighten",
-    { bytes, matrix: trimming(trim), size, isPng: type === "png" },
-    options,
-  );
-  const picture = await writeTempFile(
-    NEEDS_PROFILE && type === "jpg" ? copyColourProfile(bytes, drawn) : drawn,
+  const picture = await warpToFile(
+    { file: photo.file, matrix: trimming(trim), size },
     type,
+    options,
   );
   try {
     const source = { file: picture, type, ...size, orientation: 1 };

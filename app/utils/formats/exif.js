@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import piexif from "piexifjs";
-import { textAt, viewOf } from "./bytes";
+import { textAt, textBytes, viewOf } from "./bytes";
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 
@@ -37,21 +37,32 @@ function gpsTags({ lat, lon, accuracy }) {
   };
 }
 
+function exifBody({ local, zone }, sizeTags, gps) {
+  return textBytes(
+    piexif.dump({
+      "0th": { [ImageIFD.Orientation]: 1 },
+      Exif: {
+        [ExifIFD.ExifVersion]: "0231",
+        [ExifIFD.DateTimeOriginal]: local,
+        [OFFSET_TIME_ORIGINAL]: zone,
+        ...sizeTags,
+      },
+      GPS: gps,
+    }),
+  );
+}
+
 /** The body of a JPEG's EXIF segment. `fix` may be null. */
 export function exifFor({ takenAt, width, height }, fix) {
   const moment = new Date(takenAt);
-  const text = piexif.dump({
-    "0th": { [ImageIFD.Orientation]: 1 },
-    Exif: {
-      [ExifIFD.ExifVersion]: "0231",
-      [ExifIFD.DateTimeOriginal]: format(moment, "yyyy:MM:dd HH:mm:ss"),
-      [OFFSET_TIME_ORIGINAL]: format(moment, "xxx"),
-      [ExifIFD.PixelXDimension]: width,
-      [ExifIFD.PixelYDimension]: height,
+  return exifBody(
+    {
+      local: format(moment, "yyyy:MM:dd HH:mm:ss"),
+      zone: format(moment, "xxx"),
     },
-    GPS: fix ? gpsTags(fix) : {},
-  });
-  return Uint8Array.from(text, (character) => character.charCodeAt(0));
+    { [ExifIFD.PixelXDimension]: width, [ExifIFD.PixelYDimension]: height },
+    fix ? gpsTags(fix) : {},
+  );
 }
 
 /** Each tag's four bytes: its value, or where that lies. */
@@ -76,26 +87,42 @@ function degreesAt(view, start, reference) {
 }
 
 /**
- * What `exifFor` was given, from a JPEG's first bytes. Empty if they do not tell.
- * piexifjs's own reader believes a damaged count, and loops up to 2³² times.
+ * Throws unless the bytes tell a date. piexifjs's own reader believes
+ * a damaged count, and loops up to 2³² times.
  */
+function parseExif(bytes) {
+  const label = textAt(bytes, 0, bytes.length).indexOf("Exif\0\0MM");
+  const block = bytes.subarray(label + 6);
+  const view = viewOf(block);
+  const image = tagsAt(view, view.getUint32(4));
+  const exif = tagsAt(view, image[ImageIFD.ExifTag]);
+  const gps = tagsAt(view, image[ImageIFD.GPSTag]);
+  const local = textAt(block, exif[ExifIFD.DateTimeOriginal], 19);
+  const zone = textAt(block, exif[OFFSET_TIME_ORIGINAL], 6);
+  const takenAt = new Date(
+    local.replace(/:(..):(..) /, "-$1-$2T") + zone,
+  ).toISOString();
+  return { view, exif, gps, date: { local, zone }, takenAt };
+}
+
+/** An EXIF body with only the date of a stored shot, by the clock of where it was taken. Null if its first bytes tell none. */
+export function exifWithDateOf(bytes) {
+  try {
+    return exifBody(parseExif(bytes).date, {}, {});
+  } catch {
+    return null;
+  }
+}
+
+/** What `exifFor` was given, from a JPEG's first bytes. Empty if they do not tell. */
 export function readExif(bytes) {
   try {
-    const label = textAt(bytes, 0, bytes.length).indexOf("Exif\0\0MM");
-    const block = bytes.subarray(label + 6);
-    const view = viewOf(block);
-    const image = tagsAt(view, view.getUint32(4));
-    const exif = tagsAt(view, image[ImageIFD.ExifTag]);
-    const gps = tagsAt(view, image[ImageIFD.GPSTag]);
-    const local = textAt(block, exif[ExifIFD.DateTimeOriginal], 19);
-    const zone = textAt(block, exif[OFFSET_TIME_ORIGINAL], 6);
+    const { view, exif, gps, takenAt } = parseExif(bytes);
     const degrees = (tag) =>
       degreesAt(view, gps[GPSIFD[tag]], gps[GPSIFD[`${tag}Ref`]]);
     const errorAt = gps[GPSIFD.GPSHPositioningError];
     return {
-      takenAt: new Date(
-        local.replace(/:(..):(..) /, "-$1-$2T") + zone,
-      ).toISOString(),
+      takenAt,
       width: exif[ExifIFD.PixelXDimension],
       height: exif[ExifIFD.PixelYDimension],
       lat: degrees("GPSLatitude"),
