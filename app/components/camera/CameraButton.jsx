@@ -11,7 +11,6 @@ import touchableStyles from "../ui/Touchable.styles";
  */
 export default function CameraButton({
   as: Control = Touchable,
-  session,
   slotStyle,
   ...props
 }) {

@@ -90,7 +90,6 @@ export default function CameraControls({
       </View>
       <OpacityControl isStacked={panel.stacksRuler} {...control} />
       <ShutterRow
-        session={session}
         projectId={projectId}
         camera={camera}
         panel={panel}

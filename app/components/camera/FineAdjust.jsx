@@ -15,7 +15,6 @@ function Nudge({ session, frame, overlay, by, disabled, ...props }) {
     );
   return (
     <StepButton
-      session={session}
       slotStyle={styles.slot}
       disabled={disabled || !isSeen}
       onStep={step}

@@ -4,11 +4,10 @@ import CaptureThumbnail from "../projects/CaptureThumbnail";
 import CameraButton from "./CameraButton";
 import styles from "./LastShot.styles";
 
-export function ShotToast({ session, capture, isNarrow }) {
+export function ShotToast({ capture, isNarrow }) {
   const action = capture.kind === "photo" ? "Compare" : "Play";
   return (
     <CameraButton
-      session={session}
       testID="capture-toast"
       label={`Saved. ${action}`}
       aria-live="polite"
@@ -32,10 +31,9 @@ export function ShotToast({ session, capture, isNarrow }) {
   );
 }
 
-export default function LastShot({ session, capture }) {
+export default function LastShot({ capture }) {
   return (
     <CameraButton
-      session={session}
       label={`Open the last ${capture.kind}`}
       repeatable={false}
       onPress={useOpenCapture(capture)}

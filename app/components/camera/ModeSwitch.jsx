@@ -6,8 +6,7 @@ import ControlText from "./ControlText";
 import styles from "./ModeSwitch.styles";
 import { describeZoom } from "./toolWords";
 
-function Segment({ mode, word, detail, ...props }) {
-  const { session } = props;
+function Segment({ session, mode, word, detail, ...props }) {
   const isChosen = useStore(session, (state) => state.mode === mode);
   const text = [styles.text, isChosen && styles.chosenText];
   return (

@@ -12,8 +12,7 @@ function Percent({ session }) {
 }
 
 /** The ruler under its number, with − and + at its ends, or above them if it `isStacked`. */
-export default function OpacityControl({ isStacked, ...control }) {
-  const { session, disabled } = control;
+export default function OpacityControl({ session, disabled, isStacked }) {
   return (
     <View style={styles.well}>
       <View
@@ -33,7 +32,7 @@ export default function OpacityControl({ isStacked, ...control }) {
             <Percent session={session} />
           </ControlText>
         </View>
-        <OpacityRuler {...control} />
+        <OpacityRuler session={session} disabled={disabled} />
       </View>
       <StepButton
         testID="opacity-down"
@@ -41,7 +40,7 @@ export default function OpacityControl({ isStacked, ...control }) {
         label="Less opaque"
         slotStyle={[styles.less, !isStacked && styles.lowered]}
         onStep={() => stepOpacity(session, -1)}
-        {...control}
+        disabled={disabled}
       />
       <StepButton
         testID="opacity-up"
@@ -49,7 +48,7 @@ export default function OpacityControl({ isStacked, ...control }) {
         label="More opaque"
         slotStyle={[styles.more, !isStacked && styles.lowered]}
         onStep={() => stepOpacity(session, 1)}
-        {...control}
+        disabled={disabled}
       />
     </View>
   );

@@ -5,9 +5,8 @@ import AidButton from "./AidButton";
 import styles from "./OverlayAids.styles";
 
 /** What helps most in lining up. Snap and Guide each end the other, since both move the overlay and speak in one line. */
-export default function OverlayAids({ snap, guide, panel, ...control }) {
-  const { session } = control;
-  const aid = { ...control, isMain: true, isTile: panel.isNarrow };
+export default function OverlayAids({ session, snap, guide, panel, disabled }) {
+  const aid = { disabled, isMain: true, isTile: panel.isNarrow };
   const outline = useStore(session, (state) => state.alignment.outline);
 
   function startSnap() {

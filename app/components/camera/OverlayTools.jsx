@@ -9,8 +9,7 @@ import styles from "./OverlayTools.styles";
 
 const PEEK_AFTER_MS = 250;
 
-function FlipButton({ axis, ...props }) {
-  const { session } = props;
+function FlipButton({ session, axis, ...props }) {
   return (
     <AidButton
       iconAs={FlipIcon}
@@ -23,9 +22,8 @@ function FlipButton({ axis, ...props }) {
 }
 
 /** The row that Tools opens in the panel: Hide, the grid and the flips. */
-export default function OverlayTools({ isTerse, ...control }) {
-  const { session } = control;
-  const tool = { ...control, slotStyle: styles.slot };
+export default function OverlayTools({ session, disabled, isTerse }) {
+  const tool = { disabled, slotStyle: styles.slot };
   const hidden = useStore(session, isHidden);
   const grid = useStore(session, (state) => state.alignment.grid);
   // An eye that is gone never hears the finger lift.
@@ -55,12 +53,14 @@ export default function OverlayTools({ isTerse, ...control }) {
       />
       <FlipButton
         {...tool}
+        session={session}
         axis="flipH"
         word={isTerse ? "Flip H" : "Flip horizontal"}
         label="Flip horizontal"
       />
       <FlipButton
         {...tool}
+        session={session}
         axis="flipV"
         word={isTerse ? "Flip V" : "Flip vertical"}
         label="Flip vertical"

@@ -6,13 +6,7 @@ import ShutterButton from "./ShutterButton";
 import styles from "./ShutterRow.styles";
 import VideoSwitch from "./VideoSwitch";
 
-export default function ShutterRow({
-  session,
-  projectId,
-  camera,
-  panel,
-  onShutter,
-}) {
+export default function ShutterRow({ projectId, camera, panel, onShutter }) {
   const { capture, isNew } = useLastShot(projectId);
   return (
     <View style={styles.row}>
@@ -20,22 +14,21 @@ export default function ShutterRow({
         {isNew && (
           <ShotToast
             key={capture.id}
-            session={session}
+
             capture={capture}
             isNarrow={panel.isNarrow}
           />
         )}
-        {capture && !isNew && <LastShot session={session} capture={capture} />}
+        {capture && !isNew && <LastShot capture={capture} />}
       </View>
       <ShutterButton
-        session={session}
         camera={camera}
         isSmall={panel.isCramped}
         onPress={onShutter}
       />
       <View style={styles.wing}>
         {camera.recordingSince === null ? (
-          <VideoSwitch session={session} camera={camera} />
+          <VideoSwitch camera={camera} />
         ) : (
           <RecordingTime
             since={camera.recordingSince}

@@ -11,8 +11,7 @@ import ToolsInForce from "./ToolsInForce";
 import styles from "./ToolStrip.styles";
 
 /** The tools that stay at hand during Fine adjust, which takes the others' place. */
-function StripTools(tool) {
-  const { session } = tool;
+function StripTools({ session, ...tool }) {
   const blinking = useStore(session, isBlinking);
   const isFine = useStore(session, (state) => state.fine);
   return (
@@ -56,10 +55,7 @@ export default function ToolStrip({
 }) {
   const navigation = useNavigation();
   const canUndo = useStore(session, (state) => state.history.length > 0);
-  const tool = {
-    session,
-    style: columns && { minHeight: columns.buttonHeight },
-  };
+  const tool = { style: columns && { minHeight: columns.buttonHeight } };
   const group = columns ? styles.wrapping : styles.end;
 
   return (
@@ -80,7 +76,7 @@ export default function ToolStrip({
       </View>
       <View style={columns ? styles.wrapping : styles.middle}>
         {isOpen ? (
-          <StripTools {...tool} disabled={disabled} />
+          <StripTools {...tool} session={session} disabled={disabled} />
         ) : (
           <ToolsInForce session={session} zoomInfo={zoomInfo} />
         )}

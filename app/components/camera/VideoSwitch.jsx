@@ -9,13 +9,12 @@ import ControlText from "./ControlText";
 import styles from "./VideoSwitch.styles";
 
 /** One toggle: off for photos, on for video. */
-export default function VideoSwitch({ session, camera }) {
+export default function VideoSwitch({ camera }) {
   const navigation = useNavigation();
   const isLocked = !useIsPro();
   const isSilent = camera.video && camera.muted;
   return (
     <AidButton
-      session={session}
       testID="mode-video"
       icon={camera.video ? "videocam" : "videocam-outline"}
       word="Video"
