@@ -15,18 +15,24 @@ import {
   touch,
   turnScreen,
 } from "../../test/screens";
+import { acceptPress } from "../stores/lastTap";
 
 const slider = () => screen.UNSAFE_getByType(Slider);
 const spokenOpacity = () =>
   screen.getByTestId("opacity-slider").props["aria-valuetext"];
 
-/** One event of the finger on a button, at a point from its top left. */
+/**
+ * One event of the finger on a button, at a point from its top left. The gesture ends
+ * after its last touch event (GestureHandlerOrchestrator.kt, RNLongPressHandler.m).
+ */
 const finger = (id, kind, x = 20, y = 20) =>
-  act(async () =>
-    getByGestureTestId(id).handlers[`onTouches${kind}`]({
+  act(async () => {
+    const { handlers } = getByGestureTestId(id);
+    handlers[`onTouches${kind}`]?.({
       changedTouches: [{ x, y, absoluteX: 160 + x, absoluteY: 760 + y }],
-    }),
-  );
+    });
+    if (kind === "Up" || kind === "Cancelled") handlers.onFinalize();
+  });
 
 describe("a button", () => {
   test("shoots once while another is held, with the overlay where a third finger has it", async () => {
@@ -62,16 +68,15 @@ describe("a button", () => {
     expect(spokenOpacity()).toBe(opacity);
   });
 
-  test("is pressed by VoiceOver, and not by a touch that is cancelled", async () => {
+  test("is pressed once by VoiceOver and by TalkBack, and not by a touch that is cancelled", async () => {
     await openCamera();
     await finger("opacity-up", "Down");
-    await act(async () =>
-      getByGestureTestId("opacity-up").handlers.onFinalize(),
-    );
+    await finger("opacity-up", "Cancelled");
     await pass(1000);
     fireEvent(screen.getByTestId("opacity-down"), "accessibilityTap");
+    fireEvent(screen.getByTestId("opacity-down"), "click", { nativeEvent: {} });
     expect([spokenOpacity(), phone.camera.exposures]).toEqual([
-      "49%",
+      "48%",
       undefined,
     ]);
   });
@@ -84,6 +89,37 @@ test("turning the phone takes the slider from under the finger, at the value tha
   await act(async () => grabbed.props.onValueChange(70));
   turnScreen(90);
   expect([slider() === grabbed, slider().props.value]).toEqual([false, 70]);
+});
+
+test("after a second tap that it ignored, the ruler follows a finger whose landing it does not hear", async () => {
+  await openCamera();
+  const spot = { pageX: 200, pageY: 700 };
+  act(() => void acceptPress(spot, false));
+  screen.UNSAFE_root.findAllByProps({ "aria-hidden": true })
+    .find(({ props }) => props.onMoveShouldSetResponderCapture)
+    .props.onStartShouldSetResponderCapture({ nativeEvent: spot });
+  await act(async () => slider().props.onSlidingComplete(20));
+  expect(spokenOpacity()).toBe("50%");
+  await pass(1000);
+  // Android tells of a later finger only the view that the first is on (JSTouchDispatcher.kt).
+  await touch("Down", [[100, 100]]);
+  await act(async () => slider().props.onSlidingComplete(70));
+  expect(spokenOpacity()).toBe("70%");
+});
+
+test("a finger on the overlay that Android's slider cancels leaves it where it was, as one step to undo", async () => {
+  await openCamera();
+  const home = await overlayStyle();
+  await touch("Down", [[100, 100]]);
+  await touch("Move", [[160, 100]]);
+  await touch("Cancelled", [[160, 100]]);
+  await act(async () => slider().props.onSlidingComplete(70));
+  expect(await overlayStyle()).toMatchObject({
+    translateX: expect.closeTo(home.translateX + 60),
+    opacity: 0.7,
+  });
+  await tapLabel("Undo");
+  expect((await overlayStyle()).translateX).toBeCloseTo(home.translateX);
 });
 
 test("resting fingers move neither overlay nor zoom, and nudges of 1 and 2 px are exact", async () => {

@@ -83,6 +83,7 @@ export default function useOpacitySlide(session, { disabled, inset, place }) {
       onSlidingComplete(opacity) {
         if (secondTap.isIgnored()) setIgnoredTaps(ignoredTaps + 1);
         else changeOpacity(session, opacity);
+        secondTap.lift();
         setGrab(null);
       },
     },
