@@ -1,8 +1,8 @@
-import { useKeepAwake } from "expo-keep-awake";
 import { useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import CameraControls from "../components/camera/CameraControls";
+import StayAwake from "../components/camera/StayAwake";
 import ToolStrip from "../components/camera/ToolStrip";
 import Viewfinder from "../components/camera/Viewfinder";
 import useAlignSession from "../hooks/camera/useAlignSession";
@@ -13,11 +13,6 @@ import { recordOf } from "../stores/library/records";
 import { cameraLayout } from "../utils/geometry/layout";
 import { trimmedOverlayOf } from "../utils/library/projectRecord";
 import styles from "./CameraScreen.styles";
-
-function StayAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export default function CameraScreen({ route }) {
   const { projectId } = route.params;

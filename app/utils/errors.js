@@ -1,8 +1,9 @@
-/** A fault whose words are written for the user. */
+/** A fault whose words are written for the user. Its dialog offers any `actions`. */
 export class UserError extends Error {
-  constructor(title, message) {
+  constructor(title, message, actions) {
     super(message);
     this.title = title;
+    this.actions = actions;
   }
 }
 
@@ -33,6 +34,10 @@ const CAUSES = [
   [
     /ENOENT|no such file|does ?n.t exist/i,
     "A file is missing from this device.",
+  ],
+  [
+    /preparing Blob|BlobURLs are not/i,
+    "The browser refuses to store pictures, as Safari does in Private Browsing. Open the app in an ordinary tab.",
   ],
   [/not (be )?decoded?/i, "The picture is damaged, or cannot be read here."],
   [

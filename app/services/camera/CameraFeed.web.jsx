@@ -10,25 +10,25 @@ import { explainedError, UserError } from "../../utils/errors";
 import { orientationOf } from "../../utils/geometry/alignment";
 import { digitalZoomInfo } from "../../utils/geometry/framing";
 import { startEncoding } from "../encoding/encoder.web";
+import { requireSecureContext } from "../secureContext.web";
 import { CAMERA_BUSY } from "./faults";
 import { recordVideo } from "./recorder.web";
 import { greyOfVideo, shotOfVideo } from "./videoPixels.web";
 
-// Ideals above any sensor's size give its largest picture.
+// Ideals above any sensor's size give its largest picture. By those alone 3840 × 2160
+// would beat 3264 × 2448, and the 4:3 frame would lose a quarter of the view.
 const WISHES = {
   facingMode: "environment",
   width: { ideal: 8192 },
   height: { ideal: 6144 },
+  aspectRatio: { ideal: 4 / 3 },
   resizeMode: "none",
 };
 
 const DISCONNECTED = "The camera was disconnected.";
 
 async function openStream() {
-  if (!navigator.mediaDevices)
-    throw explainedError(
-      "A browser gives the camera only to https pages and localhost.",
-    );
+  requireSecureContext();
   return navigator.mediaDevices.getUserMedia({ video: WISHES });
 }
 

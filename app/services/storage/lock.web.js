@@ -1,2 +1,6 @@
-export const withFilesLock = (work) =>
-  navigator.locks.request("rephotography-files", work);
+import { requireSecureContext } from "../secureContext.web";
+
+export async function withFilesLock(work) {
+  requireSecureContext();
+  return navigator.locks.request("rephotography-files", work);
+}
