@@ -1,4 +1,4 @@
-// Draws the icon and the splash mark: an old frame settling onto today's.
+// Draws the icons and the splash mark: an old frame settling onto today's.
 const path = require("node:path");
 const sharp = require("sharp");
 
@@ -17,3 +17,14 @@ sharp(Buffer.from(mark(1, "#000")))
   .removeAlpha()
   .toFile(asset("icon.png"));
 sharp(Buffer.from(mark(0.7, "none"))).toFile(asset("mark.png"));
+
+const webIcon = (name, side, size = 1) =>
+  sharp(Buffer.from(mark(size, "#000")))
+    .resize(side)
+    .removeAlpha()
+    .toFile(path.join(__dirname, "../public/icons", name));
+webIcon("icon-192.png", 192);
+webIcon("icon-512.png", 512);
+webIcon("apple-touch-icon.png", 180);
+// A launcher may cut away all but a circle of 80% of the side.
+webIcon("maskable-512.png", 512, 0.85);

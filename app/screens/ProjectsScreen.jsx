@@ -6,6 +6,7 @@ import EmptyState from "../components/ui/EmptyState";
 import IconButton from "../components/ui/IconButton";
 import LibraryNotices from "../components/projects/LibraryNotices";
 import ProjectCard from "../components/projects/ProjectCard";
+import StorageNotice from "../components/projects/StorageNotice";
 import Screen from "../components/ui/Screen";
 import { hasFreeSlot } from "../stores/library/projects";
 import { useRecords } from "../stores/library/records";
@@ -73,6 +74,7 @@ export default function ProjectsScreen({ navigation }) {
         contentContainerStyle={styles.grid}
         ListHeaderComponent={LibraryNotices}
         ListHeaderComponentStyle={styles.notices}
+        ListFooterComponent={<StorageNotice isBelowList />}
         ListEmptyComponent={
           <EmptyState
             icon="images-outline"

@@ -1,3 +1,4 @@
+import { keepAppOffline, takeWaitingUpdate } from "../services/offline";
 import { prepareFiles } from "../services/storage/files";
 import { onChangeInOtherTab } from "../services/storage/keyValues";
 import { unlockOrientation } from "../services/camera/screenOrientation";
@@ -8,6 +9,7 @@ import { openLibrary, reopenProject } from "./library/recovery";
 import { remakeLostThumbnails } from "./library/thumbnails";
 import { followStore } from "./purchases";
 import { loadSettings } from "./settings";
+import { loadStorageRisk } from "./storageRisk";
 
 async function finishInterruptedWork(opening) {
   // Listed at once, before this run's own shots are noted.
@@ -27,7 +29,13 @@ function followOtherTab(key) {
 /** Resolves once the screens can show. `finishing` is the work that goes on behind them. */
 export async function startUp() {
   // The app works without these.
-  await Promise.allSettled([prepareFiles(), unlockOrientation()]);
+  await Promise.allSettled([
+    takeWaitingUpdate(),
+    prepareFiles(),
+    loadStorageRisk(),
+    unlockOrientation(),
+  ]);
+  keepAppOffline();
   onChangeInOtherTab(followOtherTab);
   const [{ opening }] = await Promise.all([openLibrary(), loadPreferences()]);
   followStore();

@@ -144,26 +144,31 @@ async function writeFeed(scene, feed) {
 
 /**
  * `scene` is what the camera sees, as a picture's path or bytes. `onDisk` keeps storage in
- * a profile, which `killAndRestart` needs. Other options go to the browser context.
+ * a profile, which a restart needs. The app lies at `subPath` of the `site` folder. A
+ * `host` that ends in .test is the same server, as an insecure one. Other options go to the browser context.
  */
 async function openPhone({
   scene,
   onDisk,
   site = DIST,
   launch = launchChromium,
+  subPath = "",
+  host = "127.0.0.1",
   ...options
 }) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), "rephotography-"));
   const feed = path.join(folder, "scene.mjpeg");
   await writeFeed(scene, feed);
   const server = await serve(site);
-  const url = `http://127.0.0.1:${server.address().port}/`;
+  const url = `http://${host}:${server.address().port}/${subPath}`;
   const phone = {
     url,
     faults: [],
     requests: [],
     downloads: [],
     killAndRestart,
+    quitAndRestart,
+    stopServer,
     close,
   };
   const browser = () => phone.page.context().browser();
@@ -176,10 +181,17 @@ async function openPhone({
       isMobile: true,
       permissions: ["camera", "microphone", "geolocation"],
       geolocation: { latitude: 47.4621, longitude: 18.9529 },
+      // The app's own copy would hide files from `route`, and use up a set quota.
+      serviceWorkers: "block",
       ...options,
     });
     // Where the browser has a share sheet, no script could answer it.
     await context.addInitScript(() => delete Navigator.prototype.canShare);
+    if (host.endsWith(".test"))
+      await context.route(`${url}**`, async (route) => {
+        const local = route.request().url().replace(host, "127.0.0.1");
+        await route.fulfill({ response: await route.fetch({ url: local }) });
+      });
     const page = await context.newPage();
     page.on("pageerror", (error) => phone.faults.push(error.message));
     context.on("console", (message) => {
@@ -203,9 +215,19 @@ async function openPhone({
     await start(prepare);
   }
 
+  async function quitAndRestart() {
+    await phone.page.context().close();
+    await start();
+  }
+
+  function stopServer() {
+    server.close();
+    server.closeAllConnections();
+  }
+
   async function close() {
     await browser().close();
-    server.close();
+    stopServer();
     await fs.rm(folder, { recursive: true, maxRetries: 5 });
   }
   return start();

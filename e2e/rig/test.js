@@ -18,7 +18,9 @@ const test = base.test.extend({
         .expect(
           phone.requests.filter(
             (url) =>
-              !url.replace(/^blob:/, "").startsWith(phone.url) &&
+              !url
+                .replace(/^blob:/, "")
+                .startsWith(new URL("/", phone.url).href) &&
               !url.startsWith("data:"),
           ),
         )

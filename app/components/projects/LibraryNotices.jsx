@@ -3,8 +3,9 @@ import { dismissRecovered, useRecovery } from "../../stores/library/recovery";
 import { formatCount } from "../../utils/text";
 import IconButton from "../ui/IconButton";
 import styles from "./LibraryNotices.styles";
+import StorageNotice from "./StorageNotice";
 
-/** What this launch recovered, and what it cannot open. */
+/** What this launch recovered, what it cannot open, and what may be lost. */
 export default function LibraryNotices() {
   const { projects, captures, newer } = useRecovery();
   const recovered = [
@@ -34,6 +35,7 @@ export default function LibraryNotices() {
           </Text>
         </View>
       )}
+      <StorageNotice />
     </>
   );
 }

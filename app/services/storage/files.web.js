@@ -65,13 +65,21 @@ const replaceChunks = (path, blob) =>
     .catch(() => set(path, IN_CHUNKS, fileStore))
     .catch(() => {});
 
+// `set` hears only the transaction, which has no error yet when Safari refuses a blob.
+const putBlob = (path, blob) =>
+  fileStore("readwrite", (files) =>
+    Promise.all(
+      [files.put(blob, path), files.transaction].map(promisifyRequest),
+    ),
+  );
+
 /** `isInChunks` says that the file's chunks lie at `path` already. */
 export async function moveToStorage({ blob, isInChunks }, path) {
   const type = mimeTypeOf(path);
   // A picked File is only a pointer to the user's disk until its bytes are read.
   const body = blob instanceof File ? await blob.arrayBuffer() : blob;
   const typed = body.type === type ? body : new Blob([body], { type });
-  await (isInChunks ? replaceChunks(path, typed) : set(path, typed, fileStore));
+  await (isInChunks ? replaceChunks(path, typed) : putBlob(path, typed));
 }
 
 export const writeText = (path, text) => set(path, text, fileStore);
@@ -160,7 +168,4 @@ export function retainFileUri(source, onUri, onError) {
   };
 }
 
-export async function prepareFiles() {
-  // Otherwise the browser may evict the photos when its disk runs low.
-  navigator.storage?.persist?.();
-}
+export async function prepareFiles() {}
