@@ -12,9 +12,20 @@ async function openVideo(launchCamera, options) {
   return phone;
 }
 
+const storedVideoKeys = async ({ page }) =>
+  Object.keys(await storedFiles(page)).filter((key) => key.includes(".webm"));
+
 async function recordThreeSeconds(phone) {
   await phone.byLabel("Start recording").tap();
-  await expect(phone.page.getByRole("timer")).toHaveText(/0:0[3-9]/);
+  await expect(phone.page.getByRole("timer")).toHaveText(/0:(0[3-9]|[1-5]\d)/);
+}
+
+/** On a busy machine the browser's encoder lags seconds behind the timer, and a page that goes keeps only what it was given. */
+async function recordUntilChunksAreStored(phone) {
+  await recordThreeSeconds(phone);
+  await expect
+    .poll(async () => (await storedVideoKeys(phone)).length, { timeout: 60000 })
+    .toBeGreaterThan(8);
 }
 
 /** The project's one capture knows its length, and has the scene's green dot at its second second. */
@@ -56,7 +67,7 @@ test("a reload keeps what was recorded, and says so", async ({
   launchCamera,
 }) => {
   const phone = await openVideo(launchCamera);
-  await recordThreeSeconds(phone);
+  await recordUntilChunksAreStored(phone);
   await phone.page.reload();
   await expect(phone.byText("interrupted recording was saved")).toBeVisible();
   await phone.byId("project-card").tap();
@@ -67,7 +78,7 @@ test("a second tab leaves a running recording alone, and saves it when its own t
   launchCamera,
 }) => {
   const phone = await openVideo(launchCamera);
-  await recordThreeSeconds(phone);
+  await recordUntilChunksAreStored(phone);
   const other = await phone.page.context().newPage();
   await other.goto(phone.url);
   await expect
@@ -106,9 +117,6 @@ async function recordWithRoom(launchCamera, spareBytes) {
   await phone.byLabel("Start recording").tap();
   return phone;
 }
-
-const storedVideoKeys = async ({ page }) =>
-  Object.keys(await storedFiles(page)).filter((key) => key.includes(".webm"));
 
 async function expectQuietLaunch(phone) {
   await phone.page.reload();
@@ -151,7 +159,7 @@ test("a recording that was killed opens with no free space at all, and goes with
   launchCamera,
 }) => {
   const phone = await openVideo(launchCamera, { onDisk: true });
-  await recordThreeSeconds(phone);
+  await recordUntilChunksAreStored(phone);
   await phone.killAndRestart((page) => fillQuota(page, phone.url));
   await expectQuietLaunch(phone);
   await phone.byId("project-card").tap();
@@ -189,7 +197,7 @@ test("a journal that format 2 left is saved, and then dropped", async ({
   launchCamera,
 }) => {
   const phone = await openVideo(launchCamera);
-  await recordThreeSeconds(phone);
+  await recordUntilChunksAreStored(phone);
   await phone.page.goto(`${phone.url}metadata.json`);
   const inOlderStore = (move) =>
     phone.page.evaluate(async (isMoving) => {
