@@ -3,8 +3,8 @@ import { releaseProxy, transfer } from "comlink";
 import pLimit from "p-limit";
 import { JPEG_QUALITY } from "../../utils/geometry/framing";
 import { planWarp } from "../../utils/geometry/warpPlan";
-import { release } from "../../utils/image/warpTile";
 import { emptyCanvas } from "../encoding/canvas.web";
+import { freePixels } from "./freePixels.web";
 
 // Safari on a phone may give no larger canvas.
 const SURE_CANVAS_PIXELS = 4096 * 4096;
@@ -61,7 +61,7 @@ function paste(context, layer, picture, { drawn, place }) {
     place.width,
     place.height,
   );
-  release(picture);
+  freePixels(picture);
 }
 
 async function drawLayer(context, layer, workers, warpOn) {

@@ -3,6 +3,9 @@
 import { invert } from "../geometry/matrix";
 import { halvedSize, HALVING_WEIGHTS } from "../geometry/warpPlan";
 
+// Looked up once: in a sandbox such as Jest's, each use of a global is slow.
+const { imul, max, min } = Math;
+
 const PAIR = 0xff00ff;
 const BOTH_HALVES = 0x10001;
 const PHASES = 256;
@@ -37,9 +40,6 @@ const blank = ({ width, height }) => ({
   height,
 });
 
-/** Frees a picture's pixels, which the collector is slow to notice. */
-export const release = ({ data }) => data.buffer.transfer?.(0);
-
 /** Pixels whose centres fall outside the source stay clear. */
 function warpRow(words, width, height, back, y, row) {
   const start = 2 ** (SHIFT - 1) - CUBIC_BIAS * DOWN_TOTAL;
@@ -56,10 +56,10 @@ function warpRow(words, width, height, back, y, row) {
     const fixedU = ((u + 0.5) * PHASES + 0.5) | 0;
     const fixedV = ((v + 0.5) * PHASES + 0.5) | 0;
     const column = fixedU >> 8;
-    const x0 = Math.max(column - 2, 0);
-    const x1 = Math.max(column - 1, 0);
-    const x2 = Math.min(column, width - 1);
-    const x3 = Math.min(column + 1, width - 1);
+    const x0 = max(column - 2, 0);
+    const x1 = max(column - 1, 0);
+    const x2 = min(column, width - 1);
+    const x3 = min(column + 1, width - 1);
     const across = (fixedU & 255) << 2;
     const down = (fixedV & 255) << 2;
     const k0 = ACROSS[across];
@@ -71,29 +71,29 @@ function warpRow(words, width, height, back, y, row) {
     let blue = start;
     let alpha = start;
     for (let tap = 0; tap < 4; tap++) {
-      const line = Math.min(Math.max((fixedV >> 8) + tap - 2, 0), height - 1);
-      const offset = Math.imul(line, width);
+      const line = min(max((fixedV >> 8) + tap - 2, 0), height - 1);
+      const offset = imul(line, width);
       const p0 = words[offset + x0];
       const p1 = words[offset + x1];
       const p2 = words[offset + x2];
       const p3 = words[offset + x3];
       const even =
         bias +
-        Math.imul(k0, p0 & PAIR) +
-        Math.imul(k1, p1 & PAIR) +
-        Math.imul(k2, p2 & PAIR) +
-        Math.imul(k3, p3 & PAIR);
+        imul(k0, p0 & PAIR) +
+        imul(k1, p1 & PAIR) +
+        imul(k2, p2 & PAIR) +
+        imul(k3, p3 & PAIR);
       const odd =
         bias +
-        Math.imul(k0, (p0 >> 8) & PAIR) +
-        Math.imul(k1, (p1 >> 8) & PAIR) +
-        Math.imul(k2, (p2 >> 8) & PAIR) +
-        Math.imul(k3, (p3 >> 8) & PAIR);
+        imul(k0, (p0 >> 8) & PAIR) +
+        imul(k1, (p1 >> 8) & PAIR) +
+        imul(k2, (p2 >> 8) & PAIR) +
+        imul(k3, (p3 >> 8) & PAIR);
       const weight = DOWN[down + tap];
-      red = (red + Math.imul(weight, even & 0xffff)) | 0;
-      green = (green + Math.imul(weight, odd & 0xffff)) | 0;
-      blue = (blue + Math.imul(weight, even >>> 16)) | 0;
-      alpha = (alpha + Math.imul(weight, odd >>> 16)) | 0;
+      red = (red + imul(weight, even & 0xffff)) | 0;
+      green = (green + imul(weight, odd & 0xffff)) | 0;
+      blue = (blue + imul(weight, even >>> 16)) | 0;
+      alpha = (alpha + imul(weight, odd >>> 16)) | 0;
     }
     row[at] = red >> SHIFT;
     row[at + 1] = green >> SHIFT;
@@ -111,7 +111,6 @@ function warped(picture, matrix, size) {
   const back = Float64Array.from(invert(matrix));
   for (let y = 0; y < size.height; y++)
     warpRow(words, picture.width, picture.height, back, y, rowOf(result, y));
-  release(picture);
   return result;
 }
 
@@ -127,13 +126,11 @@ function halveRow(words, width, height, isAcross, y, row) {
     let even = start;
     let odd = start;
     for (let tap = 0; tap < 4; tap++) {
-      const a = words[offset + Math.imul(step, Math.max(middle - tap, 0))];
-      const b =
-        words[offset + Math.imul(step, Math.min(middle + 1 + tap, last))];
+      const a = words[offset + imul(step, max(middle - tap, 0))];
+      const b = words[offset + imul(step, min(middle + 1 + tap, last))];
       const weight = HALVING[tap];
-      even = (even + Math.imul(weight, (a & PAIR) + (b & PAIR))) | 0;
-      odd =
-        (odd + Math.imul(weight, ((a >> 8) & PAIR) + ((b >> 8) & PAIR))) | 0;
+      even = (even + imul(weight, (a & PAIR) + (b & PAIR))) | 0;
+      odd = (odd + imul(weight, ((a >> 8) & PAIR) + ((b >> 8) & PAIR))) | 0;
     }
     row[at] = ((even & 0xffff) - HALVING_BIAS) >> 7;
     row[at + 1] = ((odd & 0xffff) - HALVING_BIAS) >> 7;
@@ -148,7 +145,6 @@ function halved(picture, axis) {
   const words = wordsOf(picture);
   for (let y = 0; y < result.height; y++)
     halveRow(words, width, height, axis === "x", y, rowOf(result, y));
-  release(picture);
   return result;
 }
 
@@ -163,13 +159,20 @@ function weighByAlpha({ data }, isUndoing) {
   }
 }
 
-/** The tile's `drawn` box, from the `picture` of its `source` box, which is used up. */
-export function warpTile(picture, { before, matrix, size, after }) {
+/** The tile's `drawn` box, from the `picture` of its `source` box. `onSpent` gets each picture that is done with. */
+export function warpTile(picture, { before, matrix, size, after }, onSpent) {
+  const halving = (axis) => (each) => halved(each, axis);
+  const steps = [
+    ...before.map(halving),
+    (each) => warped(each, matrix, size),
+    ...after.map(halving),
+  ];
   weighByAlpha(picture, false);
-  const result = after.reduce(
-    halved,
-    warped(before.reduce(halved, picture), matrix, size),
-  );
+  const result = steps.reduce((each, step) => {
+    const next = step(each);
+    onSpent?.(each);
+    return next;
+  }, picture);
   weighByAlpha(result, true);
   return result;
 }
