@@ -1,4 +1,5 @@
 // The real Skia, as CanvasKit, behind the library's own API. Views only keep their props.
+import { JsiSkSurface } from "@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkSurface";
 import { View } from "react-native";
 
 export * from "@shopify/react-native-skia/lib/commonjs/skia/types/Image";
@@ -24,6 +25,25 @@ export async function loadSkia() {
     api.Image.MakeImageFromEncoded.bind(api.Image),
     api.PictureRecorder,
   ];
+  // A phone's surface is premultiplied (JsiSkSurfaceFactory.h), and CanvasKit's own is not.
+  api.Surface.Make = (width, height) => {
+    const pixels = canvasKit.Malloc(Uint8Array, 4 * width * height);
+    const format = {
+      width,
+      height,
+      colorType: canvasKit.ColorType.RGBA_8888,
+      alphaType: canvasKit.AlphaType.Premul,
+      colorSpace: canvasKit.ColorSpace.SRGB,
+    };
+    pixels.toTypedArray().fill(0);
+    const raster = canvasKit.MakeRasterDirectSurface(format, pixels, 4 * width);
+    const surface = new JsiSkSurface(canvasKit, raster);
+    surface.dispose = () => {
+      raster.delete();
+      canvasKit.Free(pixels);
+    };
+    return surface;
+  };
   const decodeBytes = (bytes) => decode(api.Data.fromBytes(bytes));
   // A phone's surface has no colour space (JsiSkSurfaceFactory.h), so no profile is applied.
   api.Image.MakeImageFromEncoded = (data) => {
