@@ -5,8 +5,10 @@ import CaptureRow from "../components/projects/CaptureRow";
 import EmptyState from "../components/ui/EmptyState";
 import IconButton from "../components/ui/IconButton";
 import OverlaySummary from "../components/projects/OverlaySummary";
+import ProgressCover from "../components/ui/ProgressCover";
 import Screen from "../components/ui/Screen";
 import useDeferredRecord from "../hooks/projects/useDeferredRecord";
+import useProjectExport from "../hooks/projects/useProjectExport";
 import useFileUri from "../hooks/useFileUri";
 import { bestTakeOf } from "../utils/compare/bestTake";
 import { orientationOf } from "../utils/geometry/alignment";
@@ -21,6 +23,7 @@ export default function ProjectScreen({ navigation, route }) {
   const { project, captures } = useDeferredRecord(projectId) ?? {};
   const window = useWindowDimensions();
   const isWide = orientationOf(window) === "landscape";
+  const [progress, askToExport] = useProjectExport(projectId);
   // Held here, so that each visit to the Camera finds the overlay decoded.
   useFileUri(project && trimmedOverlayOf(project).uri);
   if (!project) return <Screen title="This project was deleted" />;
@@ -41,6 +44,14 @@ export default function ProjectScreen({ navigation, route }) {
   return (
     <Screen
       title={project.name}
+      extra={
+        <IconButton
+          testID="export-project"
+          icon="archive-outline"
+          label="Export project"
+          onPress={askToExport}
+        />
+      }
       right={
         <IconButton
           icon="create-outline"
@@ -84,6 +95,7 @@ export default function ProjectScreen({ navigation, route }) {
           <AdBanner />
         </View>
       </View>
+      {progress && <ProgressCover title="Exporting" {...progress} />}
     </Screen>
   );
 }

@@ -7,7 +7,9 @@ import IconButton from "../components/ui/IconButton";
 import LibraryNotices from "../components/projects/LibraryNotices";
 import ProjectCard from "../components/projects/ProjectCard";
 import StorageNotice from "../components/projects/StorageNotice";
+import ProgressCover from "../components/ui/ProgressCover";
 import Screen from "../components/ui/Screen";
+import useProjectImport from "../hooks/projects/useProjectImport";
 import { hasFreeSlot } from "../stores/library/projects";
 import { useRecords } from "../stores/library/records";
 import { idsNewestFirst } from "../utils/library/projectRecord";
@@ -31,6 +33,13 @@ function gridFor({ width, height, fontScale }) {
 export default function ProjectsScreen({ navigation }) {
   const ids = useRecords(useShallow(({ records }) => idsNewestFirst(records)));
   const { columns, coverAspect } = gridFor(useWindowDimensions());
+  const { progress, count, pickAndImport } = useProjectImport();
+  const importing = {
+    testID: "import-project",
+    icon: "download-outline",
+    label: "Import project",
+    onPress: pickAndImport,
+  };
   const newProject = (
     <Button
       testID="new-project"
@@ -48,7 +57,7 @@ export default function ProjectsScreen({ navigation }) {
   return (
     <Screen
       title="Projects"
-      left={null}
+      left={ids.length > 0 && <IconButton {...importing} />}
       right={
         <IconButton
           icon="settings-outline"
@@ -58,7 +67,8 @@ export default function ProjectsScreen({ navigation }) {
       }
     >
       <FlatList
-        key={columns}
+        // An import may restore a picture that a card has found missing.
+        key={`${columns} ${count}`}
         data={ids}
         numColumns={columns}
         initialNumToRender={5}
@@ -82,11 +92,13 @@ export default function ProjectsScreen({ navigation }) {
             text="Choose an old photo, line it up on the live camera, and take the same view today."
           >
             {newProject}
+            <Button {...importing} />
           </EmptyState>
         }
       />
       {ids.length > 0 && <View style={styles.footer}>{newProject}</View>}
       <AdBanner />
+      {progress && <ProgressCover title="Importing" {...progress} />}
     </Screen>
   );
 }

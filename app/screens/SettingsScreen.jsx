@@ -21,7 +21,8 @@ const GRID_CHOICES = GRIDS.map((grid) => ({
 
 const PRIVACY =
   "The app has no accounts, and collects and sends nothing. Projects, photos and positions stay on this device " +
-  "unless you share them or copy them to the gallery. A shared photo carries its position if one was embedded. " +
+  "unless you share them, export them or copy them to the gallery. A shared photo carries its position if one " +
+  "was embedded, and an exported project carries all of its positions. " +
   "On an iPhone or iPad, your own device backup holds them too.";
 
 const change = (changes) =>

@@ -35,6 +35,9 @@ function sharedFileName(projectName, takenAt, ending) {
 export const captureFileName = (projectName, { takenAt, fileUri }) =>
   sharedFileName(projectName, takenAt, `.${extensionOf(fileUri)}`);
 
+export const archiveFileName = ({ name }) =>
+  sharedFileName(name, Date.now(), ".zip");
+
 /** For a JPEG made from a capture. `kind` says what it shows, as "slider" does. */
 export const exportFileName = (projectName, { takenAt }, kind) =>
   sharedFileName(projectName, takenAt, ` ${kind}.jpg`);

@@ -15,7 +15,20 @@ async function pick(extension) {
 
 // Android names every format that it does not know ".jpeg".
 export const imagePicker = { launchImageLibraryAsync: () => pick("jpeg") };
-export const documentPicker = { getDocumentAsync: () => pick("JPG") };
+
+/** Uncopied, Android gives the user's own file, and iOS a copy in the app's inbox. */
+function lend() {
+  const uri = isIOS
+    ? `file://${phone.container}/tmp/Inbox/picked`
+    : "content://documents/Download/picked";
+  phone.files.set(phone.pathOf(uri), new Uint8Array(phone.nextPick));
+  return { canceled: false, assets: [{ uri }] };
+}
+
+export const documentPicker = {
+  getDocumentAsync: async ({ copyToCacheDirectory }) =>
+    copyToCacheDirectory || !phone.nextPick ? pick("JPG") : lend(),
+};
 
 const handedOver = (uri) => ({
   name: phone.pathOf(uri).split("/").at(-1),

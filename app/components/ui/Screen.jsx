@@ -5,10 +5,14 @@ import { TITLE_TEXT_GROWTH } from "../../theme";
 import styles from "./Screen.styles";
 import HeaderBackButton from "./HeaderBackButton";
 
-/** A screen's safe area and title bar. A notice takes the title's place, so nothing shifts under a finger. */
+/**
+ * A screen's safe area and title bar, where `extra` is a second control beside `right`.
+ * A notice takes the title's place, so nothing shifts under a finger.
+ */
 export default function Screen({
   title,
   left = <HeaderBackButton />,
+  extra,
   right,
   children,
 }) {
@@ -17,24 +21,28 @@ export default function Screen({
     <SafeAreaView style={styles.screen}>
       <View style={styles.bar}>
         <View style={styles.side}>{left}</View>
-        <Text
-          role="heading"
-          maxFontSizeMultiplier={TITLE_TEXT_GROWTH}
-          style={[styles.title, notice && styles.covered]}
-        >
-          {title}
-        </Text>
-        {notice && (
-          <View style={styles.noticeBox}>
-            <Text
-              role="alert"
-              maxFontSizeMultiplier={TITLE_TEXT_GROWTH}
-              style={styles.notice}
-            >
-              {notice}
-            </Text>
-          </View>
-        )}
+        {extra && <View style={styles.balance} />}
+        <View style={styles.middle}>
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={TITLE_TEXT_GROWTH}
+            style={[styles.title, notice && styles.covered]}
+          >
+            {title}
+          </Text>
+          {notice && (
+            <View style={styles.noticeBox}>
+              <Text
+                role="alert"
+                maxFontSizeMultiplier={TITLE_TEXT_GROWTH}
+                style={styles.notice}
+              >
+                {notice}
+              </Text>
+            </View>
+          )}
+        </View>
+        {extra && <View style={styles.side}>{extra}</View>}
         <View style={styles.side}>{right}</View>
       </View>
       {children}

@@ -24,3 +24,7 @@ export async function pickFromGallery() {
 /** Offers every file, since archives hand out scans with wrong extensions or none. */
 export const pickFromFiles = async () =>
   picked(await getDocumentAsync({ copyToCacheDirectory: true }));
+
+/** For `adoptFile`, since Android's picker would copy it on the main thread. */
+export const pickLargeFile = async () =>
+  picked(await getDocumentAsync({ copyToCacheDirectory: false }));

@@ -10,3 +10,4 @@ async function pick(type) {
 
 export const pickFromGallery = () => pick("image/*");
 export const pickFromFiles = () => pick("*/*");
+export const pickLargeFile = pickFromFiles;

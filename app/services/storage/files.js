@@ -17,6 +17,8 @@ import { v4 as uuid } from "uuid";
 import { noSpaceError } from "../../utils/errors";
 import { folderOf } from "../../utils/library/paths";
 
+const PIECE_BYTES = 2 ** 20;
+
 const scratch = () => new Directory(Paths.cache, "scratch");
 const scratchUri = () => `${cacheDirectory}scratch/${uuid()}`;
 const uriOf = (source) =>
@@ -82,6 +84,17 @@ export async function appendToTempFile(tempFile, bytes) {
   return tempFile;
 }
 
+/** The same with all of a `source`, which `onBytes` gets piece by piece. */
+export async function appendFileToTempFile(tempFile, source, onBytes) {
+  const { size, read } = await openFile(source);
+  for (let start = 0; start < size; start += PIECE_BYTES) {
+    const bytes = await read(start, PIECE_BYTES);
+    await onBytes(bytes);
+    await appendToTempFile(tempFile, bytes);
+  }
+  return tempFile;
+}
+
 /** A temp file in place of this one. `edit` gets its bytes, or at least the first 64 kB, and gives them changed. */
 export async function editHeader(tempFile, extension, edit) {
   // The old one goes first, so that a nearly full disk needs room for one only.
@@ -96,6 +109,20 @@ export function copyToTempFile(source, name = uuid()) {
   return checkedFile(name, original.size, (file) =>
     original.copy(file, { overwrite: true }),
   );
+}
+
+/** A file that is too large to copy for nothing becomes the temp file `name`. */
+export async function adoptFile({ uri }, name = uuid()) {
+  const file = scratchFile(name);
+  // Android lends a picked file as content, which is the user's own and must not move.
+  const action = uri.startsWith("content:") ? "copy" : "move";
+  try {
+    await new File(uri)[action](file, { overwrite: true });
+    return { uri: file.uri };
+  } catch (error) {
+    deleteTempFile(file);
+    throw error;
+  }
 }
 
 /** Moves a temp file in, so a stored path holds a whole file or none. */
@@ -176,8 +203,21 @@ export const readBytes = (source) => fileOf(source).bytes();
 
 export const freeBytes = () => Paths.availableDiskSpace;
 
-export const firstBytes = async (source, count) =>
-  withHandle(source, FileMode.ReadOnly, (handle) => handle.readBytes(count));
+const bytesAt = async (source, start, count) =>
+  withHandle(source, FileMode.ReadOnly, (handle) => {
+    handle.offset = start;
+    return handle.readBytes(count);
+  });
+
+export const firstBytes = (source, count) => bytesAt(source, 0, count);
+
+/** Its `size`, and `read(start, count)`, which gives fewer bytes at the end. It needs no closing. */
+export async function openFile(source) {
+  const size = sizeOf(source);
+  // iOS ends the app if it is told to seek to an absurd place.
+  const read = (start, count) => bytesAt(source, Math.min(start, size), count);
+  return { size, read };
+}
 
 export const lastBytes = (source, count) =>
   withHandle(source, FileMode.ReadOnly, (handle) => {

@@ -7,6 +7,7 @@ import { chunkKeys, joinChunks, readChunks } from "../camera/videoChunks.web";
 import { readDetached } from "./detachedRead.web";
 
 const HEADER_BYTES = 64 * 1024;
+const PIECE_BYTES = 2 ** 20;
 const PAGE_SIZE = 500;
 const IN_CHUNKS = { isInChunks: true };
 
@@ -19,8 +20,8 @@ export const fileStore = createStore(...STORE);
 const keysInside = (folder, after = `${folder}/`) =>
   IDBKeyRange.bound(after, `${folder}/\uffff`, true);
 
-async function storedBlob(path) {
-  if (FULL_PICTURE.test(path)) {
+async function storedBlob(path, onDisk) {
+  if (!onDisk && FULL_PICTURE.test(path)) {
     const buffer = await readDetached(...STORE, path);
     return buffer && new Blob([buffer], { type: mimeTypeOf(path) });
   }
@@ -30,9 +31,10 @@ async function storedBlob(path) {
   return chunks.length > 0 && (await joinChunks(chunks)).file.blob;
 }
 
-export async function blobOf(source) {
+/** With `onDisk` a picture takes no memory, but its space is slow to come back once it is deleted. */
+export async function blobOf(source, { onDisk } = {}) {
   const blob =
-    typeof source === "string" ? await storedBlob(source) : source.blob;
+    typeof source === "string" ? await storedBlob(source, onDisk) : source.blob;
   if (!blob)
     throw explainedError("Its file is missing from this browser's storage.");
   return blob;
@@ -42,9 +44,28 @@ export const deleteTempFile = () => {};
 export const writeTempFile = async (bytes, extension) => ({
   blob: new Blob([bytes], { type: mimeTypeOf(extension) }),
 });
-export const appendToTempFile = async ({ blob }, bytes) => ({
-  blob: new Blob([blob, bytes], { type: blob.type }),
-});
+
+/** The parts are joined when the blob is first wanted, since each join goes through all of them. */
+export async function appendToTempFile(tempFile, bytesOrBlob) {
+  const parts = tempFile.parts ?? [tempFile.blob];
+  parts.push(new Blob([bytesOrBlob]));
+  let joined;
+  return {
+    parts,
+    get blob() {
+      return (joined ??= new Blob(parts, { type: parts[0].type }));
+    },
+  };
+}
+
+export async function appendFileToTempFile(tempFile, source, onBytes) {
+  const { blob, size, read } = await openFile(source);
+  for (let start = 0; start < size; start += PIECE_BYTES)
+    await onBytes(await read(start, PIECE_BYTES));
+  return appendToTempFile(tempFile, blob);
+}
+
+export const adoptFile = async (tempFile) => tempFile;
 export const copyToTempFile = async (source) => ({
   blob: await blobOf(source),
 });
@@ -140,6 +161,14 @@ export const readBytes = async (source) =>
   new Uint8Array(await (await blobOf(source)).arrayBuffer());
 export const firstBytes = async (source, count) =>
   readBytes({ blob: (await blobOf(source)).slice(0, count) });
+
+export async function openFile(source) {
+  const blob = await blobOf(source, { onDisk: true });
+  const read = (start, count) =>
+    readBytes({ blob: blob.slice(start, start + count) });
+  return { blob, size: blob.size, read };
+}
+
 // A full browser says so in its errors.
 export const freeBytes = () => Infinity;
 

@@ -36,6 +36,7 @@ import {
   readBytes,
   remove,
 } from "./files";
+import { unfinishedAmong } from "./importJournal";
 import { holdJson, readJson } from "./jsonFiles";
 
 const ID_LENGTH = 36;
@@ -43,8 +44,11 @@ const DRAWABLE_OVERLAYS = ["working.jpg", "working.png", "original.jpg"];
 // A located photo stands before the one that it replaces.
 const MEDIA_ENDINGS = ["located.jpg", "jpg", "mov", "mp4", "webm"];
 
-async function listOverlay(folder) {
-  const names = await listFolder(folder);
+// A zip stands in for it, when a folder is read from there.
+const STORAGE = { listFolder, readJson, firstBytes, modifiedAt };
+
+async function listOverlay(folder, disk) {
+  const names = await disk.listFolder(folder);
   const name = DRAWABLE_OVERLAYS.find((each) => names.includes(each));
   const uri = name && `${folder}/${name}`;
   // A Save writes the thumbnail last.
@@ -53,9 +57,14 @@ async function listOverlay(folder) {
 }
 
 /** What the `names` alone tell: the `overlays`, the `captures`, and the `leftovers` of a kill. */
-async function listProject(projectId, pause) {
-  const names = new Set(await listFolder(projectFolder(projectId)));
+async function listProject(projectId, disk, pause) {
+  const folder = projectFolder(projectId);
+  const names = new Set(await disk.listFolder(folder));
   const [overlays, captures, leftovers] = [[], [], []];
+  for (const name of await unfinishedAmong(projectId, names)) {
+    names.delete(name);
+    leftovers.push(`${folder}/${name}`);
+  }
   const ids = [...names].map((name) => name.slice(0, ID_LENGTH));
   for (const id of new Set(ids)) {
     await pause();
@@ -69,7 +78,7 @@ async function listProject(projectId, pause) {
     // A capture's JSON is written first and deleted last.
     else if (files.hasJson) leftovers.push(captureJson(files));
     else if (names.has(id) && idInName(id))
-      overlays.push(await listOverlay(`${projectFolder(projectId)}/${id}`));
+      overlays.push(await listOverlay(`${folder}/${id}`, disk));
     if (has("located.jpg") && has("jpg"))
       leftovers.push(capturePath(files, "jpg"));
   }
@@ -90,12 +99,12 @@ async function askOverlay(overlays, sources) {
 }
 
 /** What a capture's own file tells, if none of the `sources` describes that file. */
-async function askCapture({ kind, fileUri }, sources) {
+async function askCapture({ kind, fileUri }, sources, disk) {
   const isTold = (each) => each.fileUri === fileUri && fits(EXIF_FIELDS, each);
   if (!fileUri || sources.some(isTold)) return {};
   const exif =
-    kind === "photo" && readExif(await firstBytes(fileUri, EXIF_BYTES));
-  return { takenAt: modifiedAt(fileUri), ...exif };
+    kind === "photo" && readExif(await disk.firstBytes(fileUri, EXIF_BYTES));
+  return { takenAt: disk.modifiedAt(fileUri), ...exif };
 }
 
 /** Whether a row of the index spares reading the capture's JSON. */
@@ -110,13 +119,13 @@ const isCurrent = (row, files, overlays) =>
  * The project's `record`, if one is there, and the `jsons` that were read for it, by path.
  * The `copy` fills gaps in those, and brings back nothing that the folder lacks.
  */
-export async function readFolder(id, copy) {
+export async function readFolder(id, copy, disk = STORAGE) {
   const pause = createPause();
-  const listed = await listProject(id, pause);
+  const listed = await listProject(id, disk, pause);
   const { names, overlays } = listed;
   const jsons = new Map();
   async function sourcesOf(path, copied) {
-    jsons.set(path, await readJson(path));
+    jsons.set(path, await disk.readJson(path));
     return [jsons.get(path).record, copied].filter(Boolean);
   }
   const isThere =
@@ -143,7 +152,7 @@ export async function readFolder(id, copy) {
     else {
       const sources = await sourcesOf(captureJson(files), row);
       if (sources.length === 0) guessedCount++;
-      sources.push(await askCapture(files, sources));
+      sources.push(await askCapture(files, sources, disk));
       captures.push(rebuildCapture(files, sources, project, alignment));
     }
   }
@@ -154,6 +163,7 @@ export async function readFolder(id, copy) {
 /** Makes the folder say what was read from it. Resolves to the ids of the projects that this adds. */
 export async function repairFolder(id, found) {
   const { record, jsons, overlays, leftovers } = found;
+  for (const path of leftovers) await remove(path);
   if (!record) return remove(projectFolder(id)).then(() => []);
   function mend(path, schema, part) {
     const json = jsons.get(path);
@@ -166,7 +176,6 @@ export async function repairFolder(id, found) {
     mend(captureJson(capture), captureSchema(capture.kind), capture);
   mend(alignmentJson(id), ALIGNMENT, record.alignment);
   mend(projectJson(id), PROJECT, record.project);
-  for (const path of leftovers) await remove(path);
 
   const named = overlayFoldersOf(record);
   const addedIds = [];

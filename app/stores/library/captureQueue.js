@@ -18,6 +18,14 @@ const count = (change) =>
 
 export const capturesStored = () => serially(() => {});
 
+const unfinished = new Set();
+
+/** The same, and also waits for the positions that are still to come. */
+export async function capturesFinished() {
+  await capturesStored();
+  await Promise.allSettled([...unfinished]);
+}
+
 /** `work` is given the function by which it says that the capture is stored. */
 async function enqueue(pending, failure, work) {
   count(1);
@@ -61,7 +69,11 @@ async function savePhoto(pending, shot, location) {
 
 /** `location` is a request of the location tracker, or null when no position is wanted. */
 export const queuePhoto = (pending, shot, location) =>
-  withGalleryCopy(pending, () => savePhoto(pending, shot, location));
+  withGalleryCopy(pending, () => {
+    const saving = savePhoto(pending, shot, location);
+    unfinished.add(saving);
+    return saving.finally(() => unfinished.delete(saving));
+  });
 
 export const queueVideo = (pending, video) =>
   withGalleryCopy(pending, () =>

@@ -59,7 +59,7 @@ const stamped = (tempFile, capture, fix) =>
   );
 
 /** As its JSON has it: the index that it was shown from may be behind. */
-async function storedCapture(shown) {
+export async function storedCapture(shown) {
   const { record } = await readJson(captureJson(shown));
   const stored = {
     ...record,
@@ -165,11 +165,13 @@ export async function addPosition(pending, fix) {
   if (replaced) await remove(replaced).catch(() => {});
 }
 
-/** `change` gets the current registration in the write's turn, and gives the next. */
-export const saveRegistration = (projectId, id, change) =>
+/** `change` gets the current registration in the write's turn, and gives the next. The user's own changes are dated. */
+export const saveRegistration = (projectId, id, change, { byUser } = {}) =>
   changeCapture({ projectId, id }, async (capture) => {
     const registration = change(capture.registration);
     if (registration === capture.registration) return capture;
-    await writeJson(captureJson(capture), { ...capture, registration });
-    return { ...capture, registration };
+    const changed = { ...capture, registration };
+    if (byUser) changed.changedAt = new Date().toISOString();
+    await writeJson(captureJson(capture), changed);
+    return changed;
   });

@@ -51,11 +51,17 @@ export const matchCapture = ({ projectId, id }, options) =>
   });
 
 export const setRegistrationInUse = ({ projectId, id }, inUse) =>
-  saveRegistration(projectId, id, (current) =>
-    current?.matrix ? { ...current, inUse } : current,
+  saveRegistration(
+    projectId,
+    id,
+    (current) => (current?.matrix ? { ...current, inUse } : current),
+    { byUser: true },
   );
 
 export const savePins = (capture, pins) =>
-  saveRegistration(capture.projectId, capture.id, (registration) =>
-    registrationWithPins({ ...capture, registration }, pins),
+  saveRegistration(
+    capture.projectId,
+    capture.id,
+    (registration) => registrationWithPins({ ...capture, registration }, pins),
+    { byUser: true },
   );

@@ -33,9 +33,10 @@ import {
 } from "../../utils/library/paths";
 import {
   captureIn,
+  droppedFolders,
   lastTakeOf,
   markUpdated,
-  overlayFoldersOf,
+  overlayIdOf,
   overlayOf,
   photoOf,
   trimmedOverlayOf,
@@ -59,6 +60,21 @@ export const hasFreeSlot = () =>
     useEntitlement.getState().isPro,
     Object.keys(useRecords.getState().records).length,
   );
+
+export function checkFreeSlot() {
+  if (!hasFreeSlot())
+    throw new UserError(
+      `The free version holds ${FREE_PROJECT_LIMIT} projects`,
+      "Delete one, or upgrade to Pro.",
+    );
+}
+
+/** Only its file says when the user changed it, for an import to compare. */
+const writeAlignment = (id, alignment) =>
+  writeOrHoldJson(alignmentJson(id), {
+    ...alignment,
+    changedAt: new Date().toISOString(),
+  });
 
 function checked(details) {
   const [problem] = Object.values(validateDetails(details));
@@ -87,11 +103,7 @@ export async function createProject(details, draft, trimmed) {
   );
   const alignment = newAlignment(id, useSettings.getState().defaultGrid);
   await putRecord(id, async () => {
-    if (!hasFreeSlot())
-      throw new UserError(
-        `The free version holds ${FREE_PROJECT_LIMIT} projects`,
-        "Delete one, or upgrade to Pro.",
-      );
+    checkFreeSlot();
     await addOverlay(overlay, project, trimmed);
     await writeOrHoldJson(alignmentJson(id), alignment);
     return { project, alignment, captures: [] };
@@ -118,12 +130,6 @@ export const changeProject = (id, fields) =>
     if (next !== record) await writeJson(projectJson(id), next.project);
     return next;
   });
-
-/** The overlay folders that only `previous` names. */
-function droppedFolders(previous, next) {
-  const kept = overlayFoldersOf(next);
-  return [...overlayFoldersOf(previous)].filter((each) => !kept.has(each));
-}
 
 /** The captures whose old photo is missing, if `overlay` may be that photo chosen again. */
 async function capturesToMend({ project, captures }, overlay) {
@@ -157,7 +163,11 @@ const mend = (identity, overlay) =>
 /** The project's file decides: until that is written, the old trim and its alignment hold. */
 const changeTrim = (id, trimmed, fields) =>
   changeRecord(id, async (record) => {
-    const project = projectWithTrim(markUpdated(record, fields), trimmed.trim);
+    const overlayId = overlayIdOf(record.project.overlayUri);
+    const project = projectWithTrim(
+      markUpdated(record, fields, overlayId),
+      trimmed.trim,
+    );
     const alignment = alignmentAfterTrim(record, trimmed.trim);
     const pictureUri = trimmedOverlayOf(project).uri;
     try {
@@ -171,7 +181,7 @@ const changeTrim = (id, trimmed, fields) =>
       await removeOtherTrims(record.project);
       throw error;
     }
-    await writeOrHoldJson(alignmentJson(id), alignment);
+    await writeAlignment(id, alignment);
     await removeOtherTrims(project);
     return { ...record, project, alignment };
   });
@@ -201,10 +211,11 @@ export async function editProject(id, details, draft, trimmed) {
     next.alignment = alignmentAfterReplacing(record, next.project);
     broken = await capturesToMend(record, picture);
     await addOverlay(overlay, next.project, trimmed);
-    await writeOrHoldJson(alignmentJson(id), next.alignment);
+    await writeAlignment(id, next.alignment);
     await Promise.allSettled([
       remove(overlayOutline(trimmedOverlayOf(record.project).uri)),
       ...droppedFolders(record, next).map(removeFolder),
+      removeSharedCopies({ projectId: id, onlyZip: true }),
     ]);
     return next;
   });
@@ -231,7 +242,7 @@ export const setCover = (id, captureId) =>
 export async function saveAlignment(id, alignment) {
   let error;
   await changeRecord(id, async (record) => {
-    error = await writeOrHoldJson(alignmentJson(id), alignment);
+    error = await writeAlignment(id, alignment);
     return { ...record, alignment };
   });
   if (error) throw error;

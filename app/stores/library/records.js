@@ -33,7 +33,7 @@ export const putRecord = (projectId, change, onShown) =>
     await updateIndex(projectId, indexParts(record), indexParts(previous));
   });
 
-function existing(record) {
+export function existing(record) {
   if (record) return record;
   throw new UserError(
     "The project is gone",

@@ -49,10 +49,10 @@ async function remakeForOverlay(overlay, turn) {
 // One that fails is tried again at the next launch.
 const whenIdle = (work) => queueJob(work).catch(() => {});
 
-export async function remakeLostThumbnails() {
-  for (const { project, captures } of Object.values(
-    useRecords.getState().records,
-  )) {
+export async function remakeLostThumbnails(
+  records = Object.values(useRecords.getState().records),
+) {
+  for (const { project, captures } of records) {
     const overlay = trimmedOverlayOf(project);
     if (!(await fileExists(overlayThumbnail(overlay.uri))))
       await whenIdle((turn) => remakeForOverlay(overlay, turn));

@@ -45,6 +45,7 @@ const MIME_TYPES = {
   mov: "video/quicktime",
   mp4: "video/mp4",
   webm: "video/webm",
+  zip: "application/zip",
 };
 
 export const mimeTypeOf = (path) => MIME_TYPES[extensionOf(path)] ?? "";

@@ -68,6 +68,12 @@ export function overlayFoldersOf({ project, captures }) {
   return new Set([...uris].map(folderOf));
 }
 
+/** The overlay folders that only `previous` names. */
+export function droppedFolders(previous, next) {
+  const kept = overlayFoldersOf(next);
+  return [...overlayFoldersOf(previous)].filter((each) => !kept.has(each));
+}
+
 /** `project.lastTake` is written only when a delete would make the captures forget it. */
 export const lastTakeOf = ({ project, captures }) =>
   Math.max(project.lastTake, captures[0]?.take ?? 0);
@@ -89,15 +95,22 @@ export const withCapture = (record, capture) => ({
   ),
 });
 
-/** The record with its project changed, and marked as updated now. */
-export const markUpdated = (record, fields) => ({
-  ...record,
-  project: {
-    ...record.project,
-    ...fields,
-    updatedAt: new Date().toISOString(),
-  },
-});
+const DATED_FIELDS = ["name", "note", "coverCaptureId", "overlayUri"];
+
+/**
+ * The record with its project changed, and marked as updated now. For an import's sake, each of the
+ * user's fields has a date of its own, and so has the trim of the overlay `trimmedId`.
+ */
+export function markUpdated(record, fields, trimmedId) {
+  const updatedAt = new Date().toISOString();
+  const project = { ...record.project, ...fields, updatedAt };
+  const changed = DATED_FIELDS.filter(
+    (field) => project[field] !== record.project[field],
+  );
+  for (const part of [...changed, trimmedId].filter(Boolean))
+    project.changedAt = { ...project.changedAt, [part]: updatedAt };
+  return { ...record, project };
+}
 
 /** The same, but the record itself if no field differs. */
 export const withProjectFields = (record, fields) =>

@@ -13,6 +13,8 @@ const between = (low, high) => (value) =>
 const oneOf = (values) => (value) => values.includes(value);
 const orNull = (schema) => (value) => value === null || fits(schema, value);
 const optional = (schema) => (value) => orNull(schema)(value ?? null);
+const orAbsent = (schema) => (value) =>
+  value === undefined || fits(schema, value);
 const listOf = (schema) => (value) =>
   Array.isArray(value) && value.every((each) => fits(schema, each));
 const mapOf = (schema) => (value) =>
@@ -77,6 +79,7 @@ export const PROJECT = {
   trims: mapOf(TRIM),
   createdAt: isDate,
   updatedAt: isDate,
+  changedAt: orAbsent(mapOf(isDate)),
 };
 
 /** What a photo's EXIF repeats. */
@@ -99,6 +102,7 @@ const PHOTO = {
   durationMs: orNull(isNumber),
   alignmentSnapshot: { ...VIEW, overlay: OVERLAY, trim: optional(TRIM) },
   registration: orNull(REGISTRATION),
+  changedAt: orAbsent(isDate),
 };
 
 // A video's file does not tell us its size, so a recovered one may have none.
@@ -120,10 +124,12 @@ export function fits(schema, value) {
   return true;
 }
 
-/** Each field from the first of `sources` in which it is valid, or else null. */
+/** Each field from the first of `sources` in which it is valid, or else null, or absent if only that is allowed. */
 export function mergeValid(schema, sources) {
-  if (typeof schema === "function")
-    return sources.find((each) => schema(each)) ?? null;
+  if (typeof schema === "function") {
+    const valid = sources.find((each) => each !== undefined && schema(each));
+    return valid ?? (schema(undefined) && !schema(null) ? undefined : null);
+  }
   return Object.fromEntries(
     Object.entries(schema).map(([field, inner]) => [
       field,
