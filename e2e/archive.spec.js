@@ -19,7 +19,7 @@ const importZip = ({ pick }, zip) =>
 
 async function exportZip({ byId, byText, download }) {
   await byId("export-project").tap();
-  await expect(byText(/holds the positions/)).toBeVisible();
+  await expect(byText(/GPS positions/)).toBeVisible();
   return download(byId("confirm"));
 }
 

@@ -47,7 +47,7 @@ export default function ProjectScreen({ navigation, route }) {
       extra={
         <IconButton
           testID="export-project"
-          icon="archive-outline"
+          icon="share-outline"
           label="Export project"
           onPress={askToExport}
         />

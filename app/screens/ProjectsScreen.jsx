@@ -91,8 +91,10 @@ export default function ProjectsScreen({ navigation }) {
             title="No projects yet"
             text="Choose an old photo, line it up on the live camera, and take the same view today."
           >
-            {newProject}
-            <Button {...importing} />
+            <View style={styles.choices}>
+              {newProject}
+              <Button {...importing} />
+            </View>
           </EmptyState>
         }
       />

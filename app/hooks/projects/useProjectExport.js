@@ -8,7 +8,7 @@ export default function useProjectExport(projectId) {
     showDialog({
       title: "Export this project?",
       message:
-        "You get one zip with the old photo and every capture, to keep or to import elsewhere. It also holds the positions where your photos were taken.",
+        "The zip holds the old photo, every capture, and their GPS positions.",
       actions: [
         {
           label: "Export project",
