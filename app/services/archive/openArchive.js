@@ -105,8 +105,9 @@ export async function openArchive(tempFile, pause) {
 
   async function copyOne(path, onBytes) {
     let copy = await writeTempFile(new Uint8Array(0), extensionOf(path));
-    async function append(bytes) {
-      copy = await appendToTempFile(copy, bytes);
+    async function append(bytes, place) {
+      const part = place === null ? bytes : file.partAt(place, bytes);
+      copy = await appendToTempFile(copy, part);
       onBytes(bytes.length);
     }
     try {

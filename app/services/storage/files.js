@@ -211,12 +211,15 @@ const bytesAt = async (source, start, count) =>
 
 export const firstBytes = (source, count) => bytesAt(source, 0, count);
 
-/** Its `size`, and `read(start, count)`, which gives fewer bytes at the end. It needs no closing. */
+/**
+ * Its `size`, and `read(start, count)`, which gives fewer bytes at the end. It needs no closing.
+ * `partAt(start, bytes)` gives what was read there in the form that is cheapest to append.
+ */
 export async function openFile(source) {
   const size = sizeOf(source);
   // iOS ends the app if it is told to seek to an absurd place.
   const read = (start, count) => bytesAt(source, Math.min(start, size), count);
-  return { size, read };
+  return { size, read, partAt: (_, bytes) => bytes };
 }
 
 export const lastBytes = (source, count) =>

@@ -166,7 +166,9 @@ export async function openFile(source) {
   const blob = await blobOf(source, { onDisk: true });
   const read = (start, count) =>
     readBytes({ blob: blob.slice(start, start + count) });
-  return { blob, size: blob.size, read };
+  // A slice stays on the disk, where a blob of the bytes would wait in memory for the collector.
+  const partAt = (start, { length }) => blob.slice(start, start + length);
+  return { blob, size: blob.size, read, partAt };
 }
 
 // A full browser says so in its errors.

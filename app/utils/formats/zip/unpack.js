@@ -33,7 +33,10 @@ function createDecoder(method, damaged) {
   };
 }
 
-/** Hands an entry to `onBytes` a megabyte or so at a time, and rejects unless its size and CRC were right. */
+/**
+ * Hands an entry to `onBytes` a megabyte or so at a time, with their place in the file if
+ * they lie there unpacked. Rejects unless its size and CRC were right.
+ */
 export async function unpackEntry(file, entry, onBytes, pause) {
   checkMethod(entry);
   const damaged = () => damagedZipError(`“${entry.name.split("/").pop()}”`);
@@ -48,8 +51,9 @@ export async function unpackEntry(file, entry, onBytes, pause) {
   const waiting = [];
   let [size, sentSize, crc] = [0, 0, 0];
   function send() {
+    const place = entry.method === STORED ? start + sentSize : null;
     sentSize = size;
-    return onBytes(concatBytes(waiting.splice(0)));
+    return onBytes(concatBytes(waiting.splice(0)), place);
   }
   for (let at = start; at < end; at += READ_BYTES) {
     const packed = await file.read(at, Math.min(READ_BYTES, end - at));
