@@ -1,4 +1,5 @@
 // A picture as a phone's screen can take it: decoded, within every GPU's limit, and in sRGB.
+import { FilterMode, Skia, TileMode } from "@shopify/react-native-skia";
 import { WORKING_SIDE, shrunkTo } from "../../utils/geometry/framing";
 import { scaling } from "../../utils/geometry/matrix";
 import { decodeAtOnce, drawThrough, withSurface } from "./skiaDrawing";
@@ -10,7 +11,7 @@ const TILE_SIDE = 2048;
  * The library's surfaces have no colour space, so drawing on one ignores a profile.
  * A picture shader is drawn on an sRGB surface of Skia's own (SkPictureShader.cpp).
  */
-function drawInSrgb({ Skia, FilterMode, TileMode }, canvas, tile, draw) {
+function drawInSrgb(canvas, tile, draw) {
   "worklet";
   const recorder = Skia.PictureRecorder();
   draw(recorder.beginRecording(tile));
@@ -26,14 +27,14 @@ function drawInSrgb({ Skia, FilterMode, TileMode }, canvas, tile, draw) {
   [paint, shader, picture, recorder].forEach((each) => each.dispose());
 }
 
-export function makeDisplayCopy(skia, bytes, isCancelled) {
+export function displayCopy({ bytes }, isCancelled) {
   "worklet";
-  const image = decodeAtOnce(skia, bytes);
+  const image = decodeAtOnce(bytes);
   const whole = { width: image.width(), height: image.height() };
   const size = shrunkTo(whole, WORKING_SIDE);
   const matrix = scaling(size.width / whole.width, size.height / whole.height);
   try {
-    return withSurface(skia, size, (surface) => {
+    return withSurface(size, (surface) => {
       const canvas = surface.getCanvas();
       for (let y = 0; y < size.height; y += TILE_SIDE)
         for (let x = 0; x < size.width; x += TILE_SIDE) {
@@ -46,9 +47,9 @@ export function makeDisplayCopy(skia, bytes, isCancelled) {
           };
           canvas.save();
           canvas.translate(x, y);
-          drawInSrgb(skia, canvas, tile, (recording) => {
+          drawInSrgb(canvas, tile, (recording) => {
             recording.translate(-x, -y);
-            drawThrough(skia, recording, image, matrix);
+            drawThrough(recording, image, matrix);
           });
           canvas.restore();
         }

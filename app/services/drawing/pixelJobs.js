@@ -1,27 +1,23 @@
 // The background half of pixels.js and warp.js, which say what each job does.
 import {
   AlphaType,
-  ClipOp,
   ColorType,
-  FilterMode,
   ImageFormat,
-  MipmapMode,
   Skia,
-  TileMode,
 } from "@shopify/react-native-skia";
 import { shrunkTo } from "../../utils/geometry/framing";
 import { compose, scaling, translation } from "../../utils/geometry/matrix";
 import { greyFromRgba, MID_GREY } from "../../utils/grey";
-import { makeDisplayCopy } from "./displayCopy";
 import { decode, encode, resample } from "./skiaDrawing";
-import { warpWithSkia } from "./skiaWarp";
 
-const skia = { Skia, ClipOp, FilterMode, ImageFormat, MipmapMode, TileMode };
+export { displayCopy } from "./displayCopy";
+export { warp } from "./skiaWarp";
+
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 export function decodeRgba({ bytes, maxSide, crop }) {
   "worklet";
-  const image = decode(skia, bytes);
+  const image = decode(bytes);
   const {
     originX = 0,
     originY = 0,
@@ -35,7 +31,6 @@ export function decodeRgba({ bytes, maxSide, crop }) {
   );
   // Read from the canvas: an image's readPixels would start the GPU on this thread.
   const data = resample(
-    skia,
     image,
     { matrix, size, background: MID_GREY },
     (surface) => surface.getCanvas().readPixels(0, 0, { ...size, ...RGBA }),
@@ -59,14 +54,4 @@ export function encodePng({ data, width, height }) {
   const bytes = encode(image, ImageFormat.PNG);
   pixels.dispose();
   return bytes;
-}
-
-export function displayCopy({ bytes }, isCancelled) {
-  "worklet";
-  return makeDisplayCopy(skia, bytes, isCancelled);
-}
-
-export function warp(input, isCancelled) {
-  "worklet";
-  return warpWithSkia(skia, input, isCancelled);
 }

@@ -1,11 +1,12 @@
-// The calls that a phone's pixel jobs share. `skia` holds the library's exports.
+// The calls that a phone's pixel jobs share.
+import { FilterMode, MipmapMode, Skia } from "@shopify/react-native-skia";
 import { JPEG_QUALITY } from "../../utils/geometry/framing";
 import { areaScaleAt, IDENTITY } from "../../utils/geometry/matrix";
 
 // Below this scale a cubic filter skips pixels, and fine patterns shimmer.
 const CUBIC_DOWN_TO = 0.6;
 
-export function decode({ Skia }, bytes) {
+export function decode(bytes) {
   "worklet";
   // A phone's Skia takes the whole buffer, whatever part of it `bytes` is.
   const isWhole = bytes.length === bytes.buffer.byteLength;
@@ -17,9 +18,9 @@ export function decode({ Skia }, bytes) {
 }
 
 /** For drawing in tiles, each of which would otherwise decode it again. */
-export function decodeAtOnce(skia, bytes) {
+export function decodeAtOnce(bytes) {
   "worklet";
-  const encoded = decode(skia, bytes);
+  const encoded = decode(bytes);
   const image = encoded.makeNonTextureImage();
   encoded.dispose();
   if (!image) throw new Error("The picture could not be decoded.");
@@ -27,7 +28,7 @@ export function decodeAtOnce(skia, bytes) {
 }
 
 /** Gives what `work` makes of a clear surface. It is in plain memory, which has no texture limit. */
-export function withSurface({ Skia }, size, work) {
+export function withSurface(size, work) {
   "worklet";
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error("There is not enough free memory.");
@@ -39,7 +40,7 @@ export function withSurface({ Skia }, size, work) {
 }
 
 /** `matrix` carries pixels to pixels, with no perspective. */
-export function drawThrough({ FilterMode, MipmapMode }, canvas, image, matrix) {
+export function drawThrough(canvas, image, matrix) {
   "worklet";
   const centre = { x: image.width() / 2, y: image.height() / 2 };
   const scale = Math.sqrt(Math.abs(areaScaleAt(matrix, centre)));
@@ -53,13 +54,13 @@ export function drawThrough({ FilterMode, MipmapMode }, canvas, image, matrix) {
 }
 
 /** Draws `image` through `matrix`, frees it, and gives what `read` takes from the surface. */
-export function resample(skia, image, { matrix, size, background }, read) {
+export function resample(image, { matrix, size, background }, read) {
   "worklet";
-  return withSurface(skia, size, (surface) => {
+  return withSurface(size, (surface) => {
     try {
       const canvas = surface.getCanvas();
-      canvas.clear(skia.Skia.Color(background));
-      drawThrough(skia, canvas, image, matrix);
+      canvas.clear(Skia.Color(background));
+      drawThrough(canvas, image, matrix);
     } finally {
       image.dispose();
     }

@@ -1,5 +1,13 @@
 // The tiles of warpPlan.js, drawn by Skia: a phone has no JIT to do it in JavaScript.
 import {
+  ClipOp,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  TileMode,
+} from "@shopify/react-native-skia";
+import {
   halvedSize,
   HALVING_WEIGHTS,
   planWarp,
@@ -24,10 +32,10 @@ const HALVING_SHADER = `
   }`;
 
 /** An image of `size` with what `draw` makes of `image`, which is freed. */
-function redrawn(skia, image, size, draw) {
+function redrawn(image, size, draw) {
   "worklet";
   try {
-    return withSurface(skia, size, (surface) => {
+    return withSurface(size, (surface) => {
       draw(surface.getCanvas());
       return surface.makeImageSnapshot();
     });
@@ -36,11 +44,10 @@ function redrawn(skia, image, size, draw) {
   }
 }
 
-function halved(skia, halving, image, axis) {
+function halved(halving, image, axis) {
   "worklet";
-  const { FilterMode, MipmapMode, Skia, TileMode } = skia;
   const size = { width: image.width(), height: image.height() };
-  return redrawn(skia, image, halvedSize(size, axis), (canvas) => {
+  return redrawn(image, halvedSize(size, axis), (canvas) => {
     const pixels = image.makeShaderOptions(
       TileMode.Clamp,
       TileMode.Clamp,
@@ -56,41 +63,40 @@ function halved(skia, halving, image, axis) {
   });
 }
 
-function drawTile(skia, halving, result, image, tile) {
+function drawTile(halving, result, image, tile) {
   "worklet";
   const { source, before, matrix, size, after, drawn, place } = tile;
-  const halve = (each, axis) => halved(skia, halving, each, axis);
-  const cut = redrawn(skia, null, source, (canvas) =>
+  const halve = (each, axis) => halved(halving, each, axis);
+  const cut = redrawn(null, source, (canvas) =>
     canvas.drawImage(image, -source.left, -source.top),
   );
   const shrunk = before.reduce(halve, cut);
-  const warped = redrawn(skia, shrunk, size, (canvas) => {
+  const warped = redrawn(shrunk, size, (canvas) => {
     canvas.concat(matrix);
     canvas.drawImageCubic(shrunk, 0, 0, 0, 0.5);
   });
   const finished = after.reduce(halve, warped);
   const { left: x, top: y, width, height } = place;
   result.save();
-  result.clipRect({ x, y, width, height }, skia.ClipOp.Intersect, false);
+  result.clipRect({ x, y, width, height }, ClipOp.Intersect, false);
   result.drawImage(finished, drawn.left, drawn.top);
   result.restore();
   finished.dispose();
 }
 
-export function warpWithSkia(skia, input, isCancelled) {
+export function warp(input, isCancelled) {
   "worklet";
   const { bytes, matrix, size, type, background } = input;
-  const { ImageFormat, Skia } = skia;
-  return withSurface(skia, size, (surface) => {
+  return withSurface(size, (surface) => {
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color(background));
-    const image = decodeAtOnce(skia, bytes);
+    const image = decodeAtOnce(bytes);
     const whole = { width: image.width(), height: image.height() };
     const halving = Skia.RuntimeEffect.Make(HALVING_SHADER);
     try {
       for (const tile of planWarp(matrix, whole, size)) {
         if (isCancelled()) return null;
-        drawTile(skia, halving, canvas, image, tile);
+        drawTile(halving, canvas, image, tile);
       }
     } finally {
       [image, halving].forEach((each) => each.dispose());
