@@ -1,36 +1,17 @@
-import { useEffect, useRef, useState } from "react";
-import { showError } from "../stores/messages";
+import { useState } from "react";
+import useCancellableTask from "./useCancellableTask";
 
-/**
- * Runs one long task at a time; leaving the screen cancels it. The task gets `{ signal, onProgress }`,
- * and its fault is shown under `failure`. `progress` is `{ percent, cancel }` while it runs.
- */
+/** A cancellable task that gets `{ signal, onProgress }`. `progress` is `{ percent, cancel }` while it runs. */
 export default function useProgress(failure) {
-  const [progress, setProgress] = useState(null);
-  const running = useRef(null);
-  useEffect(() => () => running.current?.abort(), []);
+  const { running, start, cancel } = useCancellableTask(failure);
+  const [percent, setPercent] = useState(0);
+  const onProgress = (fraction) => setPercent(Math.floor(fraction * 100));
 
-  function start(task) {
-    if (running.current) return;
-    const control = new AbortController();
-    running.current = control;
-    let shown;
-    function onProgress(fraction) {
-      const percent = Math.floor(fraction * 100);
-      if (percent === shown) return;
-      shown = percent;
-      setProgress({ percent, cancel: () => control.abort() });
-    }
-    onProgress(0);
-    task({ signal: control.signal, onProgress })
-      .catch((error) => {
-        if (!control.signal.aborted) showError(error, failure);
-      })
-      .finally(() => {
-        running.current = null;
-        setProgress(null);
-      });
-  }
+  const startCounting = (task) =>
+    start("work", (signal) => {
+      onProgress(0);
+      return task({ signal, onProgress });
+    });
 
-  return [progress, start];
+  return [running && { percent, cancel }, startCounting];
 }

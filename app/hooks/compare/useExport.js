@@ -1,9 +1,7 @@
-import { useEffect, useRef } from "react";
 import { shareFile } from "../../services/sharing/share";
 import { withWarped } from "../../stores/exportJobs";
-import { showError } from "../../stores/messages";
 import { exportFileName, sideFileName } from "../../utils/fileNames";
-import useExclusiveTask from "../useExclusiveTask";
+import useCancellableTask from "../useCancellableTask";
 import useComposite from "./useComposite";
 
 /**
@@ -11,23 +9,15 @@ import useComposite from "./useComposite";
  * is "then", "now" or "view", and `composite` the props of a Composite that must be mounted for it.
  */
 export default function useExport(projectName, capture) {
-  const [exporting, start] = useExclusiveTask();
+  const { running: exporting, start } = useCancellableTask(
+    "The picture could not be shared",
+  );
   const { composite, withComposite } = useComposite();
-  const control = useRef(null);
-  useEffect(() => () => control.current?.abort(), []);
 
-  function share(kind, name, make) {
-    start(kind, () => {
-      control.current = new AbortController();
-      const { signal } = control.current;
-      return make(signal, (file) => shareFile(file, name, capture)).catch(
-        (error) => {
-          if (!signal.aborted)
-            showError(error, "The picture could not be shared");
-        },
-      );
-    });
-  }
+  const share = (kind, name, make) =>
+    start(kind, (signal) =>
+      make(signal, (file) => shareFile(file, name, capture)),
+    );
 
   return {
     exporting,
