@@ -1,6 +1,7 @@
 import { buf as crc32 } from "crc-32";
 import { Zip } from "fflate";
 import { concatBytes, piecesOf } from "../../utils/formats/bytes";
+import { clamp } from "../../utils/numbers";
 import {
   appendFileToTempFile,
   appendToTempFile,
@@ -28,7 +29,7 @@ export async function writeZip(entries, onBytes, pause) {
   }
 
   async function add({ name, date, bytes, path }) {
-    const mtime = Math.min(Math.max(Date.parse(date), EARLIEST), LATEST);
+    const mtime = clamp(Date.parse(date), EARLIEST, LATEST);
     const entry = { filename: name, mtime, compression: 0, size: 0, crc: 0 };
     async function push(more) {
       for (const piece of piecesOf(more)) {

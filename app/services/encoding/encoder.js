@@ -1,5 +1,6 @@
 // From what the camera grabbed to JPEGs. Each function frees the `shot` that it is given.
 import { THUMBNAIL_SIDE, viewfinderCrop } from "../../utils/geometry/framing";
+import { turnedSize } from "../../utils/geometry/matrix";
 import { encode, encodeWithin, withRendered } from "./manipulator";
 
 /** How many shots may wait as raw pixels. */
@@ -14,8 +15,7 @@ export const thumbnailFrom = (image) =>
 
 /** Runs `work` on the picture, turned and cropped. The phone has zoomed it already. */
 function withFramed({ picture, turnDeg, orientation }, work) {
-  const turned =
-    turnDeg % 180 ? { width: picture.height, height: picture.width } : picture;
+  const turned = turnedSize(picture, turnDeg / 90);
   const crop = viewfinderCrop(turned, orientation);
   const frame = (context) => {
     if (turnDeg) context.rotate(turnDeg);

@@ -1,3 +1,5 @@
+import { turnedSize } from "../geometry/matrix";
+
 // Of the side that the two pictures share.
 const GUTTER = 0.012;
 // In points. At the sides it keeps the divider's handle whole at both ends.
@@ -6,7 +8,7 @@ const MARGIN = { across: 16, down: 2 };
 const aspectOf = ({ size }) => size.width / size.height;
 const whole = (length) => Math.max(1, Math.round(length));
 const areaOf = ({ width, height }) => width * height;
-const turned = ({ width, height }) => ({ width: height, height: width });
+const turned = (size) => turnedSize(size, 1);
 
 function abreast({ then, now }, room, isApart) {
   const aspect = aspectOf(now) + (isApart ? aspectOf(then) + GUTTER : 0);

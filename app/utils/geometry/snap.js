@@ -1,7 +1,14 @@
 import { clamp, wrapDegrees } from "../numbers";
 import { carryOverlay, orientationOf, overlayMatrix } from "./alignment";
 import { motionSince, takeGrip } from "./grip";
-import { compose, distance, invert, scaling, transformPoint } from "./matrix";
+import {
+  compose,
+  distance,
+  invert,
+  scaling,
+  transformPoint,
+  UNIT_CORNERS,
+} from "./matrix";
 
 /** Puts the overlay where `matrix` says, as two fingers on opposite corners would. */
 export function snapOverlay(alignment, matrix, frame, photo) {
@@ -30,8 +37,8 @@ export function isVisibleMove(from, to, frame, photo) {
     ),
   );
   const move = compose(invert(before), after);
-  return [0, 1, 2, 3].some((at) => {
-    const { x, y } = transformPoint(before, { x: at % 2, y: at >> 1 });
+  return UNIT_CORNERS.some((corner) => {
+    const { x, y } = transformPoint(before, corner);
     const seen = { x: clamp(x, 0, frame.width), y: clamp(y, 0, frame.height) };
     return distance(seen, transformPoint(move, seen)) >= 1;
   });
