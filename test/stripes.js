@@ -27,12 +27,12 @@ function stripes({ width, height }, levels, axis = "x") {
 // At its rim a filter sees only a part of a period.
 const RIM = 3;
 
-/** The least and the most of a picture's levels, within its rim and from the left up to `share` of its width. */
-function spanOf({ data, width, height }, share = 1) {
+/** The least and the most of a picture's levels, within its rim. */
+function spanOf({ data, width, height }) {
   const channels = data.length / (width * height);
   const span = { least: 255, most: 0 };
   for (let y = RIM; y < height - RIM; y++)
-    for (let x = RIM; x < width * share - RIM; x++) {
+    for (let x = RIM; x < width - RIM; x++) {
       const level = data[(y * width + x) * channels + 1];
       span.least = Math.min(span.least, level);
       span.most = Math.max(span.most, level);
@@ -41,8 +41,8 @@ function spanOf({ data, width, height }, share = 1) {
 }
 
 /** How far a picture's levels lie outside an even grey. */
-function moireOf(picture, share) {
-  const { least, most } = spanOf(picture, share);
+function moireOf(picture) {
+  const { least, most } = spanOf(picture);
   return Math.max(0, EVEN_GREY.least - least, most - EVEN_GREY.most);
 }
 
